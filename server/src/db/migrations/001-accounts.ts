@@ -1,0 +1,43 @@
+import { sql } from "kysely";
+import { belongsTo, type Migration, primary, required } from "./parts";
+
+export const createAccounts: Migration = async (schema) => {
+  await schema
+    .createTable("users")
+    .addColumn("id", "text", primary)
+    .addColumn("email", "text", required)
+    .addColumn("passwordHash", "text")
+    .addColumn("googleSubject", "text", (column) => column.unique())
+    .addColumn("displayName", "text")
+    .addColumn("createdAt", "text", required)
+    .addColumn("dailyTime", "text", required)
+    .addColumn("timeZone", "text", required)
+    .addColumn("notificationsOn", "integer", required)
+    .addColumn("includeNewPeople", "integer", required)
+    .addColumn("onboardingDone", "integer", required)
+    .addColumn("dataEpoch", "integer", required)
+    .execute();
+  // Nobody has proved that they own a password account's address, so it must not lock out the Google user who does.
+  await schema
+    .createIndex("usersByEmail")
+    .on("users")
+    .column("email")
+    .unique()
+    .where(sql.ref("passwordHash"), "is not", null)
+    .execute();
+
+  await schema
+    .createTable("sessions")
+    .addColumn("tokenHash", "text", primary)
+    .addColumn("userId", "text", belongsTo("users"))
+    .addColumn("lastUsedAt", "text", required)
+    .execute();
+  await schema.createIndex("sessionsByUser").on("sessions").column("userId").execute();
+
+  await schema
+    .createTable("passwordAttempts")
+    .addColumn("emailHash", "text", primary)
+    .addColumn("count", "integer", required)
+    .addColumn("expiresAt", "text", required)
+    .execute();
+};

@@ -1,0 +1,3 @@
+import type { BackgroundJob } from "./scheduler";
+
+export const backgroundJobs: readonly BackgroundJob[] = [];
