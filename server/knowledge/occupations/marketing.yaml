@@ -1,0 +1,208 @@
+# Marketing, from brand to growth and research.
+
+- id: marketing
+  name: Marketer
+  plural: marketers
+  near: [public-relations, sales]
+  titles: [marketer, marketeer, marketing leader, marketing consultant, marketing strategist, marketing executive, marketing coordinator, fractional cmo, responsable marketing, marketingleiter]
+  heads: [cmo, chief marketing officer]
+  areas: [marketing, marketing communications, marcom, marcomms, marketing and communications, b2b marketing, consumer marketing, integrated marketing, marketing strategy]
+  at:
+    - { industries: [marketing-agencies], titles: [partner, principal, consultant] }
+  duty: plan campaigns that bring in customers
+  leads: own the marketing budget and hire its agencies
+  terms: [marketing plan, marketing campaign, go to market strategy, customer acquisition, segmentation, marketing mix]
+  buys: [marketing software, marketing agency, advertising, video production, promotional merchandise, website design, branding, event sponsorship]
+
+- id: brand-manager
+  name: Brand manager
+  plural: brand managers
+  is: marketing
+  near: [brand-strategist]
+  titles: [brand manager, brand marketer, brand director]
+  heads: [chief brand officer]
+  areas: [brand, brand marketing, brand management]
+  duty: shape a brand and the campaigns behind it
+  leads: own the brand and choose its creative agencies
+  terms: [brand equity, brand awareness, brand guidelines, brand launch, agency brief]
+  buys: [creative agency, packaging design, consumer research, branding]
+
+- id: brand-strategist
+  name: Brand strategist
+  plural: brand strategists
+  is: marketing
+  near: [brand-manager, creative-director]
+  titles: [brand strategist, brand consultant, account planner, creative strategist, naming consultant, communications planner]
+  areas: [brand strategy, brand planning]
+  at:
+    - industries: [marketing-agencies, design-studios]
+      titles: [strategist, planner, planning director, strategic planner]
+      heads: [chief strategy officer]
+      areas: [strategy]
+  duty: work out what a brand stands for and says
+  terms: [rebrand, brand positioning, naming, brand architecture, creative brief, tone of voice]
+
+- id: product-marketing
+  name: Product marketer
+  plural: product marketers
+  is: marketing
+  near: [product-manager]
+  titles: [product marketer, pmm, product marketing manager]
+  areas: [product marketing, solutions marketing, competitive intelligence, portfolio marketing]
+  duty: position products and plan their launches
+  leads: own positioning and the launch calendar
+  terms: [positioning, messaging, product launch, battlecard, win loss analysis, buyer persona]
+
+- id: growth-marketing
+  name: Growth marketer
+  plural: growth marketers
+  is: marketing
+  near: [digital-marketing, performance-marketing]
+  titles: [growth marketer, growth hacker, demand generation manager]
+  heads: [chief growth officer]
+  areas: [growth, growth marketing, demand generation, demand gen, user acquisition, acquisition marketing, account based marketing, revenue marketing, conversion optimisation]
+  duty: run experiments that win and keep customers
+  leads: own acquisition targets and channel spend
+  terms: [a/b testing, funnel optimisation, customer acquisition cost, product led growth, lead generation, referral loop, conversion rate]
+  buys: [analytics software, attribution software, intent data]
+
+- id: digital-marketing
+  name: Digital marketer
+  plural: digital marketers
+  is: marketing
+  near: [performance-marketing, seo, social-media]
+  titles: [digital marketer, online marketer, digital strategist, digital manager, head of digital, website manager, web manager]
+  areas: [digital marketing, online marketing, internet marketing, digital engagement, digital campaigns]
+  duty: win customers through search, social and email
+  leads: own online channels and their agencies
+  terms: [google analytics, landing page, online campaign, website traffic, online presence]
+  buys: [website design, seo services, digital agency]
+
+- id: performance-marketing
+  name: Performance marketer
+  plural: performance marketers
+  is: digital-marketing
+  near: [growth-marketing, media-planner]
+  titles: [performance marketer, ppc specialist, google ads specialist, facebook ads specialist, paid ads specialist]
+  areas: [performance marketing, paid media, paid search, paid social, ppc, paid acquisition, search engine marketing, biddable media, paid marketing]
+  duty: buy online ads and tune them for return
+  leads: decide where the online ad budget goes
+  terms: [google ads, meta ads, facebook ads, roas, retargeting, paid ads, tiktok ads]
+
+- id: seo
+  name: SEO specialist
+  plural: SEO specialists
+  is: digital-marketing
+  near: [content-marketing]
+  titles: [seo specialist, seo consultant, seo strategist, link builder]
+  areas: [seo, search engine optimisation, organic search, organic growth, app store optimisation]
+  duty: get websites found in search results
+  terms: [keyword research, link building, technical seo, search ranking, backlink, ahrefs]
+  buys: [seo tools]
+
+- id: content-marketing
+  name: Content marketer
+  plural: content marketers
+  is: marketing
+  near: [copywriter, social-media]
+  titles: [content marketer, content strategist, content manager, content writer, content producer, content editor, brand journalist]
+  areas: [content marketing, content strategy, content, branded content]
+  duty: publish articles and videos that attract buyers
+  leads: set the content plan and commission freelancers
+  terms: [editorial calendar, thought leadership, white paper, case study writing, company blog]
+  buys: [freelance writing, content management system, video production]
+
+- id: social-media
+  name: Social media manager
+  plural: social media managers
+  is: marketing
+  near: [content-marketing, community-manager, influencer-marketing]
+  titles: [social media manager, social media strategist, social strategist, social media editor, head of social]
+  areas: [social media, social media marketing, organic social, social content]
+  duty: run a brand's social accounts day to day
+  terms: [instagram, tiktok, social listening, reels, follower growth, linkedin posts]
+  buys: [social media software]
+
+- id: influencer-marketing
+  name: Influencer marketing manager
+  plural: influencer marketing managers
+  is: marketing
+  near: [social-media, partnerships]
+  titles: [influencer marketing manager, influencer manager, affiliate manager, affiliate marketer]
+  areas: [influencer marketing, influencer partnerships, influencer relations, creator partnerships, creator marketing, affiliate marketing, affiliates]
+  duty: sign creators and affiliates to promote a brand
+  leads: decide which creators the brand pays
+  terms: [influencer campaign, ambassador programme, product seeding, affiliate network, user generated content]
+  buys: [sponsored content, podcast sponsorship]
+
+- id: lifecycle-marketing
+  name: Email marketer
+  plural: email marketers
+  is: marketing
+  near: [marketing-operations, digital-marketing]
+  titles: [email marketer, crm manager, crm executive, head of crm, loyalty manager]
+  areas: [email marketing, lifecycle marketing, crm marketing, retention marketing, customer marketing, loyalty, direct marketing]
+  duty: bring customers back with email and loyalty offers
+  terms: [klaviyo, braze, mailchimp, drip campaign, deliverability, loyalty programme]
+  buys: [email marketing software, loyalty software, sms marketing]
+
+- id: marketing-operations
+  name: Marketing operations manager
+  plural: marketing operations managers
+  is: marketing
+  near: [revenue-operations]
+  titles: [marketing operations manager, marketing technologist, hubspot consultant]
+  areas: [marketing operations, marketing automation, marketing technology, martech, marketing analytics]
+  duty: run the tools and data behind campaigns
+  leads: choose the marketing team's software
+  terms: [marketo, hubspot, lead scoring, attribution, customer data platform]
+  buys: [marketing automation software, customer data platform, attribution software]
+
+- id: field-marketing
+  name: Field marketer
+  plural: field marketers
+  is: marketing
+  near: [event-planner]
+  titles: [field marketer, brand ambassador, activation manager]
+  areas: [field marketing, event marketing, experiential marketing, partner marketing, channel marketing, trade marketing, shopper marketing, brand activation]
+  duty: run events and promotions close to the buyer
+  leads: choose which shows and promotions to fund
+  terms: [trade show, roadshow, in-store promotion, point of sale display, product sampling]
+  buys: [exhibition stands, promotional merchandise, event sponsorship]
+
+- id: community-manager
+  name: Community manager
+  plural: community managers
+  near: [social-media, developer-relations]
+  titles: [community manager, community builder, community lead, head of community, community moderator]
+  areas: [community management, online community]
+  at:
+    - { industries: [technology, coworking], areas: [community] }
+  duty: grow a community and keep its members active
+  terms: [discord, meetup, member engagement, forum moderation, community building]
+
+- id: ecommerce-manager
+  name: Ecommerce manager
+  plural: ecommerce managers
+  near: [digital-marketing, merchandiser]
+  titles: [ecommerce manager, e-commerce manager, marketplace manager, amazon seller, online trading manager, shopify expert]
+  areas: [ecommerce, e-commerce, digital commerce, online sales, direct to consumer, dtc, d2c, omnichannel, online trading]
+  duty: run an online shop and grow its sales
+  leads: own online revenue and pick the shop's vendors
+  terms: [shopify, amazon fba, seller central, checkout conversion, product listing, average order value]
+  buys: [ecommerce platform, order fulfilment, payment gateway, returns software, product photography]
+
+- id: market-researcher
+  name: Market researcher
+  plural: market researchers
+  near: [user-researcher, industry-analyst]
+  titles: [market researcher, qualitative researcher, consumer researcher, survey researcher, pollster, insight manager]
+  areas: [market research, consumer insights, customer insights, insights, market intelligence, audience research]
+  at:
+    - industries: [market-research]
+      titles: [researcher, research director, research executive, research manager]
+      areas: [research]
+  duty: find out what customers think and why they buy
+  leads: commission research and choose its suppliers
+  terms: [focus group, survey design, conjoint analysis, market sizing, brand tracking, concept testing]
+  buys: [research panel, survey software]
