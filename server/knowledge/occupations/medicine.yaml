@@ -1,0 +1,52 @@
+# Doctors and their specialties.
+- id: doctor
+  name: Doctor
+  plural: doctors
+  near: [advanced-practitioner]
+  titles: [doctor, physician, medical doctor, medical practitioner, attending physician, consultant physician, staff physician, resident physician, resident doctor, junior doctor, foundation doctor, specialty doctor, specialty registrar, specialist registrar, medical registrar, medical resident, chief resident, clinical fellow, house officer, medical officer, locum doctor, locum consultant, hospital consultant, nhs consultant, osteopathic physician, mbbs, mbchb, medic, arzt, facharzt, oberarzt, médecin, médico]
+  areas: [medicine]
+  at:
+    - { industries: [hospitals], titles: [consultant, registrar, resident, fellow, attending, md, sho, locum, associate specialist, fy1, fy2] }
+    - { industries: [primary-care], titles: [md, locum] }
+  industries: [healthcare]
+  duty: diagnose illness and treat patients
+  leads: set clinical standards and lead other doctors
+  terms: [diagnosis, patient care, prescribing, ward round, residency, board certified, clinical practice]
+
+- id: medical-director
+  name: Medical director
+  plural: medical directors
+  is: doctor
+  near: [hospital-administrator, medical-affairs]
+  titles: [medical director, physician executive, physician leader, associate medical director, clinical chair, medical superintendent, divisional medical director, chefarzt]
+  heads: [chief medical officer, chief of medicine, chief of medical staff, chief physician executive, chief clinical officer]
+  at:
+    - { industries: [hospitals, clinics, health-tech, health-insurance], titles: [cmo] }
+    - { industries: [hospitals], titles: [chief of staff, department chair, division chief, service chief] }
+  duty: lead doctors and answer for clinical standards
+  leads: decide which treatments and tools clinicians adopt
+  terms: [clinical governance, medical staff, care pathway, peer review, clinical leadership, physician engagement]
+  buys: [clinical decision support, clinical software, ai scribe]
+
+- id: general-practitioner
+  name: GP
+  plural: GPs
+  is: doctor
+  near: [internist]
+  titles: [gp, general practitioner, family doctor, family physician, family medicine physician, primary care physician, primary care doctor, primary care provider, gp partner, salaried gp, locum gp, gp registrar, gp principal, family practitioner, hausarzt, huisarts, médecin généraliste]
+  areas: [family medicine, general practice, family practice]
+  at:
+    - { industries: [primary-care], titles: [partner, pcp, registrar] }
+  industries: [primary-care]
+  duty: see patients first and refer them to specialists
+  terms: [primary care, chronic disease, preventive care, referral, health check, mrcgp]
+
+- id: internist
+  name: Internist
+  plural: internists
+  is: doctor
+  near: [general-practitioner]
+  titles: [internist, hospitalist, nocturnist, internal medicine physician, general physician, acute physician]
+  areas: [internal medicine, hospital medicine, acute medicine, general medicine]
+  duty: treat adults with complex or acute illness
+  terms: [inpatient medicine, multimorbidity, hospital admission, mrcp, readmission]

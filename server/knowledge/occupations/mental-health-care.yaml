@@ -1,0 +1,113 @@
+# Mental health, social work and personal care.
+- id: psychiatrist
+  name: Psychiatrist
+  plural: psychiatrists
+  is: doctor
+  near: [psychologist, therapist]
+  titles: [psychiatrist, child psychiatrist, consultant psychiatrist, forensic psychiatrist, addiction psychiatrist, neuropsychiatrist]
+  areas: [psychiatry, addiction medicine]
+  duty: diagnose mental illness and prescribe for it
+  terms: [psychopharmacology, bipolar, schizophrenia, depression, adhd, psychosis]
+
+- id: psychologist
+  name: Psychologist
+  plural: psychologists
+  near: [therapist, psychiatrist]
+  titles: [psychologist, clinical psychologist, counselling psychologist, counseling psychologist, neuropsychologist, forensic psychologist, child psychologist, educational psychologist, school psychologist, sport psychologist, health psychologist, psyd]
+  areas: [psychology, psychological services]
+  duty: assess and treat how people think and feel
+  terms: [psychological assessment, cbt, autism assessment, cognitive testing, anxiety, trauma]
+
+- id: therapist
+  name: Therapist
+  plural: therapists
+  near: [psychologist, social-worker]
+  titles: [therapist, psychotherapist, counsellor, counselor, mental health counselor, mental health therapist, mental health professional, mental health practitioner, licensed professional counselor, lpc, lmhc, lmft, marriage and family therapist, family therapist, couples therapist, cbt therapist, psychoanalyst, art therapist, music therapist, play therapist, hypnotherapist, psychological wellbeing practitioner, behavioral health clinician]
+  areas: [psychotherapy, counselling, counseling, behavioral health]
+  at:
+    - { industries: [mental-health], titles: [clinician, clinical director, clinical supervisor, practitioner] }
+  duty: help people through talking therapy
+  leads: supervise therapists and shape their services
+  terms: [talking therapy, cbt, emdr, anxiety, depression, grief, couples therapy]
+  buys: [teletherapy platform, therapy notes software]
+
+- id: addiction-counsellor
+  name: Addiction counsellor
+  plural: addiction counsellors
+  is: therapist
+  near: [social-worker]
+  titles: [addiction counsellor, addiction counselor, substance abuse counselor, substance misuse worker, drug and alcohol worker, recovery worker, recovery coach, peer support specialist, peer support worker, cadc]
+  areas: [addiction services, substance misuse]
+  duty: help people recover from addiction
+  terms: [addiction, relapse prevention, harm reduction, detox, substance use]
+
+- id: behaviour-analyst
+  name: Behaviour analyst
+  plural: behaviour analysts
+  near: [psychologist, special-education-teacher]
+  titles: [behaviour analyst, bcba, board certified behavior analyst, behavior technician, rbt, aba therapist, behaviour support practitioner, behavior therapist]
+  areas: [applied behavior analysis]
+  duty: teach new skills through behavioural therapy
+  terms: [aba, autism, positive behaviour support, functional assessment, early intervention]
+
+- id: social-worker
+  name: Social worker
+  plural: social workers
+  near: [case-manager, therapist]
+  titles: [social worker, clinical social worker, lcsw, lmsw, licsw, msw, medical social worker, child protection officer, child welfare specialist, safeguarding officer, adoption worker, family support worker, sozialarbeiter]
+  areas: [social work, social services, children's services, adult social care, child protection, safeguarding, child welfare, human services, family services]
+  duty: protect and support vulnerable people
+  leads: run social services and commission care
+  terms: [safeguarding, foster care, adoption, care assessment, looked after children, domestic abuse]
+  buys: [social care software, care placements]
+
+- id: case-manager
+  name: Case manager
+  plural: case managers
+  near: [social-worker, nurse]
+  titles: [case manager, caseworker, case worker, care coordinator, care navigator, patient navigator, discharge planner, discharge coordinator, nurse case manager, support coordinator, social prescriber, patient advocate]
+  areas: [case management, care coordination, utilization management, utilization review]
+  duty: arrange the services that each client needs
+  terms: [discharge planning, care transition, needs assessment, caseload, ndis]
+
+- id: youth-worker
+  name: Youth worker
+  plural: youth workers
+  near: [social-worker, teacher]
+  titles: [youth worker, youth leader, youth mentor, youth development worker, youth counselor, community worker, outreach worker, camp counselor, camp director]
+  areas: [youth work, youth services, youth development, youth programs]
+  duty: support young people and their communities
+  terms: [at risk youth, youth club, after school, street outreach, summer camp]
+
+- id: care-worker
+  name: Care worker
+  plural: care workers
+  near: [healthcare-assistant]
+  titles: [care worker, carer, caregiver, care giver, care assistant, home health aide, home care aide, personal care aide, personal care assistant, personal support worker, support worker, direct support professional, disability support worker, aged care worker, live in carer, domiciliary carer, aide soignante]
+  duty: help older and disabled people with daily life
+  terms: [personal care, dementia care, respite, companionship, moving and handling]
+
+- id: care-manager
+  name: Care home manager
+  plural: care home managers
+  near: [hospital-administrator, nurse-manager]
+  titles: [care home manager, care manager, registered manager, nursing home administrator, nursing home manager, lnha, assisted living director, assisted living administrator, aged care manager, home care manager, domiciliary care manager, residential care manager, care home owner, care home operator, director of care, retirement village manager, supported living manager]
+  areas: [resident care, memory care]
+  at:
+    - { industries: [senior-care], titles: [administrator, executive director, general manager, home manager, manager, deputy manager, facility manager, owner, regional director, regional manager] }
+    - { industries: [home-care], titles: [administrator, branch manager, agency director, owner] }
+  duty: run care services and answer for their quality
+  leads: set care budgets and choose suppliers
+  terms: [cqc, elder care, residential care, care inspection, skilled nursing, assisted living]
+  buys: [care planning software, fall detection, care staffing, emar, care equipment]
+
+- id: activities-coordinator
+  name: Activities coordinator
+  plural: activities coordinators
+  near: [care-worker, occupational-therapist]
+  titles: [activities coordinator, activities director, recreation therapist, recreational therapist, diversional therapist, child life specialist]
+  areas: [life enrichment, therapeutic recreation]
+  at:
+    - { industries: [senior-care], titles: [activities, lifestyle, wellbeing] }
+  duty: plan activities for residents and patients
+  terms: [reminiscence, resident engagement, activity programme, social isolation, group outing]

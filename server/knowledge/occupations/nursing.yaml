@@ -1,0 +1,139 @@
+# Nurses, midwives and the clinicians who work beside them.
+- id: nurse
+  name: Nurse
+  plural: nurses
+  near: [healthcare-assistant]
+  titles: [nurse, registered nurse, rn, rgn, staff nurse, charge nurse, enrolled nurse, licensed practical nurse, licensed vocational nurse, lpn, lvn, bsn, travel nurse, practice nurse, clinical nurse, nurse specialist, clinical nurse specialist, nurse consultant, nursing officer, nursing associate, pediatric nurse, paediatric nurse, oncology nurse, dialysis nurse, research nurse, nurse navigator, infirmier, infirmière, enfermera, krankenschwester, pflegefachkraft, verpleegkundige]
+  areas: [nursing]
+  at:
+    - { industries: [hospitals], titles: [sister, cns] }
+  industries: [healthcare]
+  duty: care for patients and give their treatment
+  leads: lead nursing teams and set care standards
+  terms: [bedside care, patient care, medication administration, wound care, care plan, nclex]
+
+- id: nurse-manager
+  name: Nurse manager
+  plural: nurse managers
+  is: nurse
+  near: [hospital-administrator]
+  titles: [nurse manager, nurse leader, nurse executive, nursing manager, nurse unit manager, nursing supervisor, nurse supervisor, ward manager, ward sister, nursing sister, matron, nursing superintendent, head nurse, clinical nurse manager, assistant director of nursing, adon, nursing director]
+  heads: [chief nursing officer, cno, chief nurse, director of nursing, head of nursing, vp nursing, vp of nursing, chief nursing executive]
+  at:
+    - { industries: [hospitals, senior-care], titles: [don, unit manager, house supervisor, patient care services] }
+  duty: run nursing teams, rotas and care standards
+  leads: own the nursing budget and staffing levels
+  terms: [nurse staffing, safe staffing, magnet, nurse retention, ward management, rostering]
+  buys: [nurse scheduling, nurse call system, agency nurses, patient monitoring]
+
+- id: advanced-practitioner
+  name: Nurse practitioner
+  plural: nurse practitioners
+  is: nurse
+  near: [physician-assistant, doctor]
+  titles: [nurse practitioner, np, aprn, fnp, arnp, family nurse practitioner, advanced nurse practitioner, advanced practice nurse, advanced practice provider, advanced clinical practitioner, nurse prescriber, nurse anesthetist, crna, dnp]
+  areas: [advanced practice]
+  duty: assess patients, diagnose and prescribe
+  terms: [independent prescribing, advanced assessment, minor illness, chronic disease, scope of practice]
+
+- id: physician-assistant
+  name: Physician assistant
+  plural: physician assistants
+  near: [advanced-practitioner, doctor]
+  titles: [physician assistant, physician associate, pa c, clinical officer, anaesthesia associate]
+  industries: [healthcare]
+  duty: examine and treat patients alongside doctors
+  terms: [history taking, physical examination, suturing, minor procedures, patient assessment]
+
+- id: critical-care-nurse
+  name: Critical care nurse
+  plural: critical care nurses
+  is: nurse
+  near: [intensivist]
+  titles: [critical care nurse, icu nurse, icu rn, intensive care nurse, nicu nurse, neonatal nurse, picu nurse, emergency nurse, er nurse, emergency room nurse, a&e nurse, trauma nurse, flight nurse, triage nurse, ccrn]
+  duty: nurse critically ill and injured patients
+  terms: [critical care, ventilator, acls, resuscitation, triage]
+
+- id: theatre-nurse
+  name: Theatre nurse
+  plural: theatre nurses
+  is: nurse
+  near: [surgical-technologist]
+  titles: [theatre nurse, operating room nurse, perioperative nurse, scrub nurse, surgical nurse, circulating nurse, recovery nurse, pacu nurse, cnor, operating room manager, operating theatre manager]
+  areas: [perioperative services, surgical services]
+  at:
+    - { industries: [hospitals], titles: [theatre manager, theatre] }
+  duty: care for patients before, in and after surgery
+  leads: run the operating theatres and their supplies
+  terms: [perioperative, sterile field, operating room, theatre list, surgical count]
+  buys: [surgical supplies, operating room equipment]
+
+- id: community-nurse
+  name: Community nurse
+  plural: community nurses
+  is: nurse
+  near: [care-manager]
+  titles: [community nurse, district nurse, home health nurse, visiting nurse, health visitor, public health nurse, school nurse, hospice nurse, palliative care nurse, occupational health nurse, community matron]
+  duty: care for people at home, at school or at work
+  terms: [home visit, community nursing, home health, wound care, health screening]
+
+- id: mental-health-nurse
+  name: Mental health nurse
+  plural: mental health nurses
+  is: nurse
+  near: [psychiatrist, therapist]
+  titles: [mental health nurse, psychiatric nurse, rmn, pmhnp, psychiatric nurse practitioner, community psychiatric nurse, learning disability nurse]
+  industries: [mental-health]
+  duty: nurse people through mental illness and crisis
+  terms: [crisis intervention, de escalation, psychiatric care, mental health act, recovery plan]
+
+- id: nurse-educator
+  name: Nurse educator
+  plural: nurse educators
+  is: nurse
+  near: [professor]
+  titles: [nurse educator, clinical educator, clinical nurse educator, nursing instructor, nurse tutor, practice development nurse, practice educator, nursing lecturer]
+  areas: [nursing education, clinical education]
+  duty: train nurses and keep their skills current
+  terms: [preceptorship, clinical simulation, clinical competency, nurse residency, clinical placement]
+  buys: [simulation manikins, clinical training]
+
+- id: midwife
+  name: Midwife
+  plural: midwives
+  near: [nurse, gynaecologist]
+  titles: [midwife, midwives, nurse midwife, cnm, community midwife, labor and delivery nurse, hebamme, sage femme]
+  areas: [midwifery, maternity services]
+  industries: [healthcare]
+  duty: care for mothers through pregnancy and birth
+  terms: [antenatal, postnatal, childbirth, prenatal, home birth, maternity care]
+
+- id: doula
+  name: Doula
+  plural: doulas
+  near: [midwife]
+  titles: [doula, lactation consultant, ibclc, childbirth educator, antenatal teacher, breastfeeding counsellor, maternity nurse]
+  duty: support parents around birth and feeding
+  terms: [breastfeeding, birth plan, postpartum, hypnobirthing, newborn care]
+
+- id: healthcare-assistant
+  name: Healthcare assistant
+  plural: healthcare assistants
+  near: [nurse, care-worker]
+  titles: [healthcare assistant, health care assistant, nursing assistant, certified nursing assistant, cna, nurse aide, nursing aide, medical assistant, patient care technician, patient care assistant, healthcare support worker, assistant in nursing, orderly, hospital porter, ward boy, phlebotomist]
+  at:
+    - { industries: [healthcare], titles: [hca, cma, pct, porter] }
+  industries: [healthcare]
+  duty: help patients and take routine measurements
+  terms: [vital signs, personal care, blood draw, venepuncture, patient transport]
+
+- id: infection-preventionist
+  name: Infection preventionist
+  plural: infection preventionists
+  near: [nurse, epidemiologist]
+  titles: [infection preventionist, infection control nurse, infection prevention nurse, infection control practitioner]
+  areas: [infection control, infection prevention]
+  industries: [healthcare]
+  duty: stop infections spreading in care settings
+  terms: [hand hygiene, hospital acquired infection, mrsa, disinfection, isolation precautions]
+  buys: [disinfectants, disinfection systems, hand hygiene monitoring]
