@@ -1,0 +1,153 @@
+# Developing, testing, approving and making medicines and medical devices.
+- id: regulatory-affairs
+  name: Regulatory affairs specialist
+  plural: regulatory affairs specialists
+  near: [quality, clinical-operations]
+  titles: [regulatory affairs specialist, regulatory consultant, regulatory strategist, regulatory scientist, regulatory expert, fda consultant, fda reviewer, ra qa, qa ra, qara, raqa]
+  heads: [chief regulatory officer]
+  areas: [regulatory affairs, regulatory strategy, regulatory cmc, regulatory submissions, regulatory operations, regulatory science]
+  at:
+    - { industries: [life-sciences, medical-devices, diagnostics, health-tech, beauty, food-drink, chemicals], titles: [regulatory, ra, labeling, labelling] }
+  duty: win and keep regulators' approval for products
+  leads: set the route to approval and deal with regulators
+  terms: [fda, 510k, 510 k, ce mark, eu mdr, ema, premarket approval, regulatory submission, de novo, ectd, fda clearance, fda approval, mhra]
+  buys: [regulatory consulting, submission software]
+
+- id: clinical-operations
+  name: Clinical trial manager
+  plural: clinical trial managers
+  near: [clinical-research-associate, clinical-development]
+  titles: [clinical trial manager, clinical project manager, clinical study manager, clinical trial lead, clinical program manager, study manager, trial manager, clinical trial assistant, clinical trialist]
+  areas: [clinical operations, clinops, clinical trial, clinical research, study start up, patient recruitment, clinical affairs]
+  at:
+    - { industries: [life-sciences], titles: [ctm, cta, site management, feasibility] }
+  duty: run clinical trials from set-up to close
+  leads: own trial budgets and choose research partners
+  terms: [clinical trial, good clinical practice, ich gcp, site selection, patient recruitment, trial master file, phase 3]
+  buys: [cro services, ctms, trial software, patient recruitment, etmf]
+
+- id: clinical-research-associate
+  name: Clinical research associate
+  plural: clinical research associates
+  near: [clinical-operations]
+  titles: [clinical research associate, clinical research coordinator, clinical monitor, study coordinator, clinical trial coordinator, clinical research nurse, clinical research practitioner]
+  at:
+    - { industries: [life-sciences, medical-devices, hospitals], titles: [cra, crc, site monitor] }
+  duty: keep trial sites true to the protocol
+  terms: [site monitoring, informed consent, source data verification, irb, case report form]
+
+- id: clinical-development
+  name: Clinical development scientist
+  plural: clinical development scientists
+  near: [clinical-operations, medical-affairs]
+  titles: [clinical development scientist, clinical scientist, clinical research physician, medical monitor, study physician, pharmaceutical physician, drug developer]
+  areas: [clinical development, drug development, translational medicine, clinical science, early development]
+  duty: design the studies that test new treatments
+  leads: decide how a treatment is tested in patients
+  terms: [protocol design, first in human, phase 1, phase 2, clinical endpoint, dose escalation]
+
+- id: medical-affairs
+  name: Medical affairs specialist
+  plural: medical affairs specialists
+  near: [clinical-development, medical-writer]
+  titles: [medical affairs specialist, medical science liaison, msl, medical advisor, medical adviser, field medical director]
+  areas: [medical affairs, scientific affairs, medical information, field medical]
+  at:
+    - { industries: [pharma, biotech], titles: [medical director, medical manager, medical lead] }
+  duty: explain a product's evidence to clinicians
+  leads: set the evidence plan for medicines and devices
+  terms: [key opinion leader, kol, publication planning, investigator initiated, scientific exchange]
+
+- id: pharmacovigilance
+  name: Drug safety specialist
+  plural: drug safety specialists
+  near: [regulatory-affairs]
+  titles: [drug safety specialist, safety physician, qppv, safety scientist]
+  areas: [pharmacovigilance, drug safety, post market surveillance]
+  at:
+    - { industries: [pharma, biotech, clinical-research], titles: [pv, patient safety] }
+  industries: [life-sciences]
+  duty: track and report the side effects of medicines
+  terms: [adverse event, signal detection, meddra, psur, argus]
+
+- id: market-access
+  name: Market access specialist
+  plural: market access specialists
+  near: [medical-affairs, economist]
+  titles: [market access specialist, health economist, outcomes researcher]
+  areas: [market access, health economics, heor, outcomes research, real world evidence, pricing and reimbursement, value and access, health technology assessment]
+  at:
+    - { industries: [life-sciences, medical-devices, diagnostics, health-tech], titles: [reimbursement, patient access] }
+  duty: prove a treatment's value to those who pay
+  leads: set pricing and reimbursement strategy
+  terms: [reimbursement, cost effectiveness, hta, value dossier, payer coverage, qaly]
+
+- id: medical-writer
+  name: Medical writer
+  plural: medical writers
+  near: [medical-affairs]
+  titles: [medical writer, scientific writer, regulatory writer, medical editor]
+  areas: [medical writing, medical communications, medcomms, scientific communications]
+  duty: turn study results into reports and papers
+  terms: [clinical study report, investigator brochure, journal manuscript, congress abstract, literature review]
+
+- id: biostatistician
+  name: Biostatistician
+  plural: biostatisticians
+  near: [statistician, epidemiologist]
+  titles: [biostatistician, statistical programmer, sas programmer, medical statistician, trial statistician, clinical data manager, clinical programmer]
+  areas: [biostatistics, statistical programming, clinical data management]
+  at:
+    - { industries: [life-sciences], titles: [biometrics, statistician, data manager] }
+  duty: design and analyse the data of health studies
+  terms: [sample size, survival analysis, cdisc, sdtm, statistical analysis plan, sas]
+
+- id: drug-discovery-scientist
+  name: Drug discovery scientist
+  plural: drug discovery scientists
+  is: researcher
+  near: [biologist, chemist, pharmacologist]
+  titles: [drug discovery scientist, medicinal chemist, discovery scientist, translational scientist, protein engineer, antibody engineer, computational chemist, drug hunter]
+  areas: [drug discovery, medicinal chemistry, discovery biology, protein engineering, antibody discovery, protein sciences]
+  at:
+    - { industries: [pharma, biotech], titles: [discovery] }
+  industries: [life-sciences]
+  duty: find and refine candidate medicines
+  leads: choose which drug programmes go forward
+  terms: [lead optimisation, target validation, high throughput screening, small molecule, assay development]
+  buys: [screening services, compound libraries, lab automation]
+
+- id: pharmacologist
+  name: Pharmacologist
+  plural: pharmacologists
+  is: researcher
+  near: [drug-discovery-scientist]
+  titles: [pharmacologist, toxicologist, pharmacometrician, clinical pharmacologist, pharmacokineticist]
+  areas: [pharmacology, toxicology, dmpk, preclinical, nonclinical, preclinical development]
+  at:
+    - { industries: [life-sciences], titles: [study director] }
+  duty: study how drugs and chemicals act on the body
+  terms: [pharmacokinetics, adme, in vivo, dose response, ind enabling]
+
+- id: bioprocess-scientist
+  name: Bioprocess scientist
+  plural: bioprocess scientists
+  near: [chemical-engineer, validation-engineer]
+  titles: [bioprocess scientist, bioprocess engineer, formulation scientist, fermentation scientist, process development scientist, upstream scientist, downstream scientist, cell culture scientist]
+  areas: [cmc, bioprocess, biomanufacturing, msat, analytical development, pharmaceutical development, formulation development]
+  at:
+    - { industries: [life-sciences], titles: [process development, technical operations, drug product, drug substance, formulation] }
+  duty: scale medicines up from the lab to the plant
+  leads: own drug supply and choose contract makers
+  terms: [gmp, bioreactor, scale up, tech transfer, purification, fill finish]
+  buys: [cdmo services, bioreactors, single use systems]
+
+- id: validation-engineer
+  name: Validation engineer
+  plural: validation engineers
+  is: engineer
+  near: [quality]
+  titles: [validation engineer, validation specialist, cqv engineer, csv engineer, qualification engineer, qualified person]
+  areas: [computer system validation, commissioning and qualification, process validation]
+  duty: prove that processes and equipment meet spec
+  terms: [iq oq pq, gamp, 21 cfr part 11, gxp, batch release]

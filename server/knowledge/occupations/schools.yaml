@@ -1,0 +1,193 @@
+# Teachers, school leaders and early years staff.
+- id: teacher
+  name: Teacher
+  plural: teachers
+  near: [teaching-assistant, tutor]
+  titles: [teacher, schoolteacher, school teacher, classroom teacher, class teacher, educator, substitute teacher, supply teacher, relief teacher, lehrer, lehrerin, enseignant, leraar]
+  areas: [teaching]
+  at:
+    - { industries: [schools], titles: [instructor, faculty, professor, ect, nqt] }
+  industries: [schools]
+  duty: plan lessons and teach pupils
+  terms: [lesson planning, classroom management, marking, pedagogy, pgce, qts]
+  buys: [classroom resources, teaching materials]
+
+- id: primary-teacher
+  name: Primary teacher
+  plural: primary teachers
+  is: teacher
+  near: [early-years-educator]
+  titles: [primary teacher, primary school teacher, elementary teacher, elementary school teacher, kindergarten teacher, reception teacher, grade teacher, ks1 teacher, ks2 teacher, reading specialist, literacy specialist, reading teacher]
+  at:
+    - { industries: [schools], titles: [prt, phase leader] }
+  industries: [schools]
+  duty: teach young children across the subjects
+  terms: [phonics, early literacy, numeracy, key stage 2, guided reading]
+
+- id: secondary-teacher
+  name: Secondary teacher
+  plural: secondary teachers
+  is: teacher
+  titles: [secondary teacher, secondary school teacher, high school teacher, middle school teacher, maths teacher, mathematics teacher, science teacher, english teacher, history teacher, physics teacher, chemistry teacher, biology teacher, geography teacher, computer science teacher, social studies teacher, art teacher, drama teacher, pe teacher, physical education teacher, stem teacher, economics teacher, post graduate teacher, trained graduate teacher]
+  at:
+    - { industries: [schools], titles: [head of department, department head, department chair, head of year, head of sixth form, subject leader, hod, tgt, pgt, science, maths, mathematics, english, humanities, history, physics, chemistry, biology, computing] }
+  industries: [schools]
+  duty: teach a subject and prepare teenagers for exams
+  terms: [gcse, advanced placement, international baccalaureate, exam preparation, cbse, scheme of work]
+
+- id: special-education-teacher
+  name: Special education teacher
+  plural: special education teachers
+  is: teacher
+  near: [behaviour-analyst]
+  titles: [special education teacher, special needs teacher, sen teacher, send teacher, senco, sendco, special educator, learning support teacher, sped teacher, intervention specialist]
+  areas: [special education, special educational needs, learning support, special needs]
+  at:
+    - { industries: [schools], titles: [inclusion, sen, send, student services] }
+  duty: teach pupils who need extra support
+  leads: run special needs provision and buy its tools
+  terms: [iep, ehcp, dyslexia, autism, inclusive education, differentiation]
+  buys: [assistive technology, intervention programmes]
+
+- id: teaching-assistant
+  name: Teaching assistant
+  plural: teaching assistants
+  near: [teacher]
+  titles: [teaching assistant, teacher aide, teacher assistant, paraprofessional, paraeducator, learning support assistant, classroom assistant, instructional aide, hlta, cover supervisor]
+  at:
+    - { industries: [schools], titles: [ta, lsa] }
+  industries: [education]
+  duty: support teachers and students in class
+  terms: [small group work, classroom support, one to one support, reading support, behaviour support]
+
+- id: school-leader
+  name: School leader
+  plural: school leaders
+  near: [school-superintendent, teacher]
+  titles: [school leader, school principal, assistant principal, vice principal, deputy principal, high school principal, elementary principal, middle school principal, deputy head teacher, deputy headteacher, assistant headteacher, assistant head teacher, school administrator, school director, school head, schulleiter, proviseur]
+  heads: [headteacher, head teacher, headmaster, headmistress, head of school, executive headteacher, executive principal]
+  at:
+    - { industries: [schools], titles: [principal, head, deputy head, assistant head, executive head, director, dean, dean of students, rector, administrator, head of primary, head of secondary, head of upper school, head of lower school, correspondent] }
+  industries: [schools]
+  duty: run a school, its staff and its budget
+  leads: run a school and approve what it buys
+  terms: [school improvement, ofsted, school leadership, pupil outcomes, parent engagement, teacher appraisal]
+  buys: [school software, edtech, curriculum, teacher training, classroom technology]
+
+- id: school-superintendent
+  name: School superintendent
+  plural: school superintendents
+  near: [school-leader]
+  titles: [school superintendent, district superintendent, assistant superintendent of schools, school district administrator, district administrator, district education officer, academy trust leader, school district leader]
+  heads: [superintendent of schools, schools chancellor]
+  at:
+    - { industries: [schools], titles: [superintendent, assistant superintendent, deputy superintendent, associate superintendent, director of education, director of schools, trust ceo] }
+  industries: [schools]
+  duty: lead a group of schools and set its budget
+  leads: approve contracts across a group of schools
+  terms: [school district, school board, multi academy trust, title i, district budget, k 12]
+  buys: [edtech, curriculum, student information system, assessment platform, school transport]
+
+- id: school-business-manager
+  name: School business manager
+  plural: school business managers
+  near: [school-leader, finance]
+  titles: [school business manager, school business leader, school business official, school business administrator, school office manager, school secretary]
+  at:
+    - { industries: [schools], titles: [business manager, bursar] }
+  industries: [education]
+  duty: run a school's money, premises and contracts
+  terms: [school budget, school funding, school fees, pupil premium, school premises]
+  buys: [school supplies, school catering, school software, school furniture]
+
+- id: curriculum-specialist
+  name: Curriculum specialist
+  plural: curriculum specialists
+  near: [teacher, learning-development]
+  titles: [curriculum specialist, curriculum developer, curriculum designer, curriculum writer, instructional coach, instructional coordinator, literacy coach, teacher trainer, teacher educator, education consultant, educational consultant, school inspector, academic coordinator, education specialist]
+  heads: [chief academic officer]
+  areas: [curriculum, curriculum and instruction, teaching and learning, school improvement]
+  at:
+    - { industries: [schools], titles: [assessment, instruction, academics] }
+  duty: decide what is taught and coach teachers
+  leads: choose curricula and teaching materials
+  terms: [curriculum design, learning standards, formative assessment, common core, teacher development]
+  buys: [curriculum, textbooks, assessment platform, edtech]
+
+- id: learning-technologist
+  name: Learning technologist
+  plural: learning technologists
+  near: [curriculum-specialist, it]
+  titles: [learning technologist, instructional technologist, educational technologist, technology integration specialist, edtech coordinator, lms administrator]
+  areas: [instructional technology, educational technology, learning technology, academic technology]
+  at:
+    - { industries: [schools, universities], titles: [digital learning, online learning, e learning] }
+  duty: help teachers use technology in their courses
+  leads: choose the platforms used for teaching
+  terms: [moodle, canvas lms, google classroom, blended learning, virtual learning environment]
+  buys: [learning management system, edtech, classroom technology]
+
+- id: school-counsellor
+  name: School counsellor
+  plural: school counsellors
+  near: [therapist, student-adviser]
+  titles: [school counsellor, school counselor, guidance counselor, guidance counsellor, college counselor, college counsellor, learning mentor, education welfare officer]
+  at:
+    - { industries: [schools], titles: [counselor, counsellor, pastoral, pastoral care, college counseling] }
+  industries: [schools]
+  duty: guide pupils through problems and choices
+  terms: [college application, student wellbeing, social emotional learning, bullying, ucas]
+
+- id: early-years-educator
+  name: Early years educator
+  plural: early years educators
+  near: [primary-teacher, nanny]
+  titles: [early years educator, early childhood educator, preschool teacher, pre k teacher, nursery teacher, nursery nurse, nursery practitioner, early years practitioner, early years teacher, montessori teacher, childcare worker, daycare teacher, anganwadi worker, erzieherin]
+  areas: [early years, early childhood, early childhood education]
+  at:
+    - { industries: [childcare], titles: [teacher, educator, room leader, practitioner] }
+  industries: [childcare]
+  duty: care for and teach children under five
+  terms: [eyfs, child development, play based learning, montessori, school readiness]
+
+- id: childcare-manager
+  name: Childcare manager
+  plural: childcare managers
+  near: [early-years-educator, school-leader]
+  titles: [childcare manager, daycare director, daycare owner, childcare director, child care director, preschool director, childcare centre manager, day nursery manager, nursery manager]
+  at:
+    - { industries: [childcare], titles: [director, manager, owner, centre director, centre manager, principal] }
+  industries: [childcare]
+  duty: run nurseries and keep them licensed and full
+  terms: [childcare licensing, staff ratio, funded hours, parent communication, nursery fees]
+  buys: [childcare software, play equipment, nursery supplies]
+
+- id: tutor
+  name: Tutor
+  plural: tutors
+  near: [teacher]
+  titles: [tutor, private tutor, maths tutor, online tutor, test prep instructor, tuition teacher, academic coach]
+  at:
+    - { industries: [tutoring], titles: [instructor, faculty, teacher] }
+  duty: teach students singly or in small groups
+  terms: [test prep, private tuition, homework help, sat prep, 11 plus, iit jee]
+
+- id: language-teacher
+  name: Language teacher
+  plural: language teachers
+  is: teacher
+  near: [tutor]
+  titles: [language teacher, esl teacher, efl teacher, esol teacher, tefl teacher, eal teacher, english language teacher, esl instructor, language instructor, language tutor, spanish teacher, french teacher, german teacher, mandarin teacher, director of studies]
+  duty: teach people to speak another language
+  terms: [ielts, toefl, celta, tesol, language learning]
+
+- id: vocational-instructor
+  name: Vocational instructor
+  plural: vocational instructors
+  near: [teacher, learning-development]
+  titles: [vocational instructor, vocational trainer, vocational teacher, trade instructor, cte teacher, further education lecturer, tafe teacher, nvq assessor, apprenticeship assessor, adult educator, welding instructor]
+  areas: [vocational education, career and technical education, adult education]
+  at:
+    - { industries: [vocational-training], titles: [instructor, trainer, assessor, lecturer, tutor] }
+  duty: teach and assess the skills of a trade
+  terms: [apprenticeship, nvq, btec, competency assessment, trade qualification]
