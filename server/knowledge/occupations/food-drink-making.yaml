@@ -1,0 +1,118 @@
+# Making wine, beer, spirits and food.
+- id: winemaker
+  name: Winemaker
+  plural: winemakers
+  near: [viticulturist, sommelier]
+  titles: [winemaker, wine maker, vintner, oenologist, enologist, cellar master, cellar hand, vigneron, winery owner, winery manager, cider maker, winzer, enólogo]
+  areas: [winemaking]
+  at:
+    - { industries: [wineries], titles: [owner, proprietor, cellar manager, production manager] }
+  industries: [wineries]
+  duty: turn grapes into wine and blend it
+  leads: set a winery's style and choose its suppliers
+  terms: [vinification, barrel ageing, blending, malolactic, vintage]
+  buys: [barrels, bottles, corks, winery equipment, grapes]
+
+- id: viticulturist
+  name: Viticulturist
+  plural: viticulturists
+  is: farmer
+  near: [winemaker]
+  titles: [viticulturist, viticulturalist, vineyard manager, grape grower, winegrower, wine grower, vineyard owner]
+  areas: [viticulture, vineyard operations]
+  industries: [wineries]
+  duty: grow grapes and decide when to pick
+  terms: [canopy management, grapevine, rootstock, terroir, grape harvest]
+  buys: [vineyard equipment, irrigation, crop protection]
+
+- id: brewer
+  name: Brewer
+  plural: brewers
+  near: [distiller]
+  titles: [brewer, head brewer, brewmaster, master brewer, craft brewer, brewery manager, brewery owner, cellarman, maltster, braumeister]
+  areas: [brewing]
+  at:
+    - { industries: [breweries], titles: [owner, production manager] }
+  industries: [breweries]
+  duty: brew beer and keep each batch consistent
+  leads: set the beer range and choose ingredients
+  terms: [craft beer, hops, malt, fermentation, brewhouse, canning]
+  buys: [hops, malt, yeast, kegs, cans, brewing equipment]
+
+- id: distiller
+  name: Distiller
+  plural: distillers
+  near: [brewer]
+  titles: [distiller, master distiller, head distiller, master blender, distillery manager, whisky maker, stillman]
+  areas: [distilling]
+  at:
+    - { industries: [distilleries], titles: [owner, blender, production manager] }
+  industries: [distilleries]
+  duty: distil, age and blend spirits
+  terms: [whisky, gin, pot still, cask maturation, botanicals]
+  buys: [casks, bottles, grain, stills]
+
+- id: coffee-roaster
+  name: Coffee roaster
+  plural: coffee roasters
+  near: [barista]
+  titles: [coffee roaster, roaster, head roaster, roastmaster, q grader, green coffee buyer, coffee buyer, tea taster, tea blender, head of coffee, director of coffee]
+  industries: [coffee-tea]
+  duty: source, taste and prepare coffee or tea for sale
+  terms: [cupping, green coffee, roast profile, specialty coffee, single origin]
+  buys: [green coffee, roasting equipment, coffee packaging]
+
+- id: baker
+  name: Baker
+  plural: bakers
+  near: [pastry-chef]
+  titles: [baker, head baker, artisan baker, master baker, bakery manager, bakery owner, cake decorator, cake maker, cake designer, boulanger, bäcker]
+  at:
+    - { industries: [bakeries], titles: [owner] }
+  duty: bake bread, cakes and pastries
+  terms: [sourdough, dough, viennoiserie, wedding cake, baking]
+  buys: [flour, ovens, bakery ingredients, food packaging]
+
+- id: butcher
+  name: Butcher
+  plural: butchers
+  near: [artisan-food-maker]
+  titles: [butcher, meat cutter, master butcher, fishmonger, charcutier, slaughterman, meat manager, metzger]
+  areas: [butchery]
+  duty: cut and prepare meat or fish for sale
+  terms: [carcass, dry ageing, charcuterie, sausage making, filleting]
+
+- id: artisan-food-maker
+  name: Artisan food maker
+  plural: artisan food makers
+  near: [food-scientist, baker]
+  titles: [artisan food maker, cheesemaker, cheese maker, chocolatier, chocolate maker, confectioner, ice cream maker, food producer, miller, affineur]
+  duty: make speciality foods in small batches
+  terms: [small batch, cheesemaking, bean to bar, farmers market, artisan food]
+  buys: [ingredients, food packaging, co packing]
+
+- id: food-scientist
+  name: Food scientist
+  plural: food scientists
+  near: [food-safety-manager, research-development]
+  titles: [food scientist, food technologist, flavourist, flavor chemist, sensory scientist, food engineer, dairy technologist, beverage technologist, food product developer, beverage developer]
+  areas: [food science, food technology, sensory science]
+  at:
+    - { industries: [food-drink], titles: [product developer, product development, npd, r&d, r&d manager, new product development, npd manager, technologist] }
+  duty: develop recipes that can be made at scale
+  leads: own the product pipeline and pick ingredients
+  terms: [shelf life, food formulation, sensory panel, reformulation, plant based, nutrition label]
+  buys: [ingredients, flavours, pilot plant services]
+
+- id: food-safety-manager
+  name: Food safety manager
+  plural: food safety managers
+  near: [quality, food-scientist]
+  titles: [food safety manager, haccp coordinator, sqf practitioner, food safety auditor, pcqi]
+  areas: [food safety, fsqa, food safety and quality]
+  at:
+    - { industries: [food-manufacturing, food-distribution], titles: [technical manager, technical director, head of technical, hygiene, sanitation] }
+  duty: keep food safe, traceable and ready for audit
+  leads: own food safety and approve suppliers
+  terms: [haccp, brcgs, sqf, allergen, fsma, traceability, product recall]
+  buys: [food testing, traceability software, hygiene chemicals, temperature monitoring]

@@ -1,0 +1,116 @@
+# Developing, selling, letting and managing property.
+- id: property-developer
+  name: Property developer
+  plural: property developers
+  near: [real-estate-investor, general-contractor]
+  titles: [property developer, real estate developer, land developer, housing developer, residential developer, commercial developer, promoteur immobilier]
+  areas: [property development, real estate development, land development]
+  at:
+    - { industries: [property-development], titles: [developer, development, development manager, development director, director of development, head of development, owner, principal, partner] }
+    - { industries: [home-builders, commercial-property, social-housing, real-estate-investment], titles: [developer, development manager, development director, vp development] }
+  industries: [real-estate]
+  duty: buy sites and get buildings financed and built
+  leads: choose sites, funders, designers and builders
+  terms: [entitlement, development appraisal, mixed use, ground up, build to rent, site assembly]
+  buys: [architectural services, construction services, development finance, land]
+
+- id: land-buyer
+  name: Land buyer
+  plural: land buyers
+  near: [property-developer]
+  titles: [land buyer, land agent, landman, right of way agent, wayleave officer, site finder, land manager]
+  areas: [land acquisition, site acquisition, right of way, land and planning]
+  at:
+    - { industries: [home-builders, property-development, renewables, oil-gas], titles: [land] }
+  duty: find land and negotiate the rights to use it
+  terms: [option agreement, strategic land, easement, landowner, mineral rights]
+
+- id: property-manager
+  name: Property manager
+  plural: property managers
+  near: [facilities, leasing-agent]
+  titles: [property manager, block manager, strata manager, building manager, apartment manager, community association manager, hoa manager, estate manager, managing agent, resident manager, condominium manager, short term rental manager, hausverwalter]
+  areas: [property management, property operations, block management]
+  at:
+    - { industries: [property-management], titles: [community manager, regional manager, portfolio manager, general manager, site manager, owner] }
+    - { industries: [commercial-property, coworking], titles: [centre manager, general manager] }
+  industries: [real-estate]
+  duty: look after buildings, tenants and rents
+  leads: run property portfolios and choose contractors
+  terms: [tenant, rent collection, service charge, yardi, lease renewal, multifamily]
+  buys: [property management software, building maintenance, cleaning services, access control, landscaping, pest control]
+
+- id: estate-agent
+  name: Estate agent
+  plural: estate agents
+  near: [commercial-property-broker, leasing-agent]
+  titles: [estate agent, real estate agent, realtor, real estate broker, real estate salesperson, real estate advisor, real estate consultant, real estate professional, property consultant, property agent, property dealer, listing agent, buyer's agent, broker associate, sales negotiator, immobilienmakler, agent immobilier, makelaar]
+  areas: [residential sales]
+  at:
+    - { industries: [estate-agencies], titles: [agent, broker, associate broker, managing broker, negotiator, sales associate, branch manager, principal, owner, partner, team leader] }
+  industries: [estate-agencies]
+  duty: help people buy and sell homes
+  leads: run property sales teams and choose their tools
+  terms: [home sale, mls, open house, property listing, house hunting, buying a house]
+  buys: [property photography, real estate crm, home staging, property portals]
+
+- id: commercial-property-broker
+  name: Commercial property broker
+  plural: commercial property brokers
+  near: [estate-agent, real-estate-investor]
+  titles: [commercial property broker, commercial real estate broker, commercial real estate agent, commercial real estate advisor, cre broker, commercial property agent, tenant rep, tenant representative, office broker, industrial broker, investment sales broker, agency surveyor]
+  areas: [tenant representation, office agency, office leasing, retail leasing, industrial leasing, investment sales]
+  at:
+    - { industries: [commercial-property], titles: [broker, agent, brokerage, leasing, capital markets, surveyor] }
+  industries: [commercial-property]
+  duty: let and sell offices, shops and warehouses
+  terms: [office space, commercial lease, lease negotiation, retail space, warehouse space, rent review]
+
+- id: leasing-agent
+  name: Leasing agent
+  plural: leasing agents
+  near: [property-manager, estate-agent]
+  titles: [leasing agent, letting agent, lettings negotiator, leasing consultant, rental agent]
+  areas: [lettings]
+  at:
+    - { industries: [property-management, estate-agencies, property-development], titles: [leasing] }
+  industries: [real-estate]
+  duty: find tenants and agree their leases
+  terms: [tenant screening, tenancy agreement, lease up, rental listing, tenant referencing]
+
+- id: valuer
+  name: Valuer
+  plural: valuers
+  near: [building-surveyor, estate-agent]
+  titles: [valuer, appraiser, real estate appraiser, property valuer, valuation surveyor, property assessor, registered valuer]
+  areas: [property valuation, real estate valuation]
+  at:
+    - { industries: [real-estate], titles: [valuation, appraisal] }
+  duty: work out what property is worth
+  terms: [red book, comparables, property appraisal, uspap, market value]
+
+- id: real-estate-asset-manager
+  name: Real estate asset manager
+  plural: real estate asset managers
+  near: [property-manager, real-estate-investor]
+  titles: [real estate asset manager, property asset manager]
+  areas: [real estate asset management]
+  at:
+    - { industries: [real-estate], titles: [asset manager, asset management] }
+  duty: raise the income and value of buildings
+  leads: decide when to refit, refinance or sell buildings
+  terms: [net operating income, rent roll, cap rate, argus, tenant mix]
+  buys: [proptech, property management services, energy retrofit]
+
+- id: housing-officer
+  name: Housing officer
+  plural: housing officers
+  near: [property-manager, social-worker]
+  titles: [housing officer, housing manager, tenancy officer, housing specialist, homelessness officer, housing support worker, tenancy sustainment officer]
+  areas: [housing services, housing management, affordable housing, homelessness, resident services]
+  at:
+    - { industries: [social-housing, local-government, housing-charities], titles: [housing, neighbourhood] }
+  duty: house people and manage their tenancies
+  leads: run housing services and let their contracts
+  terms: [social housing, rent arrears, housing allocation, section 8, temporary accommodation]
+  buys: [housing management software, repairs contractors]
