@@ -1,0 +1,185 @@
+# Museums, visual arts, crafts and fashion.
+- id: curator
+  name: Curator
+  plural: curators
+  near: [gallerist, museum-director]
+  titles: [curator, museum curator, art curator, assistant curator, independent curator, kurator, commissaire d'exposition]
+  heads: [chief curator]
+  areas: [curatorial]
+  at:
+    - { industries: [museums, galleries], titles: [exhibition, keeper, exhibitions manager] }
+  duty: choose and interpret what goes on show
+  leads: decide the exhibitions and what is acquired
+  terms: [exhibition, art acquisition, catalogue essay, contemporary art, biennale, museum collection]
+  buys: [artwork, exhibition design]
+
+- id: museum-director
+  name: Museum director
+  plural: museum directors
+  near: [curator, chief-executive]
+  titles: [museum director, museum manager, heritage manager, heritage site manager]
+  at:
+    - { industries: [museums], titles: [director, deputy director, general manager] }
+  industries: [museums]
+  duty: run museums and answer to their trustees
+  leads: set a museum's programme and its budget
+  terms: [museum accreditation, visitor numbers, capital campaign, cultural policy, museum governance]
+  buys: [ticketing software, exhibition design, audio guides]
+
+- id: conservator
+  name: Conservator
+  plural: conservators
+  near: [curator, collections-registrar]
+  titles: [conservator, art conservator, art restorer, paintings conservator, restorer, book conservator, furniture restorer]
+  areas: [art conservation]
+  at:
+    - { industries: [museums, galleries, libraries], titles: [conservation] }
+  duty: preserve and restore artworks and objects
+  terms: [art restoration, preventive conservation, condition report, varnish removal, pigment analysis]
+
+- id: collections-registrar
+  name: Collections registrar
+  plural: collections registrars
+  near: [curator, archivist]
+  titles: [collections registrar, museum registrar, art handler, art technician, preparator, museum technician]
+  at:
+    - { industries: [museums, galleries], titles: [registrar, collections, collections manager, technician] }
+  industries: [arts]
+  duty: track, move and care for collections
+  terms: [accessioning, loan agreement, art shipping, provenance, art storage]
+  buys: [collections management software, art shipping, display cases]
+
+- id: museum-educator
+  name: Museum educator
+  plural: museum educators
+  near: [curator, teacher]
+  titles: [museum educator, gallery educator, teaching artist, heritage interpreter, science communicator]
+  areas: [museum education]
+  at:
+    - { industries: [museums, galleries], titles: [education, learning, educator, docent, public programs, interpretation] }
+  duty: teach visitors and run public programmes
+  terms: [school visit, gallery talk, family programme, public engagement, object based learning]
+
+- id: gallerist
+  name: Gallerist
+  plural: gallerists
+  near: [curator]
+  titles: [gallerist, art dealer, gallery owner, gallery director, gallery manager, art advisor, art adviser, art consultant, antique dealer, auctioneer, art appraiser, gallery assistant]
+  at:
+    - { industries: [galleries], titles: [director, owner, partner, specialist, dealer] }
+  duty: sell art and advise its collectors
+  leads: choose which artists are shown and sold
+  terms: [art fair, art collector, gallery representation, consignment, art auction, art market]
+  buys: [artwork, framing, art shipping]
+
+- id: visual-artist
+  name: Visual artist
+  plural: visual artists
+  near: [craftsperson, photographer]
+  titles: [visual artist, artist, fine artist, painter, sculptor, printmaker, muralist, installation artist, contemporary artist, artist in residence, portrait artist, street artist, calligrapher]
+  duty: make original art to show and sell
+  terms: [oil painting, sculpture, artist residency, art commission, solo show, public art]
+
+- id: photographer
+  name: Photographer
+  plural: photographers
+  near: [videographer]
+  titles: [photographer, wedding photographer, portrait photographer, commercial photographer, fashion photographer, product photographer, food photographer, retoucher, fotograf, photographe]
+  areas: [photography]
+  at:
+    - { industries: [photography], titles: [owner] }
+  duty: shoot and edit photographs
+  terms: [photo shoot, headshot, lightroom, studio lighting, retouching, product photography]
+  buys: [cameras, photo printing, editing software]
+
+- id: craftsperson
+  name: Craftsperson
+  plural: craftspeople
+  near: [visual-artist]
+  titles: [craftsperson, craftspeople, craftsman, artisan, potter, ceramicist, ceramic artist, glassblower, weaver, blacksmith, leatherworker, candle maker, luthier, instrument maker, textile artist, engraver]
+  duty: make objects by hand
+  terms: [handmade, pottery, kiln, craft fair, weaving, etsy]
+
+- id: furniture-maker
+  name: Furniture maker
+  plural: furniture makers
+  is: craftsperson
+  near: [carpenter]
+  titles: [furniture maker, cabinet maker, cabinetmaker, woodworker, upholsterer, woodturner, boat builder, boatbuilder, shipwright, millworker, tischler]
+  duty: make furniture and fine woodwork
+  terms: [bespoke furniture, cabinetry, hardwood, upholstery, woodworking]
+  buys: [timber, woodworking machinery]
+
+- id: jeweller
+  name: Jeweller
+  plural: jewellers
+  is: craftsperson
+  near: [fashion-designer]
+  titles: [jeweller, jeweler, goldsmith, silversmith, jewellery designer, jewelry designer, gemologist, gemmologist, watchmaker, diamond setter, diamantaire]
+  industries: [jewellery]
+  duty: design, make and value jewellery and watches
+  terms: [gemstone, engagement ring, stone setting, hallmark, diamond grading]
+  buys: [gemstones, precious metals]
+
+- id: fashion-designer
+  name: Fashion designer
+  plural: fashion designers
+  near: [garment-technologist, costume-designer]
+  titles: [fashion designer, apparel designer, clothing designer, womenswear designer, menswear designer, knitwear designer, footwear designer, shoe designer, accessories designer, textile designer, bridal designer, couturier, milliner]
+  areas: [fashion design, apparel design, textile design]
+  at:
+    - { industries: [fashion, textiles], titles: [designer, design director, head of design, creative director, print designer] }
+  industries: [fashion]
+  duty: design clothing, shoes and textiles
+  leads: set each collection and choose its fabrics
+  terms: [fashion collection, tech pack, ready to wear, fashion week, draping]
+  buys: [fabrics, trims, garment manufacturing]
+
+- id: garment-technologist
+  name: Garment technologist
+  plural: garment technologists
+  near: [fashion-designer, tailor]
+  titles: [garment technologist, pattern cutter, pattern maker, patternmaker, textile technologist, textile engineer, fabric technologist, apparel product developer, garment merchandiser, sample maker]
+  at:
+    - { industries: [fashion, textiles], titles: [technical designer, product developer, product development, production manager] }
+  duty: turn designs into garments that factories can make
+  terms: [tech pack, pattern grading, fit session, fabric testing, garment production]
+  buys: [fabrics, garment manufacturing, pattern software]
+
+- id: tailor
+  name: Tailor
+  plural: tailors
+  is: craftsperson
+  near: [fashion-designer]
+  titles: [tailor, seamstress, dressmaker, sewing machinist, alterations specialist, cobbler, shoemaker, embroiderer]
+  duty: make and alter clothes and shoes to fit
+  terms: [bespoke suit, alterations, made to measure, sewing, hemming]
+
+- id: costume-designer
+  name: Costume designer
+  plural: costume designers
+  near: [fashion-designer, production-designer]
+  titles: [costume designer, costume supervisor, wardrobe supervisor, costume maker, costumier, wardrobe assistant]
+  areas: [costume, wardrobe]
+  duty: dress the cast of films and shows
+  terms: [period costume, costume fitting, wardrobe continuity, costume hire, costume breakdown]
+
+- id: fashion-stylist
+  name: Fashion stylist
+  plural: fashion stylists
+  near: [fashion-designer]
+  titles: [fashion stylist, personal stylist, wardrobe stylist, personal shopper, image consultant, celebrity stylist]
+  at:
+    - { industries: [fashion, department-stores, photography, ecommerce], titles: [stylist] }
+  duty: choose clothes for shoots and private clients
+  terms: [styling, lookbook, editorial shoot, capsule wardrobe, red carpet]
+
+- id: fashion-model
+  name: Fashion model
+  plural: fashion models
+  near: [actor]
+  titles: [fashion model, runway model, fit model, commercial model, supermodel, catwalk model]
+  at:
+    - { industries: [fashion, talent-agencies], titles: [model] }
+  duty: model clothes and products for brands
+  terms: [catwalk, modelling agency, comp card, campaign shoot, test shoot]

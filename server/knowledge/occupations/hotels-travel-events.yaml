@@ -1,0 +1,159 @@
+# Hotels, travel, attractions and events.
+- id: hotel-manager
+  name: Hotel manager
+  plural: hotel managers
+  near: [front-office-manager, food-beverage-manager]
+  titles: [hotel manager, hotel general manager, hotelier, hotel owner, hotel director, hotel operator, resort manager, innkeeper, lodge manager, hostel manager, motel manager, guest house owner, hospitality manager, hoteldirektor]
+  areas: [hotel operations, resort operations, rooms division]
+  at:
+    - { industries: [hotels], titles: [general manager, gm, manager, owner, proprietor, resident manager, assistant general manager, cluster general manager, area general manager, executive assistant manager, rooms, property manager] }
+  industries: [hotels]
+  duty: run a hotel's service, staff and profit
+  leads: own a hotel's budget and approve its suppliers
+  terms: [guest satisfaction, occupancy, revpar, pre opening, brand standards, boutique hotel]
+  buys: [hotel software, property management system, guest amenities, linen, hotel furniture, laundry services]
+
+- id: front-office-manager
+  name: Front office manager
+  plural: front office managers
+  near: [hotel-manager]
+  titles: [front office manager, hotel receptionist, front desk agent, night auditor, concierge, guest service agent, reservations agent, bellman]
+  areas: [guest services, guest relations, guest experience]
+  at:
+    - { industries: [hotels, cruises], titles: [front office, front desk, reception, receptionist, reservations, duty manager, night manager, butler, porter] }
+  duty: welcome guests and handle their stays
+  terms: [check in, opera pms, guest request, room allocation, guest complaint]
+  buys: [guest messaging, self check in]
+
+- id: hotel-revenue-manager
+  name: Hotel revenue manager
+  plural: hotel revenue managers
+  near: [hotel-manager]
+  titles: [hotel revenue manager, yield manager]
+  areas: [yield management]
+  at:
+    - { industries: [hotels, cruises], titles: [revenue manager, revenue management, director of revenue, revenue analyst, revenue strategy, distribution] }
+  industries: [hospitality]
+  duty: set room prices and choose booking channels
+  leads: own pricing strategy and its systems
+  terms: [revpar, average daily rate, ota, dynamic pricing, rate parity]
+  buys: [revenue management system, channel manager, booking engine]
+
+- id: housekeeping-manager
+  name: Housekeeping manager
+  plural: housekeeping managers
+  near: [cleaning-manager, hotel-manager]
+  titles: [housekeeping manager, executive housekeeper, head housekeeper, housekeeping supervisor, linen manager]
+  areas: [housekeeping]
+  duty: keep rooms clean, stocked and ready
+  leads: own housekeeping budgets and suppliers
+  terms: [room inspection, linen, room turnover, par level, turndown]
+  buys: [linen, laundry services, cleaning supplies, guest amenities]
+
+- id: event-planner
+  name: Event planner
+  plural: event planners
+  near: [wedding-planner, venue-manager]
+  titles: [event planner, event manager, event coordinator, event producer, event organiser, event director, meeting planner, conference organiser, conference producer, conference manager, exhibition manager, exhibition organiser, trade show manager, party planner, event designer, festival organiser, festival director, festival producer]
+  areas: [event, event management, special events, meetings and events, conference services, event production, event operations]
+  at:
+    - { industries: [events, festivals], titles: [producer, planner, show director, project manager] }
+  duty: plan events and book venues and suppliers
+  leads: own event budgets and choose the suppliers
+  terms: [event planning, venue sourcing, run of show, delegate registration, gala, trade show, offsite]
+  buys: [venues, catering, audio visual, event software, speakers, entertainment, event staffing]
+
+- id: wedding-planner
+  name: Wedding planner
+  plural: wedding planners
+  is: event-planner
+  titles: [wedding planner, wedding coordinator, wedding designer, wedding stylist, bridal consultant]
+  areas: [wedding]
+  at:
+    - { industries: [weddings], titles: [planner, coordinator, owner] }
+  industries: [weddings]
+  duty: plan weddings and recommend their suppliers
+  terms: [wedding venue, destination wedding, wedding ceremony, seating plan, wedding budget]
+  buys: [flowers, wedding photography, catering, venues, wedding cakes]
+
+- id: venue-manager
+  name: Venue manager
+  plural: venue managers
+  near: [event-planner]
+  titles: [venue manager, theatre manager, arena manager, stadium manager, box office manager, front of house manager, cinema manager, convention centre manager]
+  areas: [venue operations, box office, stadium operations, ticket operations]
+  at:
+    - { industries: [venues, performing-arts], titles: [house manager, front of house, ticketing] }
+    - { industries: [venues], titles: [general manager, gm, manager, owner] }
+  duty: run venues and the events that they host
+  leads: decide a venue's bookings and suppliers
+  terms: [venue hire, ticketing, crowd management, premises licence, seating capacity]
+  buys: [ticketing software, event security, audio visual, concessions]
+
+- id: travel-agent
+  name: Travel agent
+  plural: travel agents
+  near: [tour-operator]
+  titles: [travel agent, travel consultant, travel advisor, travel adviser, travel designer, travel planner, travel counsellor, travel specialist, cruise consultant, travel manager]
+  at:
+    - { industries: [travel], titles: [agent, consultant, advisor] }
+  duty: plan and book trips for clients
+  terms: [itinerary, amadeus, sabre, honeymoon, luxury travel, flight booking]
+  buys: [tours, hotel rooms, travel insurance]
+
+- id: tour-operator
+  name: Tour operator
+  plural: tour operators
+  near: [travel-agent, tour-guide]
+  titles: [tour operator, safari operator, destination manager, outfitter]
+  areas: [tour operations, destination management]
+  at:
+    - { industries: [tour-operators], titles: [owner, product manager, contracting manager] }
+  industries: [travel]
+  duty: put tours together and contract their suppliers
+  terms: [package holiday, group travel, inbound tourism, dmc, adventure travel]
+  buys: [hotel rooms, coach hire, excursions, tour booking software]
+
+- id: tour-guide
+  name: Tour guide
+  plural: tour guides
+  near: [tour-operator, outdoor-instructor]
+  titles: [tour guide, tourist guide, tour leader, tour director, safari guide, walking guide, museum guide, holiday rep, cruise director]
+  at:
+    - { industries: [travel, attractions], titles: [guide, tour manager] }
+  duty: lead visitors and explain what they see
+  terms: [guided tour, walking tour, sightseeing, local history, shore excursion]
+
+- id: tourism-officer
+  name: Tourism officer
+  plural: tourism officers
+  near: [tour-operator, marketing]
+  titles: [tourism officer, destination marketer]
+  areas: [tourism, destination marketing, visitor economy, tourism development]
+  duty: draw visitors to a place
+  leads: set tourism strategy and fund its campaigns
+  terms: [tourist board, visitor numbers, convention bureau, fam trip, sustainable tourism]
+
+- id: attraction-manager
+  name: Attraction manager
+  plural: attraction managers
+  near: [venue-manager]
+  titles: [attraction manager, theme park manager, ride operations manager, holiday park manager, campground manager]
+  areas: [visitor experience, visitor services, park operations, visitor operations]
+  at:
+    - { industries: [attractions], titles: [general manager, park manager, duty manager] }
+  duty: run visitor sites and look after their guests
+  terms: [visitor flow, queue management, season pass, ride safety, timed entry]
+  buys: [ticketing software, audio guides, rides]
+
+- id: casino-manager
+  name: Casino manager
+  plural: casino managers
+  near: [hotel-manager]
+  titles: [casino manager, pit boss, croupier, casino dealer, casino host, poker dealer]
+  areas: [table games, casino operations, slot operations]
+  at:
+    - { industries: [casinos], titles: [dealer, gaming, general manager] }
+  industries: [casinos]
+  duty: run gaming floors and look after players
+  terms: [blackjack, slot machine, responsible gambling, gaming licence, high roller]
