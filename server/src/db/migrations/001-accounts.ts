@@ -40,4 +40,22 @@ export const createAccounts: Migration = async (schema) => {
     .addColumn("count", "integer", required)
     .addColumn("expiresAt", "text", required)
     .execute();
+
+  await schema
+    .createTable("goals")
+    .addColumn("id", "text", primary)
+    .addColumn("userId", "text", belongsTo("users"))
+    .addColumn("title", "text", required)
+    .addColumn("description", "text", required)
+    .addColumn("criteria", "text", required)
+    .addColumn("parsed", "text", required)
+    .addColumn("includeNewPeople", "integer", required)
+    .addColumn("status", "text", required)
+    .addColumn("createdAt", "text", required)
+    .addColumn("updatedAt", "text", required)
+    .addColumn("lastBatchDate", "text")
+    .addColumn("nextBatchAt", "text", required)
+    .execute();
+  await schema.createIndex("goalsByUser").on("goals").column("userId").execute();
+  await schema.createIndex("goalsByDueTime").on("goals").columns(["status", "nextBatchAt", "userId"]).execute();
 };

@@ -1,3 +1,4 @@
 import type { AccountTables } from "./accounts";
+import type { GoalTables } from "./goals";
 
-export type Tables = AccountTables;
+export type Tables = AccountTables & GoalTables;
