@@ -1,0 +1,130 @@
+# Well-known employers in consumer goods, by industry.
+consumer-goods:
+  - { name: Procter & Gamble, aka: [P&G], domain: pg.com }
+  - { name: Unilever, aka: [Hindustan Unilever], domain: unilever.com }
+  - { name: Colgate-Palmolive, aka: [Colgate], domain: colpal.com }
+  - { name: Kimberly-Clark, domain: kcc.com }
+  - { name: Reckitt, aka: [Reckitt Benckiser], domain: reckitt.com }
+  - { name: Henkel, domain: henkel.com }
+  - { name: Clorox, domain: clorox.com }
+  - { name: SC Johnson, domain: scj.com }
+  - { name: Church & Dwight }
+  - { name: Kenvue, domain: kenvue.com }
+  - { name: Haleon, domain: haleon.com }
+  - { name: Essity, domain: essity.com }
+  - { name: Kao }
+  - { name: Newell Brands }
+  - { name: Philip Morris International }
+  - { name: British American Tobacco, domain: bat.com }
+fashion:
+  - { name: Inditex, aka: [Zara], domain: inditex.com }
+  - { name: H&M, domain: hm.com }
+  - { name: Uniqlo, aka: [Fast Retailing] }
+  - { name: Gap, domain: gap.com }
+  - { name: Levi Strauss & Co., aka: [Levi's, Levi Strauss], domain: levi.com }
+  - { name: Ralph Lauren, domain: ralphlauren.com }
+  - { name: PVH, aka: [Calvin Klein, Tommy Hilfiger], domain: pvh.com }
+  - { name: VF Corporation, domain: vfc.com }
+  - { name: Primark }
+  - { name: Hugo Boss, domain: hugoboss.com }
+  - { name: Lululemon, domain: lululemon.com }
+  - { name: Shein }
+  - { name: Crocs, domain: crocs.com }
+  - { name: Allbirds }
+  - { name: Urban Outfitters, aka: [Anthropologie] }
+  - { name: Abercrombie & Fitch }
+  - { name: Dr. Martens }
+  - { name: Warby Parker }
+  - { name: Victoria's Secret }
+beauty:
+  - { name: L'Oréal, domain: loreal.com }
+  - { name: Estée Lauder, aka: [The Estée Lauder Companies] }
+  - { name: Shiseido }
+  - { name: Coty }
+  - { name: Beiersdorf, aka: [Nivea], domain: beiersdorf.com }
+  - { name: Natura }
+  - { name: Revlon, domain: revlon.com }
+  - { name: Glossier, domain: glossier.com }
+  - { name: e.l.f. Beauty }
+  - { name: Lush }
+  - { name: The Body Shop }
+  - { name: Clarins }
+  - { name: Amorepacific }
+supplements:
+  - { name: Herbalife, domain: herbalife.com }
+  - { name: GNC }
+  - { name: Blackmores }
+  - { name: AG1, aka: [Athletic Greens] }
+  - { name: Pharmavite }
+  - { name: Myprotein }
+pet-products:
+  - { name: Purina, aka: [Nestlé Purina] }
+  - { name: Mars Petcare, aka: [Royal Canin] }
+  - { name: Hill's Pet Nutrition }
+  - { name: Chewy, domain: chewy.com }
+  - { name: Petco, domain: petco.com }
+  - { name: PetSmart, domain: petsmart.com }
+  - { name: Pets at Home }
+  - { name: Freshpet }
+  - { name: Blue Buffalo }
+  - { name: The Farmer's Dog }
+  - { name: Fressnapf }
+toys:
+  - { name: LEGO, aka: [The LEGO Group], domain: lego.com }
+  - { name: Mattel, domain: mattel.com }
+  - { name: Hasbro, domain: hasbro.com }
+  - { name: Spin Master, domain: spinmaster.com }
+  - { name: Ravensburger }
+  - { name: Funko }
+  - { name: Games Workshop }
+sporting-goods:
+  - { name: Nike, domain: nike.com }
+  - { name: Adidas, domain: adidas.com }
+  - { name: Puma, domain: puma.com }
+  - { name: Under Armour, domain: underarmour.com }
+  - { name: New Balance, domain: newbalance.com }
+  - { name: ASICS }
+  - { name: Patagonia, domain: patagonia.com }
+  - { name: The North Face }
+  - { name: Decathlon, domain: decathlon.com }
+  - { name: REI, domain: rei.com }
+  - { name: Columbia Sportswear }
+  - { name: On Running }
+  - { name: Trek Bicycle }
+  - { name: Shimano }
+  - { name: Dick's Sporting Goods }
+  - { name: Yeti }
+  - { name: Callaway Golf }
+home-goods:
+  - { name: Whirlpool, domain: whirlpool.com }
+  - { name: Electrolux, domain: electrolux.com }
+  - { name: Dyson, domain: dyson.com }
+  - { name: Miele }
+  - { name: SharkNinja, domain: sharkninja.com }
+  - { name: Le Creuset }
+  - { name: Groupe SEB }
+  - { name: Kohler, domain: kohler.com }
+  - { name: Haier }
+  - { name: Williams-Sonoma }
+  - { name: Crate & Barrel }
+jewellery:
+  - { name: Tiffany & Co., aka: [Tiffany], domain: tiffany.com }
+  - { name: Pandora Jewelry }
+  - { name: Swarovski, domain: swarovski.com }
+  - { name: Signet Jewelers }
+  - { name: Rolex }
+  - { name: Swatch }
+  - { name: Cartier, domain: cartier.com }
+  - { name: Tanishq }
+luxury:
+  - { name: LVMH, domain: lvmh.com }
+  - { name: Louis Vuitton }
+  - { name: Kering, domain: kering.com }
+  - { name: Gucci, domain: gucci.com }
+  - { name: Chanel, domain: chanel.com }
+  - { name: Hermès, domain: hermes.com }
+  - { name: Richemont, domain: richemont.com }
+  - { name: Prada, domain: prada.com }
+  - { name: Burberry, domain: burberry.com }
+  - { name: Dior, aka: [Christian Dior] }
+  - { name: Moncler }

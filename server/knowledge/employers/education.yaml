@@ -1,0 +1,142 @@
+# Well-known employers in education, by industry.
+education:
+  - { name: Pearson, domain: pearson.com }
+  - { name: College Board, domain: collegeboard.org }
+  - { name: Educational Testing Service, aka: [ETS], domain: ets.org }
+  - { name: Teach For America }
+  - { name: Teach First }
+schools:
+  - { name: KIPP }
+  - { name: Success Academy }
+  - { name: Nord Anglia Education, aka: [Nord Anglia] }
+  - { name: GEMS Education }
+  - { name: Harris Federation }
+  - { name: United Learning }
+  - { name: Eton College }
+  - { name: Phillips Exeter Academy }
+  - { name: Cognita }
+universities:
+  - { name: Harvard University, aka: [Harvard], domain: harvard.edu }
+  - { name: Massachusetts Institute of Technology, aka: [MIT], domain: mit.edu }
+  - { name: Stanford University, aka: [Stanford], domain: stanford.edu }
+  - { name: Yale University, aka: [Yale], domain: yale.edu }
+  - { name: Princeton University, aka: [Princeton], domain: princeton.edu }
+  - { name: Columbia University, domain: columbia.edu }
+  - { name: Cornell University, aka: [Cornell], domain: cornell.edu }
+  - { name: California Institute of Technology, aka: [Caltech], domain: caltech.edu }
+  - { name: UC Berkeley, domain: berkeley.edu }
+  - { name: UCLA, domain: ucla.edu }
+  - { name: UC San Diego, aka: [UCSD], domain: ucsd.edu }
+  - { name: UCSF, domain: ucsf.edu }
+  - { name: UC Davis, domain: ucdavis.edu }
+  - { name: New York University, aka: [NYU], domain: nyu.edu }
+  - { name: University of Southern California, aka: [USC], domain: usc.edu }
+  - { name: Carnegie Mellon, aka: [Carnegie Mellon University, CMU], domain: cmu.edu }
+  - { name: Georgia Tech, domain: gatech.edu }
+  - { name: Virginia Tech, domain: vt.edu }
+  - { name: Texas Tech }
+  - { name: Texas A&M, domain: tamu.edu }
+  - { name: Penn State, domain: psu.edu }
+  - { name: Ohio State, domain: osu.edu }
+  - { name: UT Austin }
+  - { name: Purdue, domain: purdue.edu }
+  - { name: Rutgers, domain: rutgers.edu }
+  - { name: Johns Hopkins University, aka: [Johns Hopkins], domain: jhu.edu }
+  - { name: University of Pennsylvania, aka: [UPenn], domain: upenn.edu }
+  - { name: The Wharton School, aka: [Wharton] }
+  - { name: Harvard Business School, aka: [HBS], domain: hbs.edu }
+  - { name: Kellogg School of Management }
+  - { name: Chicago Booth }
+  - { name: INSEAD, domain: insead.edu }
+  - { name: HEC Paris }
+  - { name: IMD }
+  - { name: IESE }
+  - { name: University of Oxford, aka: [Oxford University], domain: ox.ac.uk }
+  - { name: University of Cambridge, aka: [Cambridge University], domain: cam.ac.uk }
+  - { name: Imperial College London, domain: imperial.ac.uk }
+  - { name: University College London, aka: [UCL], domain: ucl.ac.uk }
+  - { name: London School of Economics, aka: [LSE], domain: lse.ac.uk }
+  - { name: ETH Zurich, domain: ethz.ch }
+  - { name: EPFL, domain: epfl.ch }
+  - { name: TU Delft, domain: tudelft.nl }
+  - { name: KU Leuven, domain: kuleuven.be }
+  - { name: KTH, domain: kth.se }
+  - { name: Karolinska Institutet, domain: ki.se }
+  - { name: Sciences Po, domain: sciencespo.fr }
+  - { name: Bocconi }
+  - { name: RWTH Aachen }
+  - { name: McGill, domain: mcgill.ca }
+  - { name: UBC, domain: ubc.ca }
+  - { name: UNSW, domain: unsw.edu.au }
+  - { name: RMIT, domain: rmit.edu.au }
+  - { name: Monash, domain: monash.edu }
+  - { name: National University of Singapore, aka: [NUS], domain: nus.edu.sg }
+  - { name: KAIST }
+  - { name: Technion }
+  - { name: Tecnológico de Monterrey, aka: [Tec de Monterrey] }
+  - { name: UNAM }
+  - { name: BITS Pilani }
+  - { name: Juilliard }
+childcare:
+  - { name: Bright Horizons, domain: brighthorizons.com }
+  - { name: KinderCare, domain: kindercare.com }
+  - { name: Busy Bees }
+  - { name: Goodstart Early Learning, aka: [Goodstart] }
+  - { name: Primrose Schools }
+  - { name: The Goddard School }
+vocational-training:
+  - { name: General Assembly }
+  - { name: City & Guilds }
+  - { name: Multiverse }
+  - { name: Le Wagon }
+  - { name: Universal Technical Institute }
+  - { name: Year Up }
+  - { name: Per Scholas }
+edtech:
+  - { name: Coursera, domain: coursera.org }
+  - { name: Duolingo, domain: duolingo.com }
+  - { name: Udemy, domain: udemy.com }
+  - { name: Khan Academy, domain: khanacademy.org }
+  - { name: Instructure, domain: instructure.com }
+  - { name: Chegg, domain: chegg.com }
+  - { name: Byju's }
+  - { name: Kahoot!, domain: kahoot.com }
+  - { name: PowerSchool, domain: powerschool.com }
+  - { name: Pluralsight, domain: pluralsight.com }
+  - { name: Quizlet }
+  - { name: edX }
+  - { name: Babbel }
+tutoring:
+  - { name: Kumon }
+  - { name: Sylvan Learning }
+  - { name: Mathnasium }
+  - { name: The Princeton Review }
+  - { name: Berlitz }
+  - { name: EF Education First, domain: ef.com }
+  - { name: Varsity Tutors }
+research-institutes:
+  - { name: CERN, domain: cern.ch }
+  - { name: Max Planck Society }
+  - { name: Fraunhofer-Gesellschaft }
+  - { name: CNRS, domain: cnrs.fr }
+  - { name: CSIRO, domain: csiro.au }
+  - { name: Broad Institute, domain: broadinstitute.org }
+  - { name: Francis Crick Institute, domain: crick.ac.uk }
+  - { name: National Institutes of Health, aka: [NIH], domain: nih.gov }
+  - { name: Los Alamos National Laboratory, domain: lanl.gov }
+  - { name: SRI International, domain: sri.com }
+  - { name: Battelle, domain: battelle.org }
+  - { name: MITRE, domain: mitre.org }
+  - { name: Institut Pasteur, domain: pasteur.fr }
+  - { name: Scripps Research }
+  - { name: Salk Institute, domain: salk.edu }
+  - { name: EMBL }
+  - { name: TNO, domain: tno.nl }
+  - { name: imec, domain: imec.be }
+  - { name: NREL }
+  - { name: RIKEN }
+  - { name: Alan Turing Institute }
+libraries:
+  - { name: Library of Congress, domain: loc.gov }
+  - { name: British Library, domain: bl.uk }
+  - { name: New York Public Library, aka: [NYPL], domain: nypl.org }

@@ -1,0 +1,151 @@
+# Well-known employers in energy, by industry.
+energy:
+  - { name: Engie, domain: engie.com }
+  - { name: GE Vernova }
+  - { name: Siemens Energy, domain: siemens-energy.com }
+  - { name: RWE, domain: rwe.com }
+  - { name: NRG Energy, aka: [NRG], domain: nrg.com }
+  - { name: Vistra }
+  - { name: Vitol, domain: vitol.com }
+  - { name: AES, domain: aes.com }
+oil-gas:
+  - { name: ExxonMobil, aka: [Exxon, Exxon Mobil], domain: exxonmobil.com }
+  - { name: Shell, aka: [Royal Dutch Shell], domain: shell.com }
+  - { name: BP, domain: bp.com }
+  - { name: Chevron, domain: chevron.com }
+  - { name: TotalEnergies, domain: totalenergies.com }
+  - { name: Saudi Aramco, aka: [Aramco], domain: aramco.com }
+  - { name: Equinor, domain: equinor.com }
+  - { name: Eni, domain: eni.com }
+  - { name: ConocoPhillips, domain: conocophillips.com }
+  - { name: Petrobras }
+  - { name: Petronas }
+  - { name: ADNOC, domain: adnoc.ae }
+  - { name: QatarEnergy }
+  - { name: Repsol, domain: repsol.com }
+  - { name: SLB, aka: [Schlumberger], domain: slb.com }
+  - { name: Halliburton, domain: halliburton.com }
+  - { name: Baker Hughes, domain: bakerhughes.com }
+  - { name: Enbridge, domain: enbridge.com }
+  - { name: Woodside Energy, aka: [Woodside] }
+  - { name: Valero, domain: valero.com }
+  - { name: Phillips 66, domain: p66.com }
+  - { name: Occidental Petroleum, aka: [Oxy], domain: oxy.com }
+  - { name: Suncor, domain: suncor.com }
+  - { name: Pemex }
+  - { name: ONGC }
+  - { name: Kinder Morgan }
+  - { name: Sinopec }
+renewables:
+  - { name: Ørsted, aka: [Orsted], domain: orsted.com }
+  - { name: Statkraft, domain: statkraft.com }
+  - { name: Invenergy }
+  - { name: Masdar }
+  - { name: EDP Renewables, aka: [EDPR] }
+  - { name: Enel Green Power }
+  - { name: Neoen }
+  - { name: Ormat }
+  - { name: Adani Green Energy }
+solar:
+  - { name: First Solar, domain: firstsolar.com }
+  - { name: Sunrun, domain: sunrun.com }
+  - { name: Enphase, aka: [Enphase Energy] }
+  - { name: SolarEdge, domain: solaredge.com }
+  - { name: LONGi }
+  - { name: JinkoSolar }
+  - { name: Lightsource bp }
+  - { name: Enpal }
+  - { name: Nextracker }
+  - { name: Qcells }
+wind:
+  - { name: Vestas, domain: vestas.com }
+  - { name: Siemens Gamesa, domain: siemensgamesa.com }
+  - { name: Nordex }
+  - { name: Enercon }
+  - { name: Goldwind }
+  - { name: Suzlon, domain: suzlon.com }
+energy-storage:
+  - { name: CATL }
+  - { name: LG Energy Solution }
+  - { name: Fluence }
+  - { name: Northvolt }
+  - { name: Form Energy }
+  - { name: QuantumScape }
+  - { name: Redwood Materials }
+hydrogen:
+  - { name: Plug Power, domain: plugpower.com }
+  - { name: Nel Hydrogen }
+  - { name: ITM Power }
+  - { name: Ballard Power Systems }
+utilities:
+  - { name: National Grid, domain: nationalgrid.com }
+  - { name: E.ON, domain: eon.com }
+  - { name: Centrica, aka: [British Gas] }
+  - { name: Octopus Energy }
+  - { name: OVO Energy }
+  - { name: Pacific Gas and Electric, aka: [PG&E], domain: pge.com }
+  - { name: Con Edison, aka: [ConEd], domain: coned.com }
+  - { name: Sempra }
+  - { name: Dominion Energy, domain: dominionenergy.com }
+  - { name: Xcel Energy, domain: xcelenergy.com }
+  - { name: AGL Energy }
+  - { name: Origin Energy }
+  - { name: Cadent Gas }
+  - { name: Eversource, domain: eversource.com }
+  - { name: CenterPoint Energy }
+electric-utilities:
+  - { name: EDF, aka: [EDF Energy] }
+  - { name: Enel, domain: enel.com }
+  - { name: Iberdrola }
+  - { name: Duke Energy, domain: duke-energy.com }
+  - { name: NextEra Energy, aka: [NextEra, Florida Power & Light] }
+  - { name: Southern Company, domain: southernco.com }
+  - { name: Exelon, domain: exeloncorp.com }
+  - { name: American Electric Power, aka: [AEP], domain: aep.com }
+  - { name: Southern California Edison, domain: sce.com }
+  - { name: SSE, domain: sse.com }
+  - { name: ScottishPower }
+  - { name: Vattenfall, domain: vattenfall.com }
+  - { name: Hydro-Québec }
+  - { name: BC Hydro, domain: bchydro.com }
+  - { name: Hydro One }
+  - { name: TEPCO }
+  - { name: Eskom, domain: eskom.co.za }
+  - { name: Tennessee Valley Authority, aka: [TVA], domain: tva.gov }
+  - { name: TenneT }
+  - { name: Tata Power }
+  - { name: UK Power Networks }
+water-utilities:
+  - { name: Thames Water, domain: thameswater.co.uk }
+  - { name: Severn Trent }
+  - { name: United Utilities }
+  - { name: Anglian Water }
+  - { name: Scottish Water }
+  - { name: Yorkshire Water }
+  - { name: American Water, domain: amwater.com }
+  - { name: Sydney Water }
+  - { name: Sabesp }
+nuclear:
+  - { name: Westinghouse, domain: westinghouse.com }
+  - { name: Framatome, domain: framatome.com }
+  - { name: Orano }
+  - { name: Sellafield }
+  - { name: NuScale }
+  - { name: TerraPower, domain: terrapower.com }
+  - { name: Commonwealth Fusion Systems }
+  - { name: Urenco }
+ev-charging:
+  - { name: ChargePoint, domain: chargepoint.com }
+  - { name: EVgo, domain: evgo.com }
+  - { name: Electrify America }
+  - { name: Ionity }
+  - { name: Pod Point }
+  - { name: Fastned }
+climate-tech:
+  - { name: Climeworks, domain: climeworks.com }
+  - { name: Carbon Engineering }
+  - { name: LanzaTech, domain: lanzatech.com }
+  - { name: South Pole, domain: southpole.com }
+  - { name: Persefoni }
+  - { name: CarbonCure }
+  - { name: Sylvera }

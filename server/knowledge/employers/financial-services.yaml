@@ -1,0 +1,219 @@
+# Well-known employers in banking, payments and insurance, by industry.
+banking:
+  - { name: JPMorgan Chase, aka: [JPMorgan, JP Morgan, Chase, JPMC], domain: jpmorgan.com }
+  - { name: Bank of America, aka: [BofA], domain: bofa.com }
+  - { name: Wells Fargo, domain: wellsfargo.com }
+  - { name: Citi, aka: [Citigroup, Citibank], domain: citi.com }
+  - { name: U.S. Bank, aka: [US Bancorp], domain: usbank.com }
+  - { name: PNC, domain: pnc.com }
+  - { name: Truist, domain: truist.com }
+  - { name: Capital One, domain: capitalone.com }
+  - { name: Fifth Third, domain: 53.com }
+  - { name: KeyBank, domain: keybank.com }
+  - { name: Silicon Valley Bank, aka: [SVB], domain: svb.com }
+  - { name: BNY, aka: [BNY Mellon] }
+  - { name: HSBC, domain: hsbc.com }
+  - { name: Barclays, domain: barclays.com }
+  - { name: Lloyds Banking Group, aka: [Lloyds Bank], domain: lloydsbanking.com }
+  - { name: NatWest, aka: [Royal Bank of Scotland, RBS], domain: natwest.com }
+  - { name: Standard Chartered, domain: sc.com }
+  - { name: Nationwide Building Society, domain: nationwide.co.uk }
+  - { name: Santander, aka: [Banco Santander] }
+  - { name: BBVA, domain: bbva.com }
+  - { name: CaixaBank }
+  - { name: BNP Paribas, aka: [BNP], domain: bnpparibas.com }
+  - { name: Société Générale, aka: [SocGen], domain: socgen.com }
+  - { name: Crédit Agricole }
+  - { name: Deutsche Bank, domain: db.com }
+  - { name: Commerzbank, domain: commerzbank.com }
+  - { name: ING, domain: ing.com }
+  - { name: Rabobank }
+  - { name: ABN AMRO }
+  - { name: UBS, domain: ubs.com }
+  - { name: Credit Suisse }
+  - { name: UniCredit }
+  - { name: Intesa Sanpaolo, domain: intesasanpaolo.com }
+  - { name: Nordea, domain: nordea.com }
+  - { name: SEB }
+  - { name: Swedbank }
+  - { name: Danske Bank }
+  - { name: AIB, aka: [Allied Irish Banks], domain: aib.ie }
+  - { name: Royal Bank of Canada, aka: [RBC], domain: rbc.com }
+  - { name: TD Bank, aka: [TD, Toronto-Dominion], domain: td.com }
+  - { name: Scotiabank, domain: scotiabank.com }
+  - { name: BMO, aka: [Bank of Montreal], domain: bmo.com }
+  - { name: CIBC, domain: cibc.com }
+  - { name: Commonwealth Bank, aka: [CommBank, CBA], domain: cba.com.au }
+  - { name: Westpac, domain: westpac.com.au }
+  - { name: ANZ, domain: anz.com }
+  - { name: National Australia Bank, aka: [NAB], domain: nab.com.au }
+  - { name: DBS, domain: dbs.com }
+  - { name: OCBC, domain: ocbc.com }
+  - { name: MUFG, aka: [Mitsubishi UFJ] }
+  - { name: Mizuho }
+  - { name: SMBC }
+  - { name: ICBC }
+  - { name: HDFC Bank, aka: [HDFC], domain: hdfcbank.com }
+  - { name: ICICI Bank, aka: [ICICI], domain: icicibank.com }
+  - { name: State Bank of India, aka: [SBI] }
+  - { name: Itaú, aka: [Itaú Unibanco] }
+  - { name: Bradesco }
+  - { name: Standard Bank }
+  - { name: Absa }
+  - { name: Ecobank, domain: ecobank.com }
+  - { name: Emirates NBD, domain: emiratesnbd.com }
+  - { name: Maybank }
+credit-unions:
+  - { name: Navy Federal Credit Union, aka: [Navy Federal], domain: navyfederal.org }
+  - { name: PenFed }
+  - { name: BECU, domain: becu.org }
+  - { name: Vancity, domain: vancity.com }
+  - { name: Desjardins, domain: desjardins.com }
+investment-banking:
+  - { name: Goldman Sachs, aka: [Goldman], domain: gs.com }
+  - { name: Morgan Stanley, domain: morganstanley.com }
+  - { name: Lazard, domain: lazard.com }
+  - { name: Evercore, domain: evercore.com }
+  - { name: Jefferies, domain: jefferies.com }
+  - { name: Rothschild & Co, aka: [Rothschild], domain: rothschildandco.com }
+  - { name: Moelis, domain: moelis.com }
+  - { name: Houlihan Lokey, domain: hl.com }
+  - { name: Piper Sandler, domain: psc.com }
+  - { name: William Blair, domain: williamblair.com }
+  - { name: Nomura, domain: nomura.com }
+  - { name: Macquarie, domain: macquarie.com }
+  - { name: Centerview Partners, aka: [Centerview] }
+  - { name: PJT Partners }
+  - { name: Stifel, domain: stifel.com }
+  - { name: Lincoln International }
+lending:
+  - { name: Ally Financial, domain: ally.com }
+  - { name: Synchrony, domain: syf.com }
+  - { name: LendingClub, domain: lendingclub.com }
+  - { name: Funding Circle, domain: fundingcircle.com }
+  - { name: Bajaj Finance }
+  - { name: Sallie Mae }
+  - { name: OneMain Financial }
+  - { name: iwoca }
+  - { name: Upstart, domain: upstart.com }
+mortgages:
+  - { name: Rocket Mortgage, aka: [Quicken Loans], domain: rocketmortgage.com }
+  - { name: Fannie Mae, domain: fanniemae.com }
+  - { name: Freddie Mac, domain: freddiemac.com }
+  - { name: United Wholesale Mortgage, aka: [UWM], domain: uwm.com }
+  - { name: loanDepot, domain: loandepot.com }
+  - { name: PennyMac }
+  - { name: Guaranteed Rate }
+fintech:
+  - { name: Revolut, domain: revolut.com }
+  - { name: Monzo, domain: monzo.com }
+  - { name: N26, domain: n26.com }
+  - { name: Nubank, domain: nubank.com.br }
+  - { name: Chime, domain: chime.com }
+  - { name: Plaid, domain: plaid.com }
+  - { name: Robinhood, domain: robinhood.com }
+  - { name: SoFi }
+  - { name: Brex, domain: brex.com }
+  - { name: Ramp, domain: ramp.com }
+  - { name: Klarna, domain: klarna.com }
+  - { name: Affirm, domain: affirm.com }
+  - { name: Starling Bank, domain: starlingbank.com }
+  - { name: Carta, domain: carta.com }
+  - { name: Wealthsimple, domain: wealthsimple.com }
+  - { name: Ant Group, aka: [Alipay] }
+  - { name: FIS, domain: fisglobal.com }
+  - { name: Zerodha, domain: zerodha.com }
+  - { name: Qonto }
+payments:
+  - { name: Stripe, domain: stripe.com }
+  - { name: Block, aka: [Square, Cash App], domain: block.xyz }
+  - { name: PayPal, aka: [Venmo], domain: paypal.com }
+  - { name: Visa, domain: visa.com }
+  - { name: Mastercard, domain: mastercard.com }
+  - { name: American Express, aka: [Amex], domain: aexp.com }
+  - { name: Adyen, domain: adyen.com }
+  - { name: Wise, aka: [TransferWise], domain: wise.com }
+  - { name: Checkout.com, domain: checkout.com }
+  - { name: Worldpay, domain: worldpay.com }
+  - { name: Fiserv, domain: fiserv.com }
+  - { name: Western Union }
+  - { name: Razorpay, domain: razorpay.com }
+  - { name: Paytm, domain: paytm.com }
+  - { name: Flutterwave }
+  - { name: Airwallex, domain: airwallex.com }
+  - { name: GoCardless, domain: gocardless.com }
+  - { name: Marqeta, domain: marqeta.com }
+  - { name: SumUp, domain: sumup.com }
+  - { name: PhonePe, domain: phonepe.com }
+insurtech:
+  - { name: Lemonade, domain: lemonade.com }
+  - { name: Guidewire, domain: guidewire.com }
+  - { name: Root Insurance }
+  - { name: Hippo Insurance }
+  - { name: wefox }
+  - { name: Policybazaar }
+  - { name: Next Insurance }
+insurance:
+  - { name: Allianz }
+  - { name: AXA }
+  - { name: Zurich Insurance, aka: [Zurich], domain: zurich.com }
+  - { name: Generali, domain: generali.com }
+  - { name: Aviva, domain: aviva.com }
+  - { name: AIG, domain: aig.com }
+  - { name: Chubb, domain: chubb.com }
+  - { name: State Farm, domain: statefarm.com }
+  - { name: Allstate, domain: allstate.com }
+  - { name: Progressive, domain: progressive.com }
+  - { name: GEICO, domain: geico.com }
+  - { name: Liberty Mutual, domain: libertymutual.com }
+  - { name: Travelers, domain: travelers.com }
+  - { name: The Hartford, domain: thehartford.com }
+  - { name: MetLife, domain: metlife.com }
+  - { name: Prudential, aka: [Prudential Financial] }
+  - { name: New York Life, domain: newyorklife.com }
+  - { name: Northwestern Mutual }
+  - { name: MassMutual, domain: massmutual.com }
+  - { name: USAA, domain: usaa.com }
+  - { name: Aflac, domain: aflac.com }
+  - { name: Manulife, domain: manulife.com }
+  - { name: Sun Life, domain: sunlife.com }
+  - { name: Legal & General, aka: [L&G] }
+  - { name: Lloyd's of London, domain: lloyds.com }
+  - { name: Hiscox, domain: hiscox.com }
+  - { name: QBE, domain: qbe.com }
+  - { name: Tokio Marine }
+  - { name: Ping An }
+  - { name: AIA Group }
+  - { name: Mapfre }
+  - { name: Old Mutual }
+  - { name: Suncorp }
+  - { name: Farmers Insurance }
+insurance-brokers:
+  - { name: Marsh, aka: [Marsh McLennan], domain: marsh.com }
+  - { name: Aon, domain: aon.com }
+  - { name: WTW, aka: [Willis Towers Watson], domain: wtwco.com }
+  - { name: Gallagher, aka: [Arthur J. Gallagher], domain: ajg.com }
+  - { name: Lockton, domain: lockton.com }
+  - { name: Howden }
+  - { name: Hub International, domain: hubinternational.com }
+  - { name: Brown & Brown }
+  - { name: Acrisure, domain: acrisure.com }
+health-insurance:
+  - { name: UnitedHealth Group, aka: [UnitedHealthcare, UnitedHealth], domain: uhc.com }
+  - { name: Elevance Health, aka: [Anthem], domain: elevancehealth.com }
+  - { name: Cigna, domain: cigna.com }
+  - { name: Aetna, domain: aetna.com }
+  - { name: Humana, domain: humana.com }
+  - { name: Centene, domain: centene.com }
+  - { name: Molina Healthcare, domain: molinahealthcare.com }
+  - { name: Bupa, domain: bupa.com }
+  - { name: Medibank, domain: medibank.com.au }
+  - { name: Oscar Health, domain: hioscar.com }
+  - { name: Highmark }
+reinsurance:
+  - { name: Munich Re, domain: munichre.com }
+  - { name: Swiss Re, domain: swissre.com }
+  - { name: Hannover Re, domain: hannover-re.com }
+  - { name: SCOR, domain: scor.com }
+  - { name: Gen Re, domain: genre.com }
+  - { name: RenaissanceRe }

@@ -1,0 +1,134 @@
+# Well-known employers in food and drink, by industry.
+food-drink:
+  - { name: PepsiCo, aka: [Pepsi], domain: pepsico.com }
+  - { name: Nestlé, domain: nestle.com }
+food-manufacturing:
+  - { name: Mondelēz, aka: [Mondelez International, Cadbury], domain: mdlz.com }
+  - { name: Kraft Heinz, aka: [Kraft, Heinz], domain: kraftheinz.com }
+  - { name: Mars, aka: [Mars Wrigley], domain: effem.com }
+  - { name: General Mills, domain: genmills.com }
+  - { name: Kellanova, aka: [Kellogg's] }
+  - { name: Conagra, aka: [Conagra Brands], domain: conagra.com }
+  - { name: Campbell's, aka: [Campbell Soup] }
+  - { name: Hershey, domain: hersheys.com }
+  - { name: Ferrero, domain: ferrero.com }
+  - { name: Lindt }
+  - { name: Barilla, domain: barilla.com }
+  - { name: McCain Foods, aka: [McCain] }
+  - { name: McCormick, domain: mccormick.com }
+  - { name: J.M. Smucker, aka: [Smucker's] }
+  - { name: Associated British Foods }
+  - { name: Kerry Group, domain: kerry.com }
+  - { name: Barry Callebaut }
+  - { name: Frito-Lay }
+  - { name: Beyond Meat }
+  - { name: Impossible Foods, domain: impossiblefoods.com }
+  - { name: Greencore }
+  - { name: Ingredion, domain: ingredion.com }
+  - { name: Tate & Lyle }
+  - { name: Ajinomoto }
+  - { name: Britannia Industries }
+  - { name: Dr. Oetker }
+bakeries:
+  - { name: Grupo Bimbo, aka: [Bimbo], domain: grupobimbo.com }
+  - { name: Warburtons }
+  - { name: Flowers Foods }
+  - { name: Greggs, domain: greggs.co.uk }
+  - { name: Aryzta }
+  - { name: Gail's }
+meat-processing:
+  - { name: Tyson Foods, aka: [Tyson], domain: tyson.com }
+  - { name: JBS }
+  - { name: Smithfield Foods, domain: smithfield.com }
+  - { name: Hormel, aka: [Hormel Foods], domain: hormel.com }
+  - { name: Perdue Farms, aka: [Perdue] }
+  - { name: Danish Crown }
+  - { name: Cranswick }
+  - { name: BRF }
+  - { name: Maple Leaf Foods }
+  - { name: Pilgrim's Pride }
+dairy-processing:
+  - { name: Danone, domain: danone.com }
+  - { name: Lactalis }
+  - { name: Fonterra, domain: fonterra.com }
+  - { name: Arla Foods, aka: [Arla], domain: arlafoods.com }
+  - { name: FrieslandCampina, domain: frieslandcampina.com }
+  - { name: Saputo, domain: saputo.com }
+  - { name: Dairy Farmers of America, domain: dfamilk.com }
+  - { name: Land O'Lakes, domain: landolakes.com }
+  - { name: Chobani, domain: chobani.com }
+  - { name: Amul }
+  - { name: Tillamook }
+  - { name: Ben & Jerry's }
+beverages:
+  - { name: Coca-Cola, aka: [The Coca-Cola Company, Coke], domain: coca-cola.com }
+  - { name: Keurig Dr Pepper, domain: kdrp.com }
+  - { name: Red Bull, domain: redbull.com }
+  - { name: Monster Beverage, aka: [Monster Energy] }
+  - { name: Suntory }
+  - { name: Britvic }
+  - { name: Constellation Brands, domain: cbrands.com }
+  - { name: Oatly, domain: oatly.com }
+  - { name: Fever-Tree }
+  - { name: Innocent Drinks }
+  - { name: Liquid Death }
+wineries:
+  - { name: E. & J. Gallo, aka: [Gallo], domain: ejgallo.com }
+  - { name: Treasury Wine Estates, aka: [Penfolds] }
+  - { name: Concha y Toro }
+  - { name: Jackson Family Wines }
+  - { name: Moët & Chandon }
+  - { name: Antinori }
+  - { name: Familia Torres }
+breweries:
+  - { name: AB InBev, aka: [Anheuser-Busch, Anheuser-Busch InBev], domain: ab-inbev.com }
+  - { name: Heineken, domain: heineken.com }
+  - { name: Carlsberg }
+  - { name: Molson Coors, domain: molsoncoors.com }
+  - { name: Asahi Breweries }
+  - { name: Boston Beer Company }
+  - { name: BrewDog, domain: brewdog.com }
+  - { name: Sierra Nevada Brewing }
+  - { name: Ambev }
+distilleries:
+  - { name: Diageo, domain: diageo.com }
+  - { name: Pernod Ricard, domain: pernod-ricard.com }
+  - { name: Bacardi, domain: bacardi.com }
+  - { name: Brown-Forman, domain: b-f.com }
+  - { name: Campari, domain: campari.com }
+  - { name: William Grant & Sons }
+  - { name: Rémy Cointreau }
+  - { name: Edrington }
+  - { name: Sazerac }
+coffee-tea:
+  - { name: JDE Peet's }
+  - { name: Lavazza, domain: lavazza.com }
+  - { name: illy, aka: [illycaffè] }
+  - { name: Nespresso }
+  - { name: Twinings }
+  - { name: Tchibo }
+food-distribution:
+  - { name: Sysco, domain: sysco.com }
+  - { name: US Foods, domain: usfoods.com }
+  - { name: Performance Food Group, domain: pfgc.com }
+  - { name: Gordon Food Service, domain: gfs.com }
+  - { name: United Natural Foods, aka: [UNFI], domain: unfi.com }
+  - { name: KeHE, domain: kehe.com }
+  - { name: C&S Wholesale Grocers }
+  - { name: McLane }
+  - { name: Bidfood }
+  - { name: Brakes }
+  - { name: Booker }
+  - { name: Metcash }
+  - { name: The Chefs' Warehouse }
+  - { name: Metro AG }
+  - { name: Baldor }
+drinks-distribution:
+  - { name: Southern Glazer's, aka: [Southern Glazer's Wine & Spirits], domain: sgws.com }
+  - { name: Republic National Distributing Company, aka: [RNDC] }
+  - { name: Breakthru Beverage }
+  - { name: Reyes Beverage Group }
+  - { name: Matthew Clark }
+  - { name: Berry Bros. & Rudd }
+  - { name: Bibendum }
+  - { name: Skurnik Wines }

@@ -1,0 +1,213 @@
+# Well-known employers in healthcare, by industry.
+healthcare:
+  - { name: Optum, domain: optum.com }
+  - { name: Fresenius }
+hospitals:
+  - { name: HCA Healthcare, aka: [HCA], domain: hcahealthcare.com }
+  - { name: Mayo Clinic, domain: mayo.edu }
+  - { name: Cleveland Clinic, domain: ccf.org }
+  - { name: Kaiser Permanente, aka: [Kaiser], domain: kp.org }
+  - { name: Johns Hopkins Medicine, aka: [Johns Hopkins Hospital], domain: jhmi.edu }
+  - { name: Mass General Brigham, aka: [Massachusetts General Hospital, Mass General, MGH], domain: mgb.org }
+  - { name: CommonSpirit Health, aka: [CommonSpirit], domain: commonspirit.org }
+  - { name: Ascension, domain: ascension.org }
+  - { name: Providence Health, aka: [Providence Health & Services], domain: providence.org }
+  - { name: Tenet Healthcare, domain: tenethealth.com }
+  - { name: Trinity Health, domain: trinity-health.org }
+  - { name: AdventHealth, domain: adventhealth.com }
+  - { name: Advocate Health }
+  - { name: Atrium Health }
+  - { name: UPMC, domain: upmc.edu }
+  - { name: Northwell Health, aka: [Northwell], domain: northwell.edu }
+  - { name: Mount Sinai, aka: [Mount Sinai Health System], domain: mountsinai.org }
+  - { name: NYU Langone, aka: [NYU Langone Health], domain: nyulangone.org }
+  - { name: NewYork-Presbyterian, aka: [New York Presbyterian], domain: nyp.org }
+  - { name: Cedars-Sinai, domain: cshs.org }
+  - { name: Stanford Health Care, domain: stanfordhealthcare.org }
+  - { name: Sutter Health, domain: sutterhealth.org }
+  - { name: Intermountain Health, aka: [Intermountain Healthcare] }
+  - { name: Banner Health, domain: bannerhealth.com }
+  - { name: Geisinger, domain: geisinger.edu }
+  - { name: Baylor Scott & White, domain: bswhealth.org }
+  - { name: Houston Methodist, domain: houstonmethodist.org }
+  - { name: MD Anderson, domain: mdanderson.org }
+  - { name: Memorial Sloan Kettering, aka: [MSKCC], domain: mskcc.org }
+  - { name: Dana-Farber }
+  - { name: Penn Medicine }
+  - { name: Northwestern Medicine, domain: nm.org }
+  - { name: UCLA Health }
+  - { name: UCSF Health }
+  - { name: Duke Health }
+  - { name: Ochsner Health, aka: [Ochsner], domain: ochsner.org }
+  - { name: Novant Health }
+  - { name: Sanford Health }
+  - { name: Henry Ford Health }
+  - { name: Veterans Health Administration }
+  - { name: Guy's and St Thomas' }
+  - { name: Barts Health }
+  - { name: Great Ormond Street Hospital, aka: [GOSH] }
+  - { name: Spire Healthcare }
+  - { name: Nuffield Health }
+  - { name: Health Service Executive }
+  - { name: Charité, domain: charite.de }
+  - { name: Helios Kliniken }
+  - { name: Asklepios }
+  - { name: AP-HP, domain: aphp.fr }
+  - { name: Ramsay Health Care }
+  - { name: Alberta Health Services }
+  - { name: University Health Network, domain: uhn.ca }
+  - { name: Apollo Hospitals }
+  - { name: Fortis Healthcare }
+  - { name: Max Healthcare }
+  - { name: IHH Healthcare }
+  - { name: SingHealth }
+  - { name: Netcare }
+  - { name: Mediclinic }
+  - { name: Rede D'Or }
+clinics:
+  - { name: DaVita, domain: davita.com }
+  - { name: Fresenius Medical Care }
+  - { name: Concentra, domain: concentra.com }
+  - { name: CityMD }
+  - { name: Planned Parenthood }
+  - { name: Amplifon }
+primary-care:
+  - { name: One Medical, domain: onemedical.com }
+  - { name: Oak Street Health }
+  - { name: VillageMD }
+  - { name: ChenMed }
+dental:
+  - { name: Aspen Dental, domain: aspendental.com }
+  - { name: Heartland Dental }
+  - { name: Pacific Dental Services, aka: [PDS Health] }
+  - { name: mydentist }
+  - { name: Dentalcorp }
+physiotherapy:
+  - { name: ATI Physical Therapy }
+  - { name: Athletico, domain: athletico.com }
+  - { name: Select Physical Therapy }
+optometry:
+  - { name: Specsavers, domain: specsavers.com }
+  - { name: LensCrafters }
+  - { name: Vision Express }
+  - { name: MyEyeDr }
+  - { name: Fielmann }
+fertility:
+  - { name: Kindbody }
+  - { name: IVI RMA }
+  - { name: Virtus Health }
+  - { name: Shady Grove Fertility }
+mental-health:
+  - { name: Acadia Healthcare }
+  - { name: LifeStance Health, aka: [LifeStance] }
+  - { name: Lyra Health, domain: lyrahealth.com }
+  - { name: Talkspace }
+  - { name: BetterHelp }
+  - { name: Priory Group }
+  - { name: Spring Health }
+  - { name: Hazelden Betty Ford }
+senior-care:
+  - { name: Brookdale, aka: [Brookdale Senior Living], domain: brookdale.com }
+  - { name: Sunrise Senior Living }
+  - { name: Atria Senior Living }
+  - { name: Genesis HealthCare }
+  - { name: HC-One }
+  - { name: Barchester, aka: [Barchester Healthcare] }
+  - { name: Care UK }
+  - { name: Clariane, aka: [Korian] }
+  - { name: Ryman Healthcare }
+  - { name: Extendicare }
+home-care:
+  - { name: Home Instead }
+  - { name: Bayada, domain: bayada.com }
+  - { name: Amedisys, domain: amedisys.com }
+  - { name: Visiting Angels }
+  - { name: Right at Home }
+  - { name: Comfort Keepers }
+  - { name: Buurtzorg }
+  - { name: VITAS Healthcare }
+ambulance-services:
+  - { name: American Medical Response }
+  - { name: Falck }
+  - { name: St John Ambulance }
+pharmacies:
+  - { name: CVS Health, aka: [CVS], domain: cvshealth.com }
+  - { name: Walgreens, domain: walgreens.com }
+  - { name: Boots, aka: [Boots UK] }
+  - { name: Rite Aid }
+  - { name: Shoppers Drug Mart }
+  - { name: Chemist Warehouse }
+  - { name: Superdrug }
+diagnostics:
+  - { name: Quest Diagnostics, domain: questdiagnostics.com }
+  - { name: Labcorp, domain: labcorp.com }
+  - { name: Roche Diagnostics }
+  - { name: Exact Sciences, domain: exactsciences.com }
+  - { name: bioMérieux, domain: biomerieux.com }
+  - { name: Sonic Healthcare }
+  - { name: Synlab }
+  - { name: Natera, domain: natera.com }
+  - { name: Guardant Health }
+  - { name: Hologic, domain: hologic.com }
+health-tech:
+  - { name: Epic Systems, domain: epic.com }
+  - { name: Oracle Health, aka: [Cerner] }
+  - { name: athenahealth, domain: athenahealth.com }
+  - { name: Teladoc, aka: [Teladoc Health] }
+  - { name: Veeva, aka: [Veeva Systems], domain: veeva.com }
+  - { name: Doctolib, domain: doctolib.com }
+  - { name: Zocdoc, domain: zocdoc.com }
+  - { name: Flatiron Health, domain: flatiron.com }
+  - { name: Hinge Health, domain: hingehealth.com }
+  - { name: Doximity, domain: doximity.com }
+  - { name: Hims & Hers }
+  - { name: Omada Health }
+  - { name: Practo }
+  - { name: Maven Clinic }
+medical-devices:
+  - { name: Medtronic, domain: medtronic.com }
+  - { name: Abbott, aka: [Abbott Laboratories], domain: abbott.com }
+  - { name: Stryker, domain: stryker.com }
+  - { name: Boston Scientific, domain: bsci.com }
+  - { name: Becton Dickinson, aka: [BD], domain: bd.com }
+  - { name: Siemens Healthineers, domain: siemens-healthineers.com }
+  - { name: GE HealthCare, domain: gehealthcare.com }
+  - { name: Philips, domain: philips.com }
+  - { name: Intuitive Surgical, domain: intusurg.com }
+  - { name: Edwards Lifesciences, domain: edwards.com }
+  - { name: Zimmer Biomet, domain: zimmerbiomet.com }
+  - { name: Smith & Nephew, aka: [Smith+Nephew], domain: smith-nephew.com }
+  - { name: Baxter, domain: baxter.com }
+  - { name: Dexcom, domain: dexcom.com }
+  - { name: ResMed, domain: resmed.com }
+  - { name: Cochlear, domain: cochlear.com }
+  - { name: B. Braun, domain: bbraun.com }
+  - { name: Coloplast, domain: coloplast.com }
+  - { name: Align Technology }
+  - { name: Dentsply Sirona }
+  - { name: Alcon, domain: alcon.com }
+medical-supplies:
+  - { name: McKesson, domain: mckesson.com }
+  - { name: Cardinal Health, domain: cardinalhealth.com }
+  - { name: Cencora, aka: [AmerisourceBergen] }
+  - { name: Medline, domain: medline.com }
+  - { name: Henry Schein, domain: henryschein.com }
+  - { name: Owens & Minor }
+  - { name: Patterson Companies, aka: [Patterson Dental] }
+  - { name: Vizient }
+  - { name: NHS Supply Chain }
+veterinary:
+  - { name: Banfield, aka: [Banfield Pet Hospital], domain: banfield.com }
+  - { name: VCA Animal Hospitals, aka: [VCA] }
+  - { name: IVC Evidensia }
+  - { name: BluePearl }
+  - { name: Medivet }
+  - { name: Vets4Pets }
+  - { name: AniCura }
+public-health:
+  - { name: Centers for Disease Control and Prevention, aka: [CDC], domain: cdc.gov }
+  - { name: World Health Organization, aka: [WHO], domain: who.int }
+  - { name: UK Health Security Agency, aka: [UKHSA] }
+  - { name: NHS England }
+  - { name: Robert Koch Institute }
+  - { name: Gavi, domain: gavi.org }

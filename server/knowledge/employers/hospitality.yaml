@@ -1,0 +1,153 @@
+# Well-known employers in hospitality, by industry.
+hotels:
+  - { name: Marriott, aka: [Marriott International], domain: marriott.com }
+  - { name: Hilton, domain: hilton.com }
+  - { name: Hyatt, domain: hyatt.com }
+  - { name: IHG, aka: [InterContinental, IHG Hotels & Resorts], domain: ihg.com }
+  - { name: Accor, domain: accor.com }
+  - { name: Four Seasons, domain: fourseasons.com }
+  - { name: Wyndham, domain: wyndham.com }
+  - { name: Choice Hotels }
+  - { name: Best Western }
+  - { name: Radisson }
+  - { name: The Ritz-Carlton, domain: ritzcarlton.com }
+  - { name: Sheraton }
+  - { name: Westin }
+  - { name: Fairmont, domain: fairmont.com }
+  - { name: Sofitel }
+  - { name: Novotel }
+  - { name: Kimpton }
+  - { name: Holiday Inn }
+  - { name: Mandarin Oriental, domain: mohg.com }
+  - { name: Shangri-La, domain: shangri-la.com }
+  - { name: Rosewood Hotels }
+  - { name: Premier Inn, aka: [Whitbread] }
+  - { name: Travelodge }
+  - { name: Taj Hotels, aka: [IHCL] }
+  - { name: Meliá }
+  - { name: Jumeirah }
+  - { name: Kempinski }
+  - { name: Club Med }
+  - { name: OYO }
+  - { name: Aimbridge Hospitality }
+  - { name: Center Parcs }
+restaurants:
+  - { name: McDonald's }
+  - { name: Yum! Brands }
+  - { name: KFC }
+  - { name: Taco Bell }
+  - { name: Pizza Hut }
+  - { name: Burger King }
+  - { name: Restaurant Brands International }
+  - { name: Wendy's, domain: wendys.com }
+  - { name: Subway }
+  - { name: Domino's, aka: [Domino's Pizza] }
+  - { name: Chipotle, domain: chipotle.com }
+  - { name: Chick-fil-A }
+  - { name: Darden, aka: [Darden Restaurants, Olive Garden], domain: darden.com }
+  - { name: Panera Bread, aka: [Panera] }
+  - { name: Sweetgreen, domain: sweetgreen.com }
+  - { name: Shake Shack, domain: shakeshack.com }
+  - { name: Five Guys }
+  - { name: Nando's }
+  - { name: Wagamama }
+  - { name: Jollibee }
+  - { name: The Cheesecake Factory }
+  - { name: Union Square Hospitality Group }
+  - { name: Dishoom }
+  - { name: Nobu }
+cafes:
+  - { name: Starbucks, domain: starbucks.com }
+  - { name: Costa Coffee }
+  - { name: Pret A Manger, aka: [Pret], domain: pret.com }
+  - { name: Dunkin' }
+  - { name: Tim Hortons }
+  - { name: Caffè Nero }
+  - { name: Blue Bottle Coffee }
+  - { name: Dutch Bros }
+bars:
+  - { name: JD Wetherspoon, aka: [Wetherspoon] }
+  - { name: Greene King }
+  - { name: Mitchells & Butlers }
+  - { name: Stonegate Group }
+catering:
+  - { name: Compass Group }
+  - { name: Sodexo, domain: sodexo.com }
+  - { name: Aramark, domain: aramark.com }
+  - { name: Elior }
+  - { name: Delaware North }
+  - { name: BaxterStorey }
+  - { name: Gategroup }
+  - { name: Chartwells }
+  - { name: Eurest }
+  - { name: Bon Appétit Management Company }
+travel:
+  - { name: Airbnb, domain: airbnb.com }
+  - { name: Booking.com, aka: [Booking Holdings], domain: booking.com }
+  - { name: Expedia, domain: expediagroup.com }
+  - { name: Tripadvisor, domain: tripadvisor.com }
+  - { name: Trip.com }
+  - { name: Skyscanner, domain: skyscanner.net }
+  - { name: Amadeus, domain: amadeus.com }
+  - { name: Sabre, domain: sabre.com }
+  - { name: Flight Centre }
+  - { name: Amex GBT, aka: [American Express Global Business Travel] }
+  - { name: Navan }
+  - { name: MakeMyTrip }
+  - { name: GetYourGuide, domain: getyourguide.com }
+  - { name: Agoda, domain: agoda.com }
+tour-operators:
+  - { name: TUI }
+  - { name: Intrepid Travel }
+  - { name: G Adventures }
+  - { name: Abercrombie & Kent }
+  - { name: Jet2holidays }
+  - { name: Contiki }
+cruises:
+  - { name: Carnival Cruise Line, aka: [Carnival Corporation], domain: carnival.com }
+  - { name: Royal Caribbean, domain: rccl.com }
+  - { name: Norwegian Cruise Line, domain: ncl.com }
+  - { name: MSC Cruises }
+  - { name: Viking Cruises }
+  - { name: Cunard }
+  - { name: Hurtigruten }
+events:
+  - { name: Live Nation, domain: livenation.com }
+  - { name: Informa, domain: informa.com }
+  - { name: RX Global, aka: [Reed Exhibitions] }
+  - { name: Eventbrite, domain: eventbrite.com }
+  - { name: Ticketmaster }
+  - { name: Cvent, domain: cvent.com }
+  - { name: Messe Frankfurt }
+  - { name: AEG Presents }
+  - { name: Clarion Events }
+  - { name: Web Summit }
+venues:
+  - { name: Madison Square Garden }
+  - { name: ASM Global }
+  - { name: ExCeL London }
+  - { name: Royal Albert Hall }
+  - { name: Javits Center }
+weddings:
+  - { name: The Knot, aka: [The Knot Worldwide] }
+  - { name: Zola }
+  - { name: David's Bridal }
+attractions:
+  - { name: Merlin Entertainments }
+  - { name: Six Flags }
+  - { name: Walt Disney World, aka: [Disneyland, Disney Parks] }
+  - { name: Universal Orlando }
+  - { name: SeaWorld }
+  - { name: Vail Resorts, domain: vailresorts.com }
+  - { name: Legoland }
+  - { name: Europa-Park }
+casinos:
+  - { name: MGM Resorts, domain: mgmresorts.com }
+  - { name: Caesars Entertainment, aka: [Caesars], domain: caesars.com }
+  - { name: Wynn Resorts }
+  - { name: Las Vegas Sands }
+  - { name: Flutter Entertainment }
+  - { name: DraftKings, domain: draftkings.com }
+  - { name: FanDuel, domain: fanduel.com }
+  - { name: bet365 }
+  - { name: Entain }

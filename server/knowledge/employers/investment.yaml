@@ -1,0 +1,251 @@
+# Well-known employers in investing and markets, by industry.
+investment:
+  - { name: Berkshire Hathaway }
+  - { name: Brookfield, domain: brookfield.com }
+  - { name: Prosus }
+  - { name: Investor AB }
+  - { name: Exor }
+venture-capital:
+  - { name: Sequoia Capital, aka: [Sequoia], domain: sequoiacap.com }
+  - { name: Andreessen Horowitz, aka: [a16z], domain: a16z.com }
+  - { name: Accel, domain: accel.com }
+  - { name: Benchmark, aka: [Benchmark Capital], domain: benchmark.com }
+  - { name: Kleiner Perkins, aka: [KPCB], domain: kleinerperkins.com }
+  - { name: Greylock, domain: greylock.com }
+  - { name: Lightspeed Venture Partners, domain: lsvp.com }
+  - { name: Bessemer Venture Partners, aka: [Bessemer, BVP], domain: bvp.com }
+  - { name: Index Ventures, domain: indexventures.com }
+  - { name: General Catalyst, domain: generalcatalyst.com }
+  - { name: Founders Fund, domain: foundersfund.com }
+  - { name: Khosla Ventures, domain: khoslaventures.com }
+  - { name: New Enterprise Associates, aka: [NEA], domain: nea.com }
+  - { name: First Round Capital, aka: [First Round], domain: firstround.com }
+  - { name: Union Square Ventures, aka: [USV], domain: usv.com }
+  - { name: GV, aka: [Google Ventures], domain: gv.com }
+  - { name: Insight Partners, domain: insightpartners.com }
+  - { name: Battery Ventures, domain: battery.com }
+  - { name: IVP, aka: [Institutional Venture Partners], domain: ivp.com }
+  - { name: Redpoint, domain: redpoint.com }
+  - { name: Spark Capital, domain: sparkcapital.com }
+  - { name: Thrive Capital, domain: thrivecap.com }
+  - { name: Lux Capital, domain: luxcapital.com }
+  - { name: Menlo Ventures, domain: menlovc.com }
+  - { name: Felicis, domain: felicis.com }
+  - { name: Initialized Capital, aka: [Initialized] }
+  - { name: Ribbit Capital }
+  - { name: QED Investors, domain: qedinvestors.com }
+  - { name: Tiger Global }
+  - { name: Norwest Venture Partners, aka: [Norwest], domain: nvp.com }
+  - { name: CRV, aka: [Charles River Ventures], domain: crv.com }
+  - { name: "8VC", domain: 8vc.com }
+  - { name: DCVC, domain: dcvc.com }
+  - { name: Floodgate }
+  - { name: Forerunner Ventures }
+  - { name: Emergence Capital, domain: emcap.com }
+  - { name: Balderton Capital, aka: [Balderton], domain: balderton.com }
+  - { name: Atomico, domain: atomico.com }
+  - { name: Northzone, domain: northzone.com }
+  - { name: Creandum, domain: creandum.com }
+  - { name: Seedcamp, domain: seedcamp.com }
+  - { name: LocalGlobe }
+  - { name: Octopus Ventures, domain: octopusventures.com }
+  - { name: Earlybird, domain: earlybird.com }
+  - { name: HV Capital }
+  - { name: Point Nine }
+  - { name: Partech }
+  - { name: Speedinvest, domain: speedinvest.com }
+  - { name: Lakestar, domain: lakestar.com }
+  - { name: Peak XV Partners, aka: [Peak XV], domain: peakxv.com }
+  - { name: Blume Ventures }
+  - { name: Blackbird Ventures, aka: [Blackbird] }
+  - { name: AirTree }
+  - { name: Square Peg }
+  - { name: Kaszek, domain: kaszek.com }
+  - { name: SoftBank Vision Fund }
+  - { name: Breakthrough Energy Ventures }
+  - { name: Lowercarbon Capital, aka: [Lowercarbon] }
+  - { name: ARCH Venture Partners, domain: archventure.com }
+  - { name: Flagship Pioneering, domain: flagshippioneering.com }
+  - { name: Third Rock Ventures }
+  - { name: OrbiMed, domain: orbimed.com }
+  - { name: Sofinnova Partners, aka: [Sofinnova] }
+  - { name: Salesforce Ventures }
+  - { name: Intel Capital }
+  - { name: M12 }
+  - { name: Bain Capital Ventures }
+  - { name: High-Tech Gründerfonds, aka: [HTGF], domain: htgf.de }
+angel-groups:
+  - { name: Tech Coast Angels }
+  - { name: Golden Seeds }
+  - { name: Keiretsu Forum }
+  - { name: New York Angels }
+  - { name: Band of Angels }
+  - { name: Cambridge Angels }
+  - { name: Indian Angel Network }
+  - { name: Sydney Angels }
+accelerators:
+  - { name: Y Combinator, aka: [YC], domain: ycombinator.com }
+  - { name: Techstars, domain: techstars.com }
+  - { name: "500 Global", aka: ["500 Startups"], domain: 500.co }
+  - { name: Antler, domain: antler.co }
+  - { name: Entrepreneur First, domain: joinef.com }
+  - { name: Plug and Play, aka: [Plug and Play Tech Center] }
+  - { name: MassChallenge, domain: masschallenge.org }
+  - { name: Startupbootcamp }
+  - { name: SOSV, domain: sosv.com }
+  - { name: Station F }
+  - { name: Founders Factory }
+  - { name: Startmate }
+private-equity:
+  - { name: Blackstone, domain: blackstone.com }
+  - { name: KKR, aka: [Kohlberg Kravis Roberts], domain: kkr.com }
+  - { name: Carlyle, aka: [The Carlyle Group], domain: carlyle.com }
+  - { name: Apollo Global Management, domain: apollo.com }
+  - { name: TPG, domain: tpg.com }
+  - { name: Bain Capital, domain: baincapital.com }
+  - { name: Warburg Pincus, domain: warburgpincus.com }
+  - { name: Advent International, domain: adventinternational.com }
+  - { name: CVC Capital Partners, domain: cvc.com }
+  - { name: EQT, domain: eqtpartners.com }
+  - { name: Permira, domain: permira.com }
+  - { name: Apax, aka: [Apax Partners], domain: apax.com }
+  - { name: Cinven, domain: cinven.com }
+  - { name: Thoma Bravo, domain: thomabravo.com }
+  - { name: Vista Equity Partners, domain: vistaequitypartners.com }
+  - { name: Silver Lake, domain: silverlake.com }
+  - { name: Hellman & Friedman, domain: hf.com }
+  - { name: General Atlantic, domain: generalatlantic.com }
+  - { name: Summit Partners, domain: summitpartners.com }
+  - { name: TA Associates, domain: ta.com }
+  - { name: Ardian, domain: ardian.com }
+  - { name: Partners Group, domain: partnersgroup.com }
+  - { name: Bridgepoint }
+  - { name: "3i", domain: 3i.com }
+  - { name: Hg, aka: [HgCapital] }
+  - { name: L Catterton, domain: lcatterton.com }
+  - { name: Clayton Dubilier & Rice, aka: [CD&R] }
+  - { name: H.I.G. Capital }
+  - { name: Ares Management, domain: aresmgmt.com }
+  - { name: Nordic Capital }
+  - { name: The Riverside Company }
+  - { name: Audax }
+family-offices:
+  - { name: Cascade Investment }
+  - { name: Bezos Expeditions }
+  - { name: Walton Enterprises }
+  - { name: Willett Advisors }
+  - { name: Kirkbi }
+  - { name: Premji Invest }
+  - { name: Soros Fund Management }
+hedge-funds:
+  - { name: Bridgewater Associates, aka: [Bridgewater], domain: bwater.com }
+  - { name: Citadel, domain: citadel.com }
+  - { name: Millennium Management, domain: mlp.com }
+  - { name: Two Sigma, domain: twosigma.com }
+  - { name: D. E. Shaw, aka: [DE Shaw], domain: deshaw.com }
+  - { name: Point72, domain: point72.com }
+  - { name: Renaissance Technologies }
+  - { name: Man Group, domain: man.com }
+  - { name: Elliott Management }
+  - { name: Brevan Howard }
+  - { name: Marshall Wace }
+  - { name: AQR, domain: aqr.com }
+  - { name: Balyasny }
+asset-management:
+  - { name: BlackRock, domain: blackrock.com }
+  - { name: Vanguard, domain: vanguard.com }
+  - { name: Fidelity Investments, aka: [Fidelity], domain: fmr.com }
+  - { name: State Street, domain: statestreet.com }
+  - { name: PIMCO, domain: pimco.com }
+  - { name: T. Rowe Price, domain: troweprice.com }
+  - { name: Invesco, domain: invesco.com }
+  - { name: Franklin Templeton, domain: franklintempleton.com }
+  - { name: Wellington Management, domain: wellington.com }
+  - { name: Amundi, domain: amundi.com }
+  - { name: Schroders, domain: schroders.com }
+  - { name: abrdn, aka: [Aberdeen Investments] }
+  - { name: Baillie Gifford, domain: bailliegifford.com }
+  - { name: M&G }
+  - { name: Nuveen, domain: nuveen.com }
+  - { name: DWS }
+  - { name: AllianceBernstein }
+  - { name: Neuberger Berman, domain: nb.com }
+  - { name: Robeco }
+pension-funds:
+  - { name: CalPERS, domain: calpers.ca.gov }
+  - { name: CalSTRS, domain: calstrs.com }
+  - { name: CPP Investments, aka: [CPPIB], domain: cppib.com }
+  - { name: Ontario Teachers' Pension Plan, aka: [OTPP], domain: otpp.com }
+  - { name: CDPQ, domain: cdpq.com }
+  - { name: OMERS, domain: omers.com }
+  - { name: AustralianSuper, domain: australiansuper.com }
+  - { name: Future Fund }
+  - { name: Norges Bank Investment Management, aka: [NBIM], domain: nbim.no }
+  - { name: GIC, domain: gic.com.sg }
+  - { name: Temasek, domain: temasek.com.sg }
+  - { name: Abu Dhabi Investment Authority, aka: [ADIA] }
+  - { name: Mubadala }
+  - { name: Public Investment Fund, aka: [PIF] }
+  - { name: Qatar Investment Authority, aka: [QIA] }
+  - { name: APG }
+  - { name: PGGM }
+  - { name: Universities Superannuation Scheme, aka: [USS] }
+  - { name: Harvard Management Company }
+  - { name: Yale Investments Office }
+  - { name: TIAA }
+impact-investing:
+  - { name: Acumen, domain: acumen.org }
+  - { name: Omidyar Network, domain: omidyar.com }
+  - { name: LeapFrog Investments }
+  - { name: BlueOrchard }
+  - { name: responsAbility }
+  - { name: Bridges Fund Management }
+  - { name: Better Society Capital, aka: [Big Society Capital] }
+  - { name: British International Investment }
+  - { name: Root Capital }
+  - { name: FMO }
+  - { name: Oikocredit }
+real-estate-investment:
+  - { name: Starwood Capital }
+  - { name: Realty Income }
+  - { name: Welltower, domain: welltower.com }
+  - { name: AvalonBay }
+  - { name: Equity Residential }
+  - { name: Invitation Homes }
+  - { name: CapitaLand, domain: capitaland.com }
+  - { name: LaSalle Investment Management }
+  - { name: Ventas }
+wealth-management:
+  - { name: Edward Jones, domain: edwardjones.com }
+  - { name: Charles Schwab, aka: [Schwab], domain: schwab.com }
+  - { name: Merrill Lynch, aka: [Merrill], domain: ml.com }
+  - { name: Raymond James, domain: raymondjames.com }
+  - { name: Ameriprise, domain: ampf.com }
+  - { name: LPL Financial, aka: [LPL] }
+  - { name: St. James's Place, domain: sjp.co.uk }
+  - { name: Julius Baer, domain: juliusbaer.com }
+  - { name: Pictet, domain: pictet.com }
+  - { name: Coutts, domain: coutts.com }
+  - { name: Rathbones, domain: rathbones.com }
+  - { name: Northern Trust, domain: ntrs.com }
+  - { name: Hargreaves Lansdown }
+  - { name: Fisher Investments }
+capital-markets:
+  - { name: Nasdaq, domain: nasdaq.com }
+  - { name: New York Stock Exchange, aka: [NYSE] }
+  - { name: London Stock Exchange Group, aka: [LSEG], domain: lseg.com }
+  - { name: CME Group, domain: cmegroup.com }
+  - { name: Intercontinental Exchange }
+  - { name: Deutsche Börse }
+  - { name: Euronext, domain: euronext.com }
+  - { name: S&P Global, aka: [Standard & Poor's], domain: spglobal.com }
+  - { name: Moody's, domain: moodys.com }
+  - { name: Fitch Ratings }
+  - { name: MSCI, domain: msci.com }
+  - { name: Bloomberg, aka: [Bloomberg LP] }
+  - { name: Morningstar, domain: morningstar.com }
+  - { name: Jane Street, domain: janestreet.com }
+  - { name: Citadel Securities }
+  - { name: Optiver, domain: optiver.com }
+  - { name: Interactive Brokers }
+  - { name: DTCC, domain: dtcc.com }

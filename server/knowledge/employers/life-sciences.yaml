@@ -1,0 +1,68 @@
+# Well-known employers in life sciences, by industry.
+pharma:
+  - { name: Pfizer, domain: pfizer.com }
+  - { name: Johnson & Johnson, aka: [J&J, Janssen] }
+  - { name: Roche, domain: roche.com }
+  - { name: Novartis, domain: novartis.com }
+  - { name: Merck, aka: [MSD] }
+  - { name: AstraZeneca, domain: astrazeneca.com }
+  - { name: GSK, aka: [GlaxoSmithKline], domain: gsk.com }
+  - { name: Sanofi, domain: sanofi.com }
+  - { name: AbbVie, domain: abbvie.com }
+  - { name: Eli Lilly, aka: [Lilly], domain: lilly.com }
+  - { name: Bristol Myers Squibb, aka: [BMS], domain: bms.com }
+  - { name: Novo Nordisk, domain: novonordisk.com }
+  - { name: Bayer, domain: bayer.com }
+  - { name: Takeda, domain: takeda.com }
+  - { name: Boehringer Ingelheim, domain: boehringer-ingelheim.com }
+  - { name: Teva }
+  - { name: Viatris, domain: viatris.com }
+  - { name: Sandoz, domain: sandoz.com }
+  - { name: Astellas, domain: astellas.com }
+  - { name: Daiichi Sankyo }
+  - { name: Sun Pharma, domain: sunpharma.com }
+  - { name: Cipla, domain: cipla.com }
+  - { name: Dr. Reddy's, aka: [Dr. Reddy's Laboratories], domain: drreddys.com }
+  - { name: UCB, domain: ucb.com }
+  - { name: Zoetis, domain: zoetis.com }
+  - { name: Ipsen, domain: ipsen.com }
+biotech:
+  - { name: Amgen, domain: amgen.com }
+  - { name: Gilead, aka: [Gilead Sciences], domain: gilead.com }
+  - { name: Genentech, domain: gene.com }
+  - { name: Moderna, domain: modernatx.com }
+  - { name: BioNTech }
+  - { name: Regeneron, domain: regeneron.com }
+  - { name: Vertex Pharmaceuticals, domain: vrtx.com }
+  - { name: Biogen, domain: biogen.com }
+  - { name: CSL, aka: [CSL Behring] }
+  - { name: Alnylam, domain: alnylam.com }
+  - { name: Genmab, domain: genmab.com }
+  - { name: Ginkgo Bioworks, domain: ginkgobioworks.com }
+  - { name: Biocon, domain: biocon.com }
+  - { name: Novonesis, aka: [Novozymes] }
+clinical-research:
+  - { name: IQVIA, domain: iqvia.com }
+  - { name: ICON plc, domain: iconplc.com }
+  - { name: Parexel, domain: parexel.com }
+  - { name: Syneos Health, domain: syneoshealth.com }
+  - { name: PPD }
+  - { name: Medpace, domain: medpace.com }
+  - { name: Charles River Laboratories, domain: crl.com }
+  - { name: Fortrea, domain: fortrea.com }
+  - { name: Lonza, domain: lonza.com }
+  - { name: Catalent, domain: catalent.com }
+  - { name: WuXi AppTec }
+lab-supplies:
+  - { name: Thermo Fisher Scientific, aka: [Thermo Fisher], domain: thermofisher.com }
+  - { name: Danaher, domain: danaher.com }
+  - { name: Agilent, domain: agilent.com }
+  - { name: Illumina, domain: illumina.com }
+  - { name: Sartorius, domain: sartorius.com }
+  - { name: Bio-Rad, domain: bio-rad.com }
+  - { name: Qiagen, domain: qiagen.com }
+  - { name: Avantor, aka: [VWR] }
+  - { name: MilliporeSigma, aka: [Sigma-Aldrich] }
+  - { name: Eppendorf }
+  - { name: Bruker, domain: bruker.com }
+  - { name: Oxford Nanopore }

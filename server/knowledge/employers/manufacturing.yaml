@@ -1,0 +1,224 @@
+# Well-known employers in manufacturing, by industry.
+manufacturing:
+  - { name: "3M", domain: mmm.com }
+  - { name: General Electric, aka: [GE], domain: ge.com }
+  - { name: Honeywell, domain: honeywell.com }
+  - { name: Siemens, domain: siemens.com }
+  - { name: Bosch, aka: [Robert Bosch], domain: bosch.com }
+  - { name: Hitachi }
+  - { name: Toshiba }
+  - { name: Illinois Tool Works, aka: [ITW], domain: itw.com }
+  - { name: Mitsubishi Electric }
+  - { name: Stanley Black & Decker, domain: sbdinc.com }
+machinery:
+  - { name: Caterpillar, domain: cat.com }
+  - { name: Komatsu }
+  - { name: ABB }
+  - { name: Schneider Electric, domain: se.com }
+  - { name: Emerson, aka: [Emerson Electric], domain: emerson.com }
+  - { name: Eaton, domain: eaton.com }
+  - { name: Parker Hannifin, domain: parker.com }
+  - { name: Cummins, domain: cummins.com }
+  - { name: Atlas Copco, domain: atlascopco.com }
+  - { name: Sandvik, domain: sandvik.com }
+  - { name: SKF, domain: skf.com }
+  - { name: JCB, domain: jcb.com }
+  - { name: Liebherr, domain: liebherr.com }
+  - { name: Otis, domain: otis.com }
+  - { name: KONE, domain: kone.com }
+  - { name: Schindler, domain: schindler.com }
+  - { name: Grundfos, domain: grundfos.com }
+  - { name: Danfoss, domain: danfoss.com }
+  - { name: Trane, aka: [Trane Technologies] }
+  - { name: Carrier Global, domain: carrier.com }
+  - { name: Daikin }
+  - { name: Johnson Controls, domain: jci.com }
+  - { name: Alfa Laval, domain: alfalaval.com }
+  - { name: Trumpf, domain: trumpf.com }
+  - { name: Hilti, domain: hilti.com }
+  - { name: Mitsubishi Heavy Industries }
+  - { name: Xylem, domain: xylem.com }
+metals:
+  - { name: ArcelorMittal, domain: arcelormittal.com }
+  - { name: Nucor, domain: nucor.com }
+  - { name: Tata Steel, domain: tatasteel.com }
+  - { name: Nippon Steel }
+  - { name: POSCO }
+  - { name: thyssenkrupp, domain: thyssenkrupp.com }
+  - { name: U.S. Steel }
+  - { name: Alcoa, domain: alcoa.com }
+  - { name: Norsk Hydro, domain: hydro.com }
+  - { name: Novelis, domain: novelis.com }
+  - { name: SSAB, domain: ssab.com }
+  - { name: voestalpine, domain: voestalpine.com }
+  - { name: BlueScope }
+  - { name: Cleveland-Cliffs }
+  - { name: Gerdau }
+machine-shops:
+  - { name: Protolabs, domain: protolabs.com }
+plastics:
+  - { name: Trelleborg, domain: trelleborg.com }
+  - { name: Röchling }
+  - { name: Hexcel, domain: hexcel.com }
+  - { name: Avient, domain: avient.com }
+  - { name: Rehau }
+chemicals:
+  - { name: BASF, domain: basf.com }
+  - { name: Dow, aka: [Dow Chemical], domain: dow.com }
+  - { name: DuPont, domain: dupont.com }
+  - { name: SABIC, domain: sabic.com }
+  - { name: LyondellBasell }
+  - { name: INEOS, domain: ineos.com }
+  - { name: Linde, domain: linde.com }
+  - { name: Air Liquide, domain: airliquide.com }
+  - { name: Air Products, domain: airproducts.com }
+  - { name: Evonik, domain: evonik.com }
+  - { name: Covestro, domain: covestro.com }
+  - { name: Solvay, domain: solvay.com }
+  - { name: AkzoNobel, domain: akzonobel.com }
+  - { name: PPG, domain: ppg.com }
+  - { name: Sherwin-Williams, domain: sherwin.com }
+  - { name: Ecolab, domain: ecolab.com }
+  - { name: Eastman, domain: eastman.com }
+  - { name: Johnson Matthey, domain: matthey.com }
+  - { name: Sika }
+  - { name: Asian Paints }
+  - { name: Givaudan, domain: givaudan.com }
+packaging:
+  - { name: Amcor, domain: amcor.com }
+  - { name: Tetra Pak, domain: tetrapak.com }
+  - { name: Smurfit Westrock, aka: [Smurfit Kappa, WestRock] }
+  - { name: Ball Corporation, domain: ball.com }
+  - { name: Sealed Air, domain: sealedair.com }
+  - { name: DS Smith, domain: dssmith.com }
+  - { name: Crown Holdings }
+  - { name: Berry Global }
+  - { name: Huhtamaki, domain: huhtamaki.com }
+  - { name: Sonoco, domain: sonoco.com }
+  - { name: Avery Dennison }
+  - { name: Ardagh }
+printing:
+  - { name: RR Donnelley, aka: [RRD], domain: rrd.com }
+  - { name: Vistaprint, aka: [Cimpress] }
+  - { name: Quad Graphics }
+  - { name: Toppan }
+  - { name: FASTSIGNS }
+textiles:
+  - { name: Milliken, domain: milliken.com }
+  - { name: Lenzing, domain: lenzing.com }
+  - { name: Arvind }
+  - { name: Coats Group }
+  - { name: MAS Holdings }
+  - { name: Welspun }
+  - { name: Shaw Industries }
+furniture:
+  - { name: Steelcase, domain: steelcase.com }
+  - { name: MillerKnoll, aka: [Herman Miller] }
+  - { name: Haworth, domain: haworth.com }
+  - { name: Ashley Furniture }
+  - { name: La-Z-Boy }
+  - { name: Vitra, domain: vitra.com }
+automotive:
+  - { name: Toyota }
+  - { name: Volkswagen, aka: [VW] }
+  - { name: Ford, aka: [Ford Motor Company], domain: ford.com }
+  - { name: General Motors, aka: [GM], domain: gm.com }
+  - { name: Tesla, domain: tesla.com }
+  - { name: BMW }
+  - { name: Mercedes-Benz, aka: [Daimler], domain: mercedes-benz.com }
+  - { name: Stellantis, domain: stellantis.com }
+  - { name: Honda }
+  - { name: Hyundai }
+  - { name: Kia }
+  - { name: Nissan }
+  - { name: Renault, domain: renault.com }
+  - { name: Volvo, aka: [Volvo Cars] }
+  - { name: Jaguar Land Rover, aka: [JLR], domain: jaguarlandrover.com }
+  - { name: Audi }
+  - { name: Porsche }
+  - { name: Ferrari, domain: ferrari.com }
+  - { name: BYD, domain: byd.com }
+  - { name: Rivian, domain: rivian.com }
+  - { name: Lucid Motors, domain: lucidmotors.com }
+  - { name: Tata Motors, domain: tatamotors.com }
+  - { name: Mahindra }
+  - { name: Maruti Suzuki }
+  - { name: Scania, domain: scania.com }
+  - { name: PACCAR, domain: paccar.com }
+  - { name: Continental AG }
+  - { name: Denso }
+  - { name: Magna, aka: [Magna International], domain: magna.com }
+  - { name: ZF, domain: zf.com }
+  - { name: Valeo, domain: valeo.com }
+  - { name: Aptiv, domain: aptiv.com }
+  - { name: Michelin, domain: michelin.com }
+  - { name: Bridgestone }
+  - { name: Goodyear, domain: goodyear.com }
+  - { name: Harley-Davidson }
+aerospace:
+  - { name: Boeing, domain: boeing.com }
+  - { name: Airbus, domain: airbus.com }
+  - { name: Rolls-Royce, domain: rolls-royce.com }
+  - { name: GE Aerospace, aka: [GE Aviation] }
+  - { name: Safran, domain: safrangroup.com }
+  - { name: Pratt & Whitney }
+  - { name: Collins Aerospace, domain: collins.com }
+  - { name: Embraer }
+  - { name: Bombardier }
+  - { name: Gulfstream, domain: gulfstream.com }
+  - { name: Textron }
+  - { name: Spirit AeroSystems }
+  - { name: GKN Aerospace }
+  - { name: Joby Aviation }
+space:
+  - { name: SpaceX, domain: spacex.com }
+  - { name: NASA, domain: nasa.gov }
+  - { name: European Space Agency, aka: [ESA], domain: esa.int }
+  - { name: Blue Origin, domain: blueorigin.com }
+  - { name: Rocket Lab }
+  - { name: Planet Labs, domain: planet.com }
+  - { name: Maxar }
+  - { name: ISRO }
+  - { name: Jet Propulsion Laboratory, aka: [JPL] }
+  - { name: Relativity Space }
+defence:
+  - { name: Lockheed Martin, aka: [Lockheed], domain: lmco.com }
+  - { name: RTX, aka: [Raytheon], domain: rtx.com }
+  - { name: Northrop Grumman, domain: ngc.com }
+  - { name: General Dynamics }
+  - { name: BAE Systems, domain: baesystems.com }
+  - { name: L3Harris, domain: l3harris.com }
+  - { name: Thales, domain: thalesgroup.com }
+  - { name: Leonardo, domain: leonardo.com }
+  - { name: Rheinmetall, domain: rheinmetall.com }
+  - { name: Saab, domain: saabgroup.com }
+  - { name: Anduril, domain: anduril.com }
+  - { name: Leidos, domain: leidos.com }
+  - { name: QinetiQ, domain: qinetiq.com }
+  - { name: MBDA }
+  - { name: Elbit Systems }
+  - { name: Babcock International }
+shipbuilding:
+  - { name: Fincantieri }
+  - { name: Huntington Ingalls Industries, aka: [HII] }
+  - { name: HD Hyundai Heavy Industries }
+  - { name: Damen, domain: damen.com }
+  - { name: Meyer Werft }
+  - { name: Austal }
+  - { name: Beneteau }
+paper:
+  - { name: International Paper, domain: ipaper.com }
+  - { name: UPM, domain: upm.com }
+  - { name: Stora Enso, domain: storaenso.com }
+  - { name: Mondi, domain: mondigroup.com }
+  - { name: Georgia-Pacific, domain: gapac.com }
+  - { name: Suzano }
+  - { name: Sappi, domain: sappi.com }
+  - { name: Domtar }
+glass-ceramics:
+  - { name: Corning, domain: corning.com }
+  - { name: Schott, domain: schott.com }
+  - { name: Pilkington }
+  - { name: O-I Glass }
+  - { name: Villeroy & Boch }
+  - { name: Verallia }

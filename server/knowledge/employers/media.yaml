@@ -1,0 +1,213 @@
+# Well-known employers in media, by industry.
+media:
+  - { name: The Walt Disney Company, aka: [Disney], domain: disney.com }
+  - { name: Warner Bros. Discovery, domain: wbd.com }
+  - { name: NBCUniversal, domain: nbcuni.com }
+  - { name: Paramount, domain: paramount.com }
+  - { name: Bertelsmann }
+  - { name: Vivendi }
+  - { name: Hearst, domain: hearst.com }
+  - { name: News Corp }
+  - { name: Thomson Reuters, domain: thomsonreuters.com }
+news:
+  - { name: The New York Times, aka: [NYT, NY Times], domain: nytimes.com }
+  - { name: The Wall Street Journal, aka: [WSJ], domain: wsj.com }
+  - { name: The Washington Post, domain: washpost.com }
+  - { name: Los Angeles Times, aka: [LA Times], domain: latimes.com }
+  - { name: USA Today, domain: usatoday.com }
+  - { name: Gannett }
+  - { name: The Boston Globe, domain: globe.com }
+  - { name: Reuters }
+  - { name: Associated Press, aka: [AP], domain: ap.org }
+  - { name: Agence France-Presse, aka: [AFP], domain: afp.com }
+  - { name: Bloomberg News, aka: [Bloomberg Businessweek] }
+  - { name: Financial Times, aka: [FT], domain: ft.com }
+  - { name: The Guardian, domain: theguardian.com }
+  - { name: The Times of London, aka: [The Sunday Times] }
+  - { name: The Telegraph, aka: [The Daily Telegraph], domain: telegraph.co.uk }
+  - { name: Daily Mail }
+  - { name: The Economist, domain: economist.com }
+  - { name: Forbes, domain: forbes.com }
+  - { name: Fortune, domain: fortune.com }
+  - { name: Time Magazine }
+  - { name: Business Insider, domain: businessinsider.com }
+  - { name: Axios, domain: axios.com }
+  - { name: Politico, domain: politico.com }
+  - { name: The Atlantic, domain: theatlantic.com }
+  - { name: The New Yorker, domain: newyorker.com }
+  - { name: Wired, domain: wired.com }
+  - { name: TechCrunch, domain: techcrunch.com }
+  - { name: The Verge, domain: theverge.com }
+  - { name: The Information, domain: theinformation.com }
+  - { name: Fast Company, domain: fastcompany.com }
+  - { name: Inc. Magazine }
+  - { name: Vox Media, aka: [Vox], domain: voxmedia.com }
+  - { name: ProPublica, domain: propublica.org }
+  - { name: HuffPost }
+  - { name: BuzzFeed }
+  - { name: Condé Nast, domain: condenast.com }
+  - { name: Vogue }
+  - { name: Eater }
+  - { name: National Geographic }
+  - { name: Harvard Business Review, aka: [HBR] }
+  - { name: MIT Technology Review }
+  - { name: VentureBeat }
+  - { name: Sifted, domain: sifted.eu }
+  - { name: Le Monde, domain: lemonde.fr }
+  - { name: Les Echos }
+  - { name: Der Spiegel, domain: spiegel.de }
+  - { name: Handelsblatt }
+  - { name: Axel Springer }
+  - { name: El País }
+  - { name: Corriere della Sera }
+  - { name: The Irish Times, domain: irishtimes.com }
+  - { name: The Globe and Mail, domain: globeandmail.com }
+  - { name: Toronto Star }
+  - { name: The Sydney Morning Herald }
+  - { name: Australian Financial Review, aka: [AFR] }
+  - { name: The Times of India }
+  - { name: The Economic Times }
+  - { name: The Hindu }
+  - { name: Nikkei }
+  - { name: South China Morning Post, aka: [SCMP], domain: scmp.com }
+  - { name: The Straits Times }
+  - { name: Folha de S.Paulo }
+trade-press:
+  - { name: Industry Dive, domain: industrydive.com }
+  - { name: Adweek, domain: adweek.com }
+  - { name: Ad Age, domain: adage.com }
+  - { name: Variety, domain: variety.com }
+  - { name: The Hollywood Reporter }
+  - { name: Billboard }
+  - { name: The Grocer }
+  - { name: Modern Healthcare }
+  - { name: STAT News, domain: statnews.com }
+  - { name: Becker's Healthcare }
+  - { name: Endpoints News }
+  - { name: Engineering News-Record }
+  - { name: Publishers Weekly }
+  - { name: The Bookseller }
+  - { name: Women's Wear Daily, aka: [WWD] }
+  - { name: The Business of Fashion }
+  - { name: Skift, domain: skift.com }
+  - { name: FreightWaves }
+  - { name: Farmers Weekly }
+  - { name: Education Week }
+  - { name: Law360 }
+  - { name: American Banker }
+  - { name: Automotive News }
+  - { name: Lloyd's List }
+  - { name: Canary Media }
+  - { name: CoinDesk }
+  - { name: Dark Reading }
+  - { name: Haymarket Media }
+broadcasting:
+  - { name: BBC, aka: [British Broadcasting Corporation, BBC News], domain: bbc.co.uk }
+  - { name: CNN, domain: cnn.com }
+  - { name: NBC, aka: [NBC News] }
+  - { name: CBS, aka: [CBS News] }
+  - { name: ABC News }
+  - { name: Fox News, aka: [Fox Corporation] }
+  - { name: CNBC }
+  - { name: ESPN, domain: espn.com }
+  - { name: NPR, aka: [National Public Radio], domain: npr.org }
+  - { name: PBS, domain: pbs.org }
+  - { name: ITV, domain: itv.com }
+  - { name: Channel 4, domain: channel4.co.uk }
+  - { name: Sky, aka: [Sky News] }
+  - { name: CBC, domain: cbc.ca }
+  - { name: Australian Broadcasting Corporation, domain: abc.net.au }
+  - { name: RTÉ, domain: rte.ie }
+  - { name: Al Jazeera }
+  - { name: Deutsche Welle, domain: dw.com }
+  - { name: ZDF }
+  - { name: RTL }
+  - { name: NHK }
+  - { name: Globo }
+  - { name: iHeartMedia, domain: iheartmedia.com }
+  - { name: SiriusXM }
+  - { name: Nexstar }
+  - { name: Univision, aka: [TelevisaUnivision] }
+  - { name: NDTV }
+podcasts:
+  - { name: Wondery }
+  - { name: Acast, domain: acast.com }
+  - { name: Audible, domain: audible.com }
+  - { name: Pushkin Industries }
+  - { name: Goalhanger }
+book-publishing:
+  - { name: Penguin Random House, aka: [Penguin, Random House], domain: penguinrandomhouse.com }
+  - { name: HarperCollins, domain: harpercollins.com }
+  - { name: Simon & Schuster, domain: simonandschuster.com }
+  - { name: Hachette, aka: [Hachette Book Group] }
+  - { name: Macmillan Publishers, aka: [Pan Macmillan], domain: macmillan.com }
+  - { name: Scholastic, domain: scholastic.com }
+  - { name: Bloomsbury, domain: bloomsbury.com }
+  - { name: Wiley, domain: wiley.com }
+  - { name: Elsevier, domain: elsevier.com }
+  - { name: Springer Nature, domain: springernature.com }
+  - { name: Oxford University Press, aka: [OUP], domain: oup.com }
+  - { name: Cambridge University Press }
+  - { name: McGraw Hill }
+  - { name: Faber & Faber }
+  - { name: W. W. Norton }
+  - { name: Taylor & Francis, aka: [Routledge] }
+  - { name: O'Reilly Media, domain: oreilly.com }
+  - { name: Chronicle Books }
+film-tv:
+  - { name: Netflix, domain: netflix.com }
+  - { name: Warner Bros. }
+  - { name: Universal Pictures }
+  - { name: Sony Pictures }
+  - { name: Paramount Pictures }
+  - { name: Lionsgate, domain: lionsgate.com }
+  - { name: A24, domain: a24films.com }
+  - { name: HBO }
+  - { name: Hulu }
+  - { name: Amazon MGM Studios, aka: [Amazon Studios, Prime Video] }
+  - { name: BBC Studios }
+  - { name: Banijay }
+  - { name: Fremantle }
+  - { name: Lucasfilm }
+  - { name: Marvel Studios }
+  - { name: StudioCanal }
+  - { name: Blumhouse }
+  - { name: AMC Theatres }
+  - { name: Yash Raj Films }
+post-production:
+  - { name: Company 3 }
+  - { name: Deluxe Media }
+  - { name: Skywalker Sound }
+  - { name: Picture Shop }
+animation-vfx:
+  - { name: Pixar, domain: pixar.com }
+  - { name: DreamWorks Animation, aka: [DreamWorks] }
+  - { name: Industrial Light & Magic, aka: [ILM], domain: ilm.com }
+  - { name: Wētā FX, aka: [Weta Digital] }
+  - { name: Framestore, domain: framestore.com }
+  - { name: DNEG, domain: dneg.com }
+  - { name: Aardman }
+  - { name: Studio Ghibli }
+music:
+  - { name: Spotify, domain: spotify.com }
+  - { name: Universal Music Group, aka: [UMG], domain: umusic.com }
+  - { name: Sony Music, domain: sonymusic.com }
+  - { name: Warner Music Group, domain: wmg.com }
+  - { name: BMG, domain: bmg.com }
+  - { name: SoundCloud, domain: soundcloud.com }
+  - { name: ASCAP }
+  - { name: Kobalt }
+  - { name: HYBE }
+  - { name: Deezer }
+photography:
+  - { name: Getty Images, domain: gettyimages.com }
+  - { name: Shutterstock, domain: shutterstock.com }
+  - { name: Magnum Photos }
+talent-agencies:
+  - { name: Creative Artists Agency, aka: [CAA], domain: caa.com }
+  - { name: WME, aka: [William Morris Endeavor], domain: wmeagency.com }
+  - { name: United Talent Agency, aka: [UTA], domain: unitedtalent.com }
+  - { name: Curtis Brown }
+  - { name: Writers House }
+  - { name: Wasserman }
+  - { name: IMG Models }

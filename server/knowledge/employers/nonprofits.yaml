@@ -1,0 +1,149 @@
+# Well-known employers in nonprofits, by industry.
+nonprofits:
+  - { name: Wikimedia Foundation, domain: wikimedia.org }
+  - { name: Ashoka, domain: ashoka.org }
+  - { name: World Economic Forum, domain: weforum.org }
+  - { name: Code for America }
+  - { name: AARP, domain: aarp.org }
+charities:
+  - { name: The Salvation Army }
+  - { name: Goodwill, aka: [Goodwill Industries] }
+  - { name: Feeding America, domain: feedingamerica.org }
+  - { name: American Cancer Society, domain: cancer.org }
+  - { name: American Heart Association, domain: heart.org }
+  - { name: Cancer Research UK, domain: cancer.org.uk }
+  - { name: British Heart Foundation, domain: bhf.org.uk }
+  - { name: Macmillan Cancer Support, domain: macmillan.org.uk }
+  - { name: Barnardo's }
+  - { name: NSPCC, domain: nspcc.org.uk }
+  - { name: Age UK }
+  - { name: Trussell, aka: [Trussell Trust] }
+  - { name: RSPCA }
+  - { name: ASPCA, domain: aspca.org }
+  - { name: Make-A-Wish, aka: [Make-A-Wish Foundation] }
+  - { name: The King's Trust, aka: [The Prince's Trust] }
+  - { name: RNLI }
+  - { name: Girl Scouts }
+  - { name: Special Olympics }
+  - { name: Alzheimer's Association, domain: alz.org }
+housing-charities:
+  - { name: Shelter, domain: shelter.org.uk }
+  - { name: Crisis, domain: crisis.org.uk }
+  - { name: St Mungo's }
+  - { name: Centrepoint }
+  - { name: Covenant House }
+  - { name: National Alliance to End Homelessness }
+foundations:
+  - { name: Gates Foundation, aka: [Bill & Melinda Gates Foundation], domain: gatesfoundation.org }
+  - { name: Ford Foundation, domain: fordfoundation.org }
+  - { name: Rockefeller Foundation }
+  - { name: Wellcome Trust, aka: [Wellcome], domain: wellcome.org }
+  - { name: Open Society Foundations }
+  - { name: MacArthur Foundation, domain: macfound.org }
+  - { name: Hewlett Foundation, domain: hewlett.org }
+  - { name: Packard Foundation, domain: packard.org }
+  - { name: Robert Wood Johnson Foundation, aka: [RWJF], domain: rwjf.org }
+  - { name: Mellon Foundation, domain: mellon.org }
+  - { name: W.K. Kellogg Foundation, domain: wkkf.org }
+  - { name: Bloomberg Philanthropies }
+  - { name: Chan Zuckerberg Initiative, aka: [CZI], domain: chanzuckerberg.com }
+  - { name: Knight Foundation }
+  - { name: Carnegie Corporation of New York, domain: carnegie.org }
+  - { name: Lilly Endowment }
+  - { name: Open Philanthropy }
+  - { name: Skoll Foundation }
+  - { name: Mastercard Foundation }
+  - { name: IKEA Foundation }
+  - { name: Novo Nordisk Foundation }
+  - { name: Esmée Fairbairn Foundation }
+  - { name: National Lottery Community Fund }
+  - { name: Comic Relief }
+  - { name: Tata Trusts }
+  - { name: Bezos Earth Fund }
+  - { name: Arnold Ventures }
+aid-agencies:
+  - { name: UNICEF, domain: unicef.org }
+  - { name: UNHCR, domain: unhcr.org }
+  - { name: World Food Programme, aka: [WFP], domain: wfp.org }
+  - { name: Oxfam }
+  - { name: Save the Children }
+  - { name: Médecins Sans Frontières, aka: [MSF, Doctors Without Borders] }
+  - { name: International Committee of the Red Cross, aka: [ICRC], domain: icrc.org }
+  - { name: World Vision }
+  - { name: CARE International }
+  - { name: Mercy Corps, domain: mercycorps.org }
+  - { name: International Rescue Committee, aka: [IRC], domain: rescue.org }
+  - { name: Plan International }
+  - { name: WaterAid, domain: wateraid.org }
+  - { name: BRAC }
+  - { name: USAID }
+  - { name: GIZ, domain: giz.de }
+  - { name: Chemonics, domain: chemonics.com }
+  - { name: ActionAid }
+  - { name: Partners In Health, domain: pih.org }
+  - { name: Catholic Relief Services, domain: crs.org }
+associations:
+  - { name: IEEE }
+  - { name: SHRM, domain: shrm.org }
+  - { name: American Medical Association }
+  - { name: American Bar Association }
+  - { name: CFA Institute }
+  - { name: ICAEW, domain: icaew.com }
+  - { name: CIPD }
+  - { name: RICS, domain: rics.org }
+  - { name: Confederation of British Industry, aka: [CBI] }
+  - { name: IATA, domain: iata.org }
+  - { name: GSMA, domain: gsma.com }
+  - { name: Project Management Institute }
+  - { name: National Farmers' Union, aka: [NFU] }
+  - { name: American Farm Bureau, aka: [Farm Bureau] }
+  - { name: YPO }
+unions:
+  - { name: AFL-CIO }
+  - { name: SEIU, domain: seiu.org }
+  - { name: United Auto Workers, aka: [UAW] }
+  - { name: UNISON }
+  - { name: Unite the Union }
+  - { name: Trades Union Congress, aka: [TUC] }
+  - { name: IG Metall }
+  - { name: SAG-AFTRA }
+  - { name: National Education Association }
+  - { name: AFSCME }
+religious:
+  - { name: Church of England }
+  - { name: The Church of Jesus Christ of Latter-day Saints }
+  - { name: Hillsong }
+  - { name: Young Life }
+think-tanks:
+  - { name: Brookings Institution, aka: [Brookings], domain: brookings.edu }
+  - { name: RAND Corporation, aka: [RAND], domain: rand.org }
+  - { name: Chatham House, domain: chathamhouse.org }
+  - { name: Council on Foreign Relations, domain: cfr.org }
+  - { name: Pew Research Center }
+  - { name: Urban Institute, domain: urban.org }
+  - { name: The Heritage Foundation, domain: heritage.org }
+  - { name: Cato Institute, domain: cato.org }
+  - { name: Carnegie Endowment for International Peace }
+  - { name: CSIS, domain: csis.org }
+  - { name: Atlantic Council }
+  - { name: Aspen Institute }
+  - { name: Bruegel }
+  - { name: Institute for Fiscal Studies }
+  - { name: Amnesty International }
+  - { name: Human Rights Watch, domain: hrw.org }
+  - { name: ACLU, domain: aclu.org }
+  - { name: Electronic Frontier Foundation, aka: [EFF], domain: eff.org }
+conservation:
+  - { name: World Wildlife Fund, aka: [WWF] }
+  - { name: The Nature Conservancy, domain: tnc.org }
+  - { name: Greenpeace }
+  - { name: Sierra Club, domain: sierraclub.org }
+  - { name: Environmental Defense Fund, domain: edf.org }
+  - { name: Natural Resources Defense Council, aka: [NRDC], domain: nrdc.org }
+  - { name: World Resources Institute, aka: [WRI], domain: wri.org }
+  - { name: RSPB, domain: rspb.org.uk }
+  - { name: National Trust, domain: nationaltrust.org.uk }
+  - { name: Woodland Trust }
+  - { name: Friends of the Earth }
+  - { name: Rainforest Alliance }
+  - { name: IUCN, domain: iucn.org }

@@ -1,0 +1,214 @@
+# Well-known employers in professional services, by industry.
+law-firms:
+  - { name: Kirkland & Ellis, domain: kirkland.com }
+  - { name: Latham & Watkins, aka: [Latham], domain: lw.com }
+  - { name: DLA Piper, domain: dlapiper.com }
+  - { name: Baker McKenzie, domain: bakermckenzie.com }
+  - { name: Skadden, aka: [Skadden Arps], domain: skadden.com }
+  - { name: Dentons, domain: dentons.com }
+  - { name: White & Case, domain: whitecase.com }
+  - { name: Sidley Austin, aka: [Sidley], domain: sidley.com }
+  - { name: Clifford Chance, domain: cliffordchance.com }
+  - { name: A&O Shearman, aka: [Allen & Overy], domain: aoshearman.com }
+  - { name: Linklaters, domain: linklaters.com }
+  - { name: Freshfields, domain: freshfields.com }
+  - { name: Slaughter and May, domain: slaughterandmay.com }
+  - { name: Hogan Lovells, domain: hoganlovells.com }
+  - { name: Norton Rose Fulbright, domain: nortonrosefulbright.com }
+  - { name: Jones Day, domain: jonesday.com }
+  - { name: Gibson Dunn, domain: gibsondunn.com }
+  - { name: Cooley, domain: cooley.com }
+  - { name: Wilson Sonsini, aka: [WSGR], domain: wsgr.com }
+  - { name: Goodwin Procter, aka: [Goodwin], domain: goodwinlaw.com }
+  - { name: Fenwick & West, domain: fenwick.com }
+  - { name: Orrick, domain: orrick.com }
+  - { name: Gunderson Dettmer, domain: gunder.com }
+  - { name: Sullivan & Cromwell, domain: sullcrom.com }
+  - { name: Davis Polk, domain: davispolk.com }
+  - { name: Cravath, domain: cravath.com }
+  - { name: Paul Weiss, domain: paulweiss.com }
+  - { name: Simpson Thacher, domain: stblaw.com }
+  - { name: Ropes & Gray, domain: ropesgray.com }
+  - { name: Morgan Lewis, domain: morganlewis.com }
+  - { name: Mayer Brown, domain: mayerbrown.com }
+  - { name: Greenberg Traurig, domain: gtlaw.com }
+  - { name: Perkins Coie, domain: perkinscoie.com }
+  - { name: Morrison Foerster, aka: [MoFo], domain: mofo.com }
+  - { name: Covington & Burling, domain: cov.com }
+  - { name: Littler, aka: [Littler Mendelson], domain: littler.com }
+  - { name: Fragomen, domain: fragomen.com }
+  - { name: Fish & Richardson, domain: fr.com }
+  - { name: Reed Smith, domain: reedsmith.com }
+  - { name: K&L Gates, domain: klgates.com }
+  - { name: Herbert Smith Freehills }
+  - { name: Eversheds Sutherland, aka: [Eversheds] }
+  - { name: Pinsent Masons, domain: pinsentmasons.com }
+  - { name: Ashurst, domain: ashurst.com }
+  - { name: Bird & Bird, domain: twobirds.com }
+  - { name: Taylor Wessing, domain: taylorwessing.com }
+  - { name: Osborne Clarke, domain: osborneclarke.com }
+  - { name: Clyde & Co, domain: clydeco.com }
+  - { name: Mishcon de Reya, domain: mishcon.com }
+  - { name: King & Wood Mallesons }
+  - { name: MinterEllison, domain: minterellison.com }
+  - { name: Osler, domain: osler.com }
+  - { name: Fasken, domain: fasken.com }
+  - { name: Garrigues, domain: garrigues.com }
+  - { name: Cyril Amarchand Mangaldas }
+  - { name: Khaitan & Co }
+accounting-firms:
+  - { name: Deloitte, aka: [Deloitte & Touche], domain: deloitte.com }
+  - { name: PwC, aka: [PricewaterhouseCoopers], domain: pwc.com }
+  - { name: EY, aka: [Ernst & Young], domain: ey.com }
+  - { name: KPMG, domain: kpmg.com }
+  - { name: BDO }
+  - { name: Grant Thornton }
+  - { name: RSM }
+  - { name: Forvis Mazars, aka: [Mazars, Forvis] }
+  - { name: Baker Tilly, domain: bakertilly.com }
+  - { name: Crowe, domain: crowe.com }
+  - { name: CliftonLarsonAllen, aka: [CLA], domain: claconnect.com }
+  - { name: Moss Adams }
+  - { name: CBIZ, domain: cbiz.com }
+  - { name: Plante Moran, domain: plantemoran.com }
+  - { name: EisnerAmper, domain: eisneramper.com }
+  - { name: CohnReznick, domain: cohnreznick.com }
+  - { name: PKF }
+  - { name: Azets }
+  - { name: MNP, domain: mnp.ca }
+  - { name: H&R Block, domain: hrblock.com }
+consulting:
+  - { name: McKinsey & Company, aka: [McKinsey], domain: mckinsey.com }
+  - { name: Boston Consulting Group, aka: [BCG], domain: bcg.com }
+  - { name: Bain & Company, aka: [Bain], domain: bain.com }
+  - { name: Accenture, domain: accenture.com }
+  - { name: Oliver Wyman, domain: oliverwyman.com }
+  - { name: Kearney, aka: [A.T. Kearney], domain: kearney.com }
+  - { name: Roland Berger, domain: rolandberger.com }
+  - { name: L.E.K. Consulting, aka: [LEK], domain: lek.com }
+  - { name: Booz Allen Hamilton, aka: [Booz Allen], domain: bah.com }
+  - { name: Alvarez & Marsal, domain: alvarezandmarsal.com }
+  - { name: AlixPartners, domain: alixpartners.com }
+  - { name: FTI Consulting, domain: fticonsulting.com }
+  - { name: Mercer, domain: mercer.com }
+  - { name: Slalom, domain: slalom.com }
+  - { name: PA Consulting, domain: paconsulting.com }
+  - { name: Simon-Kucher, domain: simon-kucher.com }
+  - { name: ZS Associates, aka: [ZS], domain: zs.com }
+  - { name: Protiviti, domain: protiviti.com }
+  - { name: Guidehouse, domain: guidehouse.com }
+  - { name: Deloitte Consulting, aka: [Monitor Deloitte] }
+  - { name: EY-Parthenon }
+  - { name: Arthur D. Little }
+  - { name: Baringa, domain: baringa.com }
+  - { name: Bridgespan, domain: bridgespan.org }
+staffing:
+  - { name: Randstad }
+  - { name: Adecco }
+  - { name: ManpowerGroup, aka: [Manpower] }
+  - { name: Robert Half, domain: roberthalf.com }
+  - { name: Hays, domain: hays.com }
+  - { name: Michael Page, aka: [PageGroup] }
+  - { name: Kelly Services, domain: kellyservices.com }
+  - { name: Robert Walters, domain: robertwalters.com }
+  - { name: Aerotek, domain: aerotek.com }
+  - { name: TEKsystems, domain: teksystems.com }
+  - { name: Insight Global, domain: insightglobal.com }
+  - { name: AMN Healthcare, domain: amnhealthcare.com }
+  - { name: Kforce, domain: kforce.com }
+executive-search:
+  - { name: Korn Ferry, domain: kornferry.com }
+  - { name: Spencer Stuart, domain: spencerstuart.com }
+  - { name: Heidrick & Struggles, domain: heidrick.com }
+  - { name: Russell Reynolds, aka: [Russell Reynolds Associates], domain: russellreynolds.com }
+  - { name: Egon Zehnder, domain: egonzehnder.com }
+  - { name: Odgers Berndtson, aka: [Odgers] }
+  - { name: Boyden, domain: boyden.com }
+marketing-agencies:
+  - { name: WPP, domain: wpp.com }
+  - { name: Omnicom }
+  - { name: Publicis, aka: [Publicis Groupe] }
+  - { name: Interpublic, aka: [IPG] }
+  - { name: Dentsu, domain: dentsu.com }
+  - { name: Havas, domain: havas.com }
+  - { name: Ogilvy, domain: ogilvy.com }
+  - { name: BBDO }
+  - { name: McCann, domain: mccann.com }
+  - { name: TBWA }
+  - { name: DDB }
+  - { name: Leo Burnett }
+  - { name: Saatchi & Saatchi }
+  - { name: Wieden+Kennedy, domain: wk.com }
+  - { name: VML, aka: [Wunderman Thompson], domain: vml.com }
+  - { name: GroupM }
+  - { name: Mindshare }
+  - { name: VaynerMedia, domain: vaynermedia.com }
+  - { name: Droga5 }
+  - { name: R/GA, domain: rga.com }
+pr-agencies:
+  - { name: Edelman, domain: edelman.com }
+  - { name: Weber Shandwick, domain: webershandwick.com }
+  - { name: FleishmanHillard }
+  - { name: Burson, aka: [Hill & Knowlton] }
+  - { name: Ketchum, domain: ketchum.com }
+  - { name: Brunswick Group, domain: brunswickgroup.com }
+  - { name: FGS Global }
+  - { name: Teneo, domain: teneo.com }
+  - { name: Golin, domain: golin.com }
+design-studios:
+  - { name: IDEO, domain: ideo.com }
+  - { name: Pentagram, domain: pentagram.com }
+  - { name: frog design }
+  - { name: Landor, domain: landor.com }
+  - { name: Wolff Olins, domain: wolffolins.com }
+  - { name: Interbrand, domain: interbrand.com }
+  - { name: ustwo }
+market-research:
+  - { name: Nielsen, domain: nielsen.com }
+  - { name: NielsenIQ, aka: [NIQ] }
+  - { name: Ipsos, domain: ipsos.com }
+  - { name: Kantar, domain: kantar.com }
+  - { name: Gartner, domain: gartner.com }
+  - { name: Forrester, domain: forrester.com }
+  - { name: YouGov, domain: yougov.com }
+  - { name: Gallup, domain: gallup.com }
+  - { name: Mintel, domain: mintel.com }
+  - { name: Euromonitor }
+  - { name: IDC, domain: idc.com }
+  - { name: Circana, domain: circana.com }
+translation:
+  - { name: TransPerfect, domain: transperfect.com }
+  - { name: Lionbridge, domain: lionbridge.com }
+  - { name: RWS, domain: rws.com }
+  - { name: Welocalize, domain: welocalize.com }
+  - { name: LanguageLine }
+outsourcing:
+  - { name: Teleperformance, domain: teleperformance.com }
+  - { name: Concentrix, domain: concentrix.com }
+  - { name: Genpact, domain: genpact.com }
+  - { name: Capita }
+  - { name: Serco, domain: serco.com }
+  - { name: TTEC, domain: ttec.com }
+  - { name: TaskUs, domain: taskus.com }
+  - { name: Foundever, aka: [Sitel] }
+  - { name: WNS, domain: wns.com }
+  - { name: Conduent, domain: conduent.com }
+testing-certification:
+  - { name: SGS, domain: sgs.com }
+  - { name: Bureau Veritas, domain: bureauveritas.com }
+  - { name: Intertek, domain: intertek.com }
+  - { name: TÜV SÜD, domain: tuvsud.com }
+  - { name: TÜV Rheinland }
+  - { name: DNV, domain: dnv.com }
+  - { name: UL Solutions, aka: [Underwriters Laboratories], domain: ul.com }
+  - { name: Eurofins }
+  - { name: BSI, aka: [British Standards Institution], domain: bsigroup.com }
+  - { name: DEKRA, domain: dekra.com }
+  - { name: Lloyd's Register, domain: lr.org }
+coaching-training:
+  - { name: FranklinCovey, domain: franklincovey.com }
+  - { name: Dale Carnegie }
+  - { name: BetterUp }
+  - { name: Vistage }
+  - { name: Center for Creative Leadership, domain: ccl.org }
+  - { name: CoachHub }

@@ -1,0 +1,137 @@
+# Well-known employers in retail, by industry.
+grocery:
+  - { name: Kroger, domain: kroger.com }
+  - { name: Albertsons, domain: albertsons.com }
+  - { name: Safeway }
+  - { name: Publix, domain: publix.com }
+  - { name: Whole Foods Market, aka: [Whole Foods], domain: wholefoods.com }
+  - { name: Trader Joe's, domain: traderjoes.com }
+  - { name: H-E-B, aka: [HEB], domain: heb.com }
+  - { name: Wegmans, domain: wegmans.com }
+  - { name: Sprouts Farmers Market, aka: [Sprouts], domain: sprouts.com }
+  - { name: Meijer, domain: meijer.com }
+  - { name: Hy-Vee }
+  - { name: Giant Eagle }
+  - { name: Erewhon }
+  - { name: Ahold Delhaize }
+  - { name: Stop & Shop }
+  - { name: Food Lion }
+  - { name: Aldi }
+  - { name: Lidl }
+  - { name: Tesco, domain: tesco.com }
+  - { name: Sainsbury's, domain: sainsburys.co.uk }
+  - { name: Asda }
+  - { name: Morrisons }
+  - { name: Waitrose }
+  - { name: Ocado, domain: ocado.com }
+  - { name: Co-op Food }
+  - { name: Carrefour, domain: carrefour.com }
+  - { name: E.Leclerc }
+  - { name: Auchan }
+  - { name: Edeka }
+  - { name: REWE }
+  - { name: Albert Heijn }
+  - { name: Mercadona }
+  - { name: Migros }
+  - { name: Spar }
+  - { name: Loblaw }
+  - { name: Sobeys, domain: sobeys.com }
+  - { name: Woolworths }
+  - { name: Coles, domain: coles.com.au }
+  - { name: Shoprite }
+  - { name: Pick n Pay }
+  - { name: Musgrave, aka: [SuperValu] }
+  - { name: FairPrice }
+  - { name: DMart }
+ecommerce:
+  - { name: Amazon, domain: amazon.com }
+  - { name: eBay, domain: ebay.com }
+  - { name: Alibaba, domain: alibaba-inc.com }
+  - { name: JD.com }
+  - { name: Etsy, domain: etsy.com }
+  - { name: Wayfair, domain: wayfair.com }
+  - { name: Zalando, domain: zalando.de }
+  - { name: ASOS, domain: asos.com }
+  - { name: Mercado Libre, domain: mercadolibre.com }
+  - { name: Flipkart, domain: flipkart.com }
+  - { name: Rakuten }
+  - { name: Shopee, domain: shopee.com }
+  - { name: Coupang, domain: coupang.com }
+  - { name: Temu }
+  - { name: Jumia }
+  - { name: HelloFresh, domain: hellofresh.com }
+  - { name: Vinted }
+  - { name: Thrive Market }
+department-stores:
+  - { name: Walmart, domain: walmart.com }
+  - { name: Target, domain: target.com }
+  - { name: Costco, aka: [Costco Wholesale], domain: costco.com }
+  - { name: Sam's Club }
+  - { name: Macy's, domain: macys.com }
+  - { name: Nordstrom, domain: nordstrom.com }
+  - { name: Kohl's, domain: kohls.com }
+  - { name: Bloomingdale's }
+  - { name: Saks Fifth Avenue, aka: [Saks] }
+  - { name: Neiman Marcus }
+  - { name: TJX, aka: [TJ Maxx, TK Maxx], domain: tjx.com }
+  - { name: Dollar General }
+  - { name: Dollar Tree }
+  - { name: John Lewis, aka: [John Lewis Partnership], domain: johnlewis.co.uk }
+  - { name: Marks & Spencer, aka: [M&S] }
+  - { name: Selfridges }
+  - { name: Harrods, domain: harrods.com }
+  - { name: El Corte Inglés }
+  - { name: Galeries Lafayette }
+  - { name: Myer }
+  - { name: David Jones }
+  - { name: Kmart }
+  - { name: Falabella }
+  - { name: Canadian Tire }
+specialty-retail:
+  - { name: The Home Depot, domain: homedepot.com }
+  - { name: Lowe's, domain: lowes.com }
+  - { name: IKEA, domain: ikea.com }
+  - { name: Best Buy, domain: bestbuy.com }
+  - { name: Sephora, domain: sephora.com }
+  - { name: Ulta Beauty, aka: [Ulta], domain: ulta.com }
+  - { name: Ace Hardware }
+  - { name: Tractor Supply, domain: tractorsupply.com }
+  - { name: Staples, domain: staples.com }
+  - { name: AutoZone, domain: autozone.com }
+  - { name: B&Q }
+  - { name: Currys }
+  - { name: Bunnings }
+  - { name: Leroy Merlin }
+  - { name: MediaMarkt }
+  - { name: Foot Locker }
+  - { name: JD Sports }
+  - { name: Holland & Barrett }
+  - { name: Total Wine & More }
+  - { name: Halfords }
+  - { name: Dunelm }
+bookshops:
+  - { name: Barnes & Noble, domain: bn.com }
+  - { name: Waterstones, domain: waterstones.com }
+  - { name: Indigo Books & Music }
+  - { name: Powell's Books }
+  - { name: Dymocks }
+  - { name: Kinokuniya }
+car-dealers:
+  - { name: AutoNation, domain: autonation.com }
+  - { name: CarMax, domain: carmax.com }
+  - { name: Carvana, domain: carvana.com }
+  - { name: Lithia Motors }
+  - { name: Penske Automotive }
+  - { name: Arnold Clark }
+  - { name: Inchcape }
+  - { name: Sytner }
+convenience-stores:
+  - { name: "7-Eleven" }
+  - { name: Circle K, aka: [Couche-Tard] }
+  - { name: Wawa, domain: wawa.com }
+  - { name: Sheetz }
+  - { name: Casey's }
+  - { name: QuikTrip }
+  - { name: OXXO }
+  - { name: FamilyMart }
+  - { name: EG Group }

@@ -1,0 +1,53 @@
+# Well-known employers in sport, by industry.
+sports-teams:
+  - { name: National Football League, aka: [NFL], domain: nfl.com }
+  - { name: National Basketball Association, aka: [NBA], domain: nba.com }
+  - { name: Major League Baseball, aka: [MLB], domain: mlb.com }
+  - { name: National Hockey League, aka: [NHL], domain: nhl.com }
+  - { name: Major League Soccer }
+  - { name: NCAA, domain: ncaa.org }
+  - { name: FIFA, domain: fifa.org }
+  - { name: UEFA }
+  - { name: Premier League }
+  - { name: International Olympic Committee, aka: [IOC] }
+  - { name: Formula 1, aka: [Formula One] }
+  - { name: Manchester United }
+  - { name: Manchester City }
+  - { name: Arsenal }
+  - { name: Liverpool FC }
+  - { name: Tottenham Hotspur }
+  - { name: Real Madrid }
+  - { name: FC Barcelona }
+  - { name: Bayern Munich }
+  - { name: Paris Saint-Germain }
+  - { name: Juventus }
+  - { name: New York Yankees }
+  - { name: Boston Red Sox }
+  - { name: Los Angeles Lakers }
+  - { name: Golden State Warriors }
+  - { name: Dallas Cowboys }
+  - { name: McLaren Racing }
+  - { name: NASCAR }
+  - { name: UFC }
+  - { name: BCCI }
+fitness:
+  - { name: Planet Fitness }
+  - { name: Equinox, domain: equinox.com }
+  - { name: Life Time }
+  - { name: Peloton, domain: onepeloton.com }
+  - { name: PureGym }
+  - { name: Anytime Fitness }
+  - { name: Orangetheory }
+  - { name: F45 }
+  - { name: David Lloyd }
+  - { name: Virgin Active }
+  - { name: Basic-Fit }
+  - { name: SoulCycle }
+  - { name: Les Mills }
+  - { name: Strava, domain: strava.com }
+  - { name: ClassPass }
+golf:
+  - { name: PGA Tour }
+  - { name: Topgolf }
+  - { name: Troon }
+  - { name: The R&A }

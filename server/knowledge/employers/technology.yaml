@@ -1,0 +1,310 @@
+# Well-known employers in technology, by industry.
+technology:
+  - { name: Google, aka: [Alphabet, Google Cloud], domain: google.com }
+  - { name: Microsoft, aka: [MSFT], domain: microsoft.com }
+  - { name: Apple, domain: apple.com }
+  - { name: IBM, aka: [International Business Machines], domain: ibm.com }
+  - { name: Tencent, domain: tencent.com }
+  - { name: Baidu, domain: baidu.com }
+  - { name: Huawei, domain: huawei.com }
+  - { name: SoftBank, aka: [SoftBank Group] }
+software:
+  - { name: Salesforce, domain: salesforce.com }
+  - { name: Oracle, aka: [NetSuite], domain: oracle.com }
+  - { name: SAP, domain: sap.com }
+  - { name: Adobe, domain: adobe.com }
+  - { name: ServiceNow, domain: servicenow.com }
+  - { name: Intuit, aka: [QuickBooks], domain: intuit.com }
+  - { name: Atlassian, domain: atlassian.com }
+  - { name: Slack }
+  - { name: Zoom, aka: [Zoom Video Communications], domain: zoom.us }
+  - { name: Dropbox, domain: dropbox.com }
+  - { name: Notion, aka: [Notion Labs] }
+  - { name: Figma, domain: figma.com }
+  - { name: Canva, domain: canva.com }
+  - { name: Asana, domain: asana.com }
+  - { name: monday.com, domain: monday.com }
+  - { name: Airtable, domain: airtable.com }
+  - { name: Zendesk, domain: zendesk.com }
+  - { name: Intercom }
+  - { name: Freshworks, domain: freshworks.com }
+  - { name: Zoho, domain: zohocorp.com }
+  - { name: DocuSign, domain: docusign.com }
+  - { name: Autodesk, domain: autodesk.com }
+  - { name: Dassault Systèmes, domain: 3ds.com }
+  - { name: Sage, domain: sage.com }
+  - { name: Xero, domain: xero.com }
+  - { name: Shopify, domain: shopify.com }
+  - { name: VMware }
+  - { name: UiPath, domain: uipath.com }
+  - { name: Miro, domain: miro.com }
+  - { name: Zapier, domain: zapier.com }
+  - { name: Wix, domain: wix.com }
+  - { name: Squarespace, domain: squarespace.com }
+  - { name: Celonis, domain: celonis.com }
+  - { name: Coupa, domain: coupa.com }
+  - { name: ServiceTitan, domain: servicetitan.com }
+  - { name: Samsara, domain: samsara.com }
+  - { name: Qualtrics, domain: qualtrics.com }
+  - { name: Blackbaud, domain: blackbaud.com }
+  - { name: Grammarly, domain: grammarly.com }
+  - { name: Visma, domain: visma.com }
+developer-tools:
+  - { name: GitHub, domain: github.com }
+  - { name: GitLab, domain: gitlab.com }
+  - { name: Datadog, domain: datadoghq.com }
+  - { name: HashiCorp, domain: hashicorp.com }
+  - { name: MongoDB, domain: mongodb.com }
+  - { name: Twilio, domain: twilio.com }
+  - { name: Vercel, domain: vercel.com }
+  - { name: JetBrains, domain: jetbrains.com }
+  - { name: Red Hat, domain: redhat.com }
+  - { name: Docker, domain: docker.com }
+  - { name: Postman, domain: postman.com }
+  - { name: Elastic, domain: elastic.co }
+  - { name: Confluent, domain: confluent.io }
+  - { name: New Relic, domain: newrelic.com }
+  - { name: Grafana Labs, domain: grafana.com }
+  - { name: PagerDuty, domain: pagerduty.com }
+ai:
+  - { name: OpenAI, domain: openai.com }
+  - { name: Anthropic, domain: anthropic.com }
+  - { name: Google DeepMind, aka: [DeepMind] }
+  - { name: Mistral AI, domain: mistral.ai }
+  - { name: Cohere, domain: cohere.com }
+  - { name: Hugging Face, domain: huggingface.co }
+  - { name: Scale AI, domain: scale.com }
+  - { name: Perplexity, domain: perplexity.ai }
+  - { name: xAI }
+  - { name: ElevenLabs, domain: elevenlabs.io }
+  - { name: Stability AI, domain: stability.ai }
+  - { name: Midjourney }
+data-analytics:
+  - { name: Snowflake, domain: snowflake.com }
+  - { name: Databricks, domain: databricks.com }
+  - { name: Palantir, domain: palantir.com }
+  - { name: Tableau }
+  - { name: SAS Institute, domain: sas.com }
+  - { name: Splunk, domain: splunk.com }
+  - { name: dbt Labs, domain: dbtlabs.com }
+  - { name: Fivetran, domain: fivetran.com }
+  - { name: Amplitude, domain: amplitude.com }
+  - { name: Esri, domain: esri.com }
+  - { name: Experian, domain: experian.com }
+  - { name: Equifax, domain: equifax.com }
+  - { name: TransUnion, domain: transunion.com }
+  - { name: Dun & Bradstreet, domain: dnb.com }
+  - { name: Qlik, domain: qlik.com }
+hr-tech:
+  - { name: Workday, domain: workday.com }
+  - { name: ADP, aka: [Automatic Data Processing], domain: adp.com }
+  - { name: Rippling, domain: rippling.com }
+  - { name: Gusto, domain: gusto.com }
+  - { name: Deel, domain: deel.com }
+  - { name: BambooHR, domain: bamboohr.com }
+  - { name: Personio }
+  - { name: Paychex, domain: paychex.com }
+  - { name: UKG, domain: ukg.com }
+  - { name: Indeed, domain: indeed.com }
+  - { name: Culture Amp, domain: cultureamp.com }
+  - { name: HiBob }
+  - { name: Glassdoor }
+marketing-tech:
+  - { name: HubSpot, domain: hubspot.com }
+  - { name: Mailchimp }
+  - { name: Klaviyo, domain: klaviyo.com }
+  - { name: The Trade Desk, domain: thetradedesk.com }
+  - { name: Braze, domain: braze.com }
+  - { name: Criteo, domain: criteo.com }
+  - { name: Hootsuite, domain: hootsuite.com }
+  - { name: Semrush, domain: semrush.com }
+  - { name: ZoomInfo, domain: zoominfo.com }
+  - { name: Gong, domain: gong.io }
+  - { name: AppLovin, domain: applovin.com }
+legal-tech:
+  - { name: Clio, domain: clio.com }
+  - { name: LexisNexis, domain: lexisnexis.com }
+  - { name: Ironclad }
+  - { name: Relativity, domain: relativity.com }
+  - { name: LegalZoom, domain: legalzoom.com }
+  - { name: Everlaw, domain: everlaw.com }
+cybersecurity:
+  - { name: Palo Alto Networks, domain: paloaltonetworks.com }
+  - { name: CrowdStrike, domain: crowdstrike.com }
+  - { name: Fortinet, domain: fortinet.com }
+  - { name: Okta, domain: okta.com }
+  - { name: Zscaler, domain: zscaler.com }
+  - { name: Check Point, aka: [Check Point Software], domain: checkpoint.com }
+  - { name: SentinelOne, domain: sentinelone.com }
+  - { name: Wiz, domain: wiz.io }
+  - { name: Darktrace, domain: darktrace.com }
+  - { name: Sophos, domain: sophos.com }
+  - { name: Snyk, domain: snyk.io }
+  - { name: Rapid7, domain: rapid7.com }
+  - { name: Proofpoint, domain: proofpoint.com }
+  - { name: Trend Micro, domain: trendmicro.com }
+  - { name: McAfee, domain: mcafee.com }
+  - { name: "1Password" }
+  - { name: Mandiant }
+  - { name: Vanta, domain: vanta.com }
+it-services:
+  - { name: Tata Consultancy Services, aka: [TCS], domain: tcs.com }
+  - { name: Infosys, domain: infosys.com }
+  - { name: Wipro, domain: wipro.com }
+  - { name: HCLTech, aka: [HCL] }
+  - { name: Cognizant, domain: cognizant.com }
+  - { name: Capgemini, domain: capgemini.com }
+  - { name: DXC Technology, aka: [DXC], domain: dxc.com }
+  - { name: Kyndryl, domain: kyndryl.com }
+  - { name: NTT Data, domain: nttdata.com }
+  - { name: CGI, domain: cgi.com }
+  - { name: Atos, domain: atos.net }
+  - { name: EPAM, aka: [EPAM Systems], domain: epam.com }
+  - { name: Thoughtworks, domain: thoughtworks.com }
+  - { name: Globant, domain: globant.com }
+  - { name: Tech Mahindra, domain: techmahindra.com }
+  - { name: Fujitsu, domain: fujitsu.com }
+  - { name: CDW, domain: cdw.com }
+  - { name: Computacenter, domain: computacenter.com }
+  - { name: Sopra Steria, domain: soprasteria.com }
+cloud-hosting:
+  - { name: Amazon Web Services, aka: [AWS] }
+  - { name: Cloudflare, domain: cloudflare.com }
+  - { name: Akamai, domain: akamai.com }
+  - { name: DigitalOcean, domain: digitalocean.com }
+  - { name: Equinix, domain: equinix.com }
+  - { name: Digital Realty, domain: digitalrealty.com }
+  - { name: OVHcloud, aka: [OVH] }
+  - { name: GoDaddy, domain: godaddy.com }
+  - { name: Rackspace, domain: rackspace.com }
+  - { name: CoreWeave, domain: coreweave.com }
+internet-platforms:
+  - { name: Meta, aka: [Facebook, Meta Platforms, Instagram, WhatsApp], domain: meta.com }
+  - { name: LinkedIn, domain: linkedin.com }
+  - { name: TikTok, aka: [ByteDance], domain: bytedance.com }
+  - { name: Snap, aka: [Snapchat], domain: snap.com }
+  - { name: Pinterest, domain: pinterest.com }
+  - { name: Reddit, domain: reddit.com }
+  - { name: Twitter, aka: [X Corp] }
+  - { name: YouTube }
+  - { name: Discord }
+  - { name: Yahoo }
+  - { name: Yelp, domain: yelp.com }
+  - { name: DoorDash, domain: doordash.com }
+  - { name: Deliveroo }
+  - { name: Delivery Hero, domain: deliveryhero.com }
+  - { name: Just Eat, aka: [Just Eat Takeaway] }
+  - { name: Instacart, domain: instacart.com }
+  - { name: Zomato, domain: zomato.com }
+  - { name: Swiggy }
+  - { name: Match Group, aka: [Tinder] }
+  - { name: Upwork, domain: upwork.com }
+  - { name: Fiverr, domain: fiverr.com }
+  - { name: Naver }
+  - { name: Meituan }
+telecom:
+  - { name: AT&T, domain: att.com }
+  - { name: Verizon, domain: verizon.com }
+  - { name: T-Mobile, domain: t-mobile.com }
+  - { name: Comcast, aka: [Xfinity] }
+  - { name: Charter Communications }
+  - { name: Vodafone, domain: vodafone.com }
+  - { name: BT, aka: [BT Group, British Telecom], domain: bt.com }
+  - { name: Deutsche Telekom, domain: telekom.de }
+  - { name: Orange }
+  - { name: Telefónica, domain: telefonica.com }
+  - { name: Telstra }
+  - { name: Optus }
+  - { name: Bell Canada }
+  - { name: Rogers Communications }
+  - { name: Telus }
+  - { name: Airtel, aka: [Bharti Airtel] }
+  - { name: Jio, aka: [Reliance Jio] }
+  - { name: MTN, domain: mtn.com }
+  - { name: Safaricom, domain: safaricom.co.ke }
+  - { name: Singtel, domain: singtel.com }
+  - { name: Ericsson, domain: ericsson.com }
+  - { name: Nokia, domain: nokia.com }
+  - { name: Virgin Media O2, aka: [Virgin Media, O2] }
+  - { name: Swisscom, domain: swisscom.com }
+  - { name: Telenor }
+  - { name: América Móvil }
+  - { name: KPN }
+semiconductors:
+  - { name: Nvidia, domain: nvidia.com }
+  - { name: Intel, domain: intel.com }
+  - { name: AMD, aka: [Advanced Micro Devices], domain: amd.com }
+  - { name: TSMC, aka: [Taiwan Semiconductor], domain: tsmc.com }
+  - { name: Qualcomm, domain: qualcomm.com }
+  - { name: Broadcom, domain: broadcom.com }
+  - { name: Arm, domain: arm.com }
+  - { name: ASML, domain: asml.com }
+  - { name: Texas Instruments, domain: ti.com }
+  - { name: Micron, domain: micron.com }
+  - { name: Applied Materials, domain: amat.com }
+  - { name: Infineon, domain: infineon.com }
+  - { name: NXP, domain: nxp.com }
+  - { name: STMicroelectronics, domain: st.com }
+  - { name: Analog Devices, domain: analog.com }
+  - { name: SK Hynix }
+  - { name: Lam Research, domain: lamresearch.com }
+  - { name: MediaTek, domain: mediatek.com }
+electronics:
+  - { name: Samsung, aka: [Samsung Electronics], domain: samsung.com }
+  - { name: Sony, domain: sony.com }
+  - { name: LG, aka: [LG Electronics], domain: lge.com }
+  - { name: Panasonic }
+  - { name: Dell, domain: dell.com }
+  - { name: HP, aka: [Hewlett-Packard], domain: hp.com }
+  - { name: Hewlett Packard Enterprise, aka: [HPE], domain: hpe.com }
+  - { name: Lenovo, domain: lenovo.com }
+  - { name: Cisco, domain: cisco.com }
+  - { name: Xiaomi, domain: xiaomi.com }
+  - { name: Logitech, domain: logitech.com }
+  - { name: Garmin, domain: garmin.com }
+  - { name: Bose, domain: bose.com }
+  - { name: Sonos, domain: sonos.com }
+  - { name: Canon }
+  - { name: TE Connectivity, domain: te.com }
+  - { name: Motorola Solutions, domain: motorolasolutions.com }
+electronics-manufacturing:
+  - { name: Foxconn, aka: [Hon Hai], domain: foxconn.com }
+  - { name: Jabil, domain: jabil.com }
+  - { name: Flex, aka: [Flextronics], domain: flex.com }
+  - { name: Celestica, domain: celestica.com }
+  - { name: Sanmina, domain: sanmina.com }
+  - { name: Plexus, domain: plexus.com }
+  - { name: Pegatron }
+  - { name: Benchmark Electronics }
+robotics:
+  - { name: Boston Dynamics, domain: bostondynamics.com }
+  - { name: Fanuc }
+  - { name: KUKA, domain: kuka.com }
+  - { name: Universal Robots, domain: universal-robots.com }
+  - { name: Rockwell Automation }
+  - { name: iRobot, domain: irobot.com }
+  - { name: DJI, domain: dji.com }
+  - { name: Symbotic, domain: symbotic.com }
+  - { name: Keyence }
+video-games:
+  - { name: Electronic Arts, aka: [EA], domain: ea.com }
+  - { name: Activision Blizzard, aka: [Activision, Blizzard] }
+  - { name: Ubisoft, domain: ubisoft.com }
+  - { name: Nintendo }
+  - { name: Epic Games, domain: epicgames.com }
+  - { name: Riot Games, domain: riotgames.com }
+  - { name: Roblox, domain: roblox.com }
+  - { name: Take-Two Interactive, aka: [Take-Two] }
+  - { name: Supercell, domain: supercell.com }
+  - { name: Unity Technologies }
+  - { name: Zynga, domain: zynga.com }
+  - { name: CD Projekt, aka: [CD Projekt Red] }
+  - { name: Sega }
+crypto:
+  - { name: Coinbase, domain: coinbase.com }
+  - { name: Binance, domain: binance.com }
+  - { name: Kraken }
+  - { name: Ripple, domain: ripple.com }
+  - { name: Consensys }
+  - { name: Chainalysis, domain: chainalysis.com }
+  - { name: Fireblocks, domain: fireblocks.com }

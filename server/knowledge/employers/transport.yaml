@@ -1,0 +1,183 @@
+# Well-known employers in transport, by industry.
+logistics:
+  - { name: DHL, domain: dhl.com }
+  - { name: C.H. Robinson, domain: chrobinson.com }
+  - { name: CEVA Logistics }
+  - { name: Geodis, domain: geodis.com }
+  - { name: Ryder, domain: ryder.com }
+  - { name: Toll Group }
+  - { name: Nippon Express }
+  - { name: Dachser, domain: dachser.com }
+  - { name: Wincanton }
+  - { name: Linfox }
+  - { name: Delhivery, domain: delhivery.com }
+freight-forwarding:
+  - { name: Kuehne+Nagel, aka: [Kuehne & Nagel], domain: kuehne-nagel.com }
+  - { name: DSV, domain: dsv.com }
+  - { name: DB Schenker, aka: [Schenker], domain: dbschenker.com }
+  - { name: Expeditors, domain: expeditors.com }
+  - { name: Flexport, domain: flexport.com }
+  - { name: Hellmann Worldwide Logistics }
+  - { name: Total Quality Logistics, aka: [TQL], domain: tql.com }
+  - { name: Uber Freight }
+trucking:
+  - { name: J.B. Hunt, domain: jbhunt.com }
+  - { name: Schneider National }
+  - { name: Knight-Swift }
+  - { name: Old Dominion Freight Line, domain: odfl.com }
+  - { name: XPO, domain: xpo.com }
+  - { name: Werner Enterprises }
+  - { name: Saia }
+  - { name: Eddie Stobart }
+  - { name: Girteka }
+warehousing:
+  - { name: GXO, aka: [GXO Logistics], domain: gxo.com }
+  - { name: Lineage Logistics }
+  - { name: Americold, domain: americold.com }
+  - { name: ShipBob, domain: shipbob.com }
+  - { name: DHL Supply Chain }
+couriers:
+  - { name: UPS, aka: [United Parcel Service], domain: ups.com }
+  - { name: FedEx, domain: fedex.com }
+  - { name: United States Postal Service, aka: [USPS], domain: usps.gov }
+  - { name: Royal Mail, domain: royalmail.com }
+  - { name: DPD }
+  - { name: Evri }
+  - { name: Canada Post }
+  - { name: Australia Post }
+  - { name: La Poste }
+  - { name: PostNL }
+  - { name: Aramex, domain: aramex.com }
+  - { name: SF Express }
+  - { name: Deutsche Post }
+  - { name: InPost }
+shipping:
+  - { name: Maersk, aka: [A.P. Moller - Maersk], domain: maersk.com }
+  - { name: Mediterranean Shipping Company, aka: [MSC], domain: msc.com }
+  - { name: CMA CGM, domain: cma-cgm.com }
+  - { name: Hapag-Lloyd, domain: hlag.com }
+  - { name: COSCO, aka: [COSCO Shipping] }
+  - { name: Evergreen Marine }
+  - { name: Ocean Network Express }
+  - { name: NYK Line }
+  - { name: ZIM, domain: zim.com }
+  - { name: Matson, domain: matson.com }
+  - { name: Stena Line }
+  - { name: DFDS, domain: dfds.com }
+  - { name: Wallenius Wilhelmsen }
+  - { name: Crowley }
+  - { name: Clarksons }
+ports:
+  - { name: DP World, domain: dpworld.com }
+  - { name: PSA International }
+  - { name: APM Terminals, domain: apmterminals.com }
+  - { name: Hutchison Ports }
+  - { name: Associated British Ports }
+  - { name: Port of Rotterdam }
+  - { name: Adani Ports }
+  - { name: Peel Ports }
+aviation:
+  - { name: NetJets, domain: netjets.com }
+  - { name: Swissport, domain: swissport.com }
+  - { name: AerCap, domain: aercap.com }
+  - { name: Lufthansa Technik }
+  - { name: dnata }
+  - { name: NATS }
+  - { name: Menzies Aviation }
+airlines:
+  - { name: Delta Air Lines, aka: [Delta], domain: delta.com }
+  - { name: United Airlines, domain: united.com }
+  - { name: American Airlines, domain: aa.com }
+  - { name: Southwest Airlines, domain: wnco.com }
+  - { name: JetBlue, domain: jetblue.com }
+  - { name: Alaska Airlines, domain: alaskaair.com }
+  - { name: Air Canada, domain: aircanada.ca }
+  - { name: WestJet }
+  - { name: British Airways, domain: ba.com }
+  - { name: Virgin Atlantic }
+  - { name: easyJet, domain: easyjet.com }
+  - { name: Ryanair, domain: ryanair.com }
+  - { name: Lufthansa }
+  - { name: Air France, domain: airfrance.fr }
+  - { name: KLM, domain: klm.com }
+  - { name: Iberia }
+  - { name: Aer Lingus }
+  - { name: Turkish Airlines }
+  - { name: Emirates, domain: emirates.com }
+  - { name: Qatar Airways }
+  - { name: Etihad, aka: [Etihad Airways] }
+  - { name: Singapore Airlines }
+  - { name: Cathay Pacific, domain: cathaypacific.com }
+  - { name: Qantas, domain: qantas.com.au }
+  - { name: Air New Zealand }
+  - { name: IndiGo Airlines }
+  - { name: Air India }
+  - { name: All Nippon Airways }
+  - { name: LATAM Airlines }
+  - { name: AirAsia }
+  - { name: Wizz Air }
+  - { name: Finnair }
+airports:
+  - { name: Heathrow, aka: [Heathrow Airport], domain: heathrow.com }
+  - { name: Gatwick }
+  - { name: Schiphol, aka: [Royal Schiphol Group] }
+  - { name: Fraport }
+  - { name: Changi Airport Group }
+  - { name: Aena }
+  - { name: Groupe ADP }
+rail:
+  - { name: Union Pacific, domain: up.com }
+  - { name: BNSF, aka: [BNSF Railway], domain: bnsf.com }
+  - { name: CSX, domain: csx.com }
+  - { name: Norfolk Southern }
+  - { name: Amtrak, domain: amtrak.com }
+  - { name: Canadian National Railway, aka: [CN Rail] }
+  - { name: Network Rail, domain: networkrail.co.uk }
+  - { name: Deutsche Bahn, domain: deutschebahn.com }
+  - { name: SNCF, domain: sncf.fr }
+  - { name: SBB, domain: sbb.ch }
+  - { name: Renfe }
+  - { name: Trenitalia }
+  - { name: Indian Railways }
+  - { name: Alstom, domain: alstomgroup.com }
+  - { name: Wabtec, domain: wabtec.com }
+  - { name: Eurostar }
+  - { name: Siemens Mobility }
+public-transit:
+  - { name: Transport for London, aka: [TfL], domain: tfl.gov.uk }
+  - { name: Metropolitan Transportation Authority, aka: [MTA] }
+  - { name: RATP }
+  - { name: Transdev, domain: transdev.com }
+  - { name: Keolis }
+  - { name: Stagecoach }
+  - { name: FirstGroup }
+  - { name: Arriva }
+  - { name: MTR Corporation }
+  - { name: FlixBus }
+  - { name: Greyhound }
+  - { name: TransLink }
+  - { name: MBTA, domain: mbta.com }
+mobility:
+  - { name: Uber, domain: uber.com }
+  - { name: Lyft, domain: lyft.com }
+  - { name: Bolt, domain: bolt.eu }
+  - { name: Grab }
+  - { name: DiDi }
+  - { name: Ola }
+  - { name: Lime }
+  - { name: Waymo, domain: waymo.com }
+  - { name: Hertz, domain: hertz.com }
+  - { name: Enterprise Rent-A-Car, aka: [Enterprise Mobility] }
+  - { name: Avis, aka: [Avis Budget Group] }
+  - { name: Sixt, domain: sixt.com }
+  - { name: Zipcar }
+  - { name: BlaBlaCar }
+  - { name: Turo, domain: turo.com }
+auto-repair:
+  - { name: Kwik Fit }
+  - { name: Jiffy Lube }
+  - { name: Caliber Collision }
+  - { name: Safelite, domain: safelite.com }
+  - { name: Pep Boys }
+  - { name: Discount Tire }
+  - { name: Meineke }
