@@ -69,7 +69,7 @@ export type Person = z.infer<typeof personSchema>;
 export const notesPatchSchema = z.object({
   notes: z.string().max(MAX_NOTES_LENGTH, "Use at most 10,000 characters"),
   /** The notes as the editor last saw them; see `base` on a goal. */
-  baseNotes: z.string().max(MAX_NOTES_LENGTH).optional(),
+  baseNotes: z.string().optional(),
 });
 
 export const peopleQuerySchema = z.object({

@@ -1,3 +1,4 @@
 import type { BackgroundJob } from "./scheduler";
+import { enrichmentJob } from "./services/enrichment";
 
-export const backgroundJobs: readonly BackgroundJob[] = [];
+export const backgroundJobs: readonly BackgroundJob[] = [enrichmentJob];

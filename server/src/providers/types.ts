@@ -1,5 +1,6 @@
 import type { CompanyFacts, Criteria, Job } from "@networking/core";
 
+/** A line of the directory. */
 export interface ProviderProfile {
   ref: string;
   fullName: string;
@@ -15,15 +16,24 @@ export interface ProviderProfile {
 }
 
 export interface Lookup {
+  /** The profile that an earlier lookup found. */
+  ref?: string;
   fullName?: string;
   company?: string;
   emails: string[];
+  /** E.164 where the country is known. */
   phones: string[];
   profileUrls: string[];
 }
 
 export interface ProfileProvider {
-  /** Undefined for a person who is not known. Rejects if the lookup fails. */
+  /** Undefined for a person who is not known. Rejects if the lookup fails, or takes longer than ten seconds. */
   lookUp(person: Lookup): Promise<ProviderProfile | undefined>;
-  search(criteria: Criteria): Promise<ProviderProfile[]>;
+  /** People who may meet the criteria; the Scorer ranks them. Absent where there is no source of new people. */
+  search?(criteria: Criteria): Promise<readonly ProviderProfile[]>;
+  /** The profiles held in memory, which are read ahead of the first search. */
+  directory?: readonly ProviderProfile[];
+  companyAt?(domain: string): CompanyFacts | undefined;
+  /** How many lookups may run at once. Absent where they cost nothing. */
+  concurrency?: number;
 }

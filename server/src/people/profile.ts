@@ -1,0 +1,66 @@
+import type { Source } from "@networking/core";
+import { type Contact, labelOf } from "../importers/contact";
+import { companyKey } from "../matching/respelling";
+import type { Profile } from "../matching/types";
+import { contactOf } from "../providers/profile";
+import { workDomainOf } from "./domains";
+import type { Facts, FromDevice } from "./person";
+
+export type SourcedCard = Contact & FromDevice & { source: Source };
+
+export const isSameCompany = (one: string, other: string): boolean =>
+  one === other || companyKey(one) === companyKey(other);
+
+/** What the user gave, and may be shown: a file's values before a device's. */
+export function ownCardsOf({ file, device }: Facts): SourcedCard[] {
+  const shown = device.filter(({ hidden }) => !hidden).map((card) => ({ ...card, source: "device" as const }));
+  return file ? [{ ...file, source: "file" }, ...shown] : shown;
+}
+
+export function cardsOf(facts: Facts): SourcedCard[] {
+  const own = ownCardsOf(facts);
+  return facts.provider ? [{ ...contactOf(facts.provider), source: "provider" }, ...own] : own;
+}
+
+export const workDomainsIn = (cards: Contact[]): string[] =>
+  cards.flatMap(({ emails }) => emails.flatMap((email) => workDomainOf(email) ?? []));
+
+/** Undefined for someone known only from a phone whose permission is revoked. */
+export function displayNameOf(facts: Facts): string | undefined {
+  if (facts.provider) return facts.provider.fullName;
+  const cards = ownCardsOf(facts);
+  return cards.find(({ fullName }) => fullName)?.fullName ?? cards.map(labelOf)[0];
+}
+
+function employerOf({ employer }: Facts, own: SourcedCard[]) {
+  const card = employer && !employer.hidden && own.find((one) => workDomainsIn([one]).includes(employer.domain));
+  return card ? { facts: employer.company, source: employer.installationId ? "device" : card.source } : undefined;
+}
+
+/** The provider's values, then a file's, then a device's, unless the `preferred` source has its own. */
+export function profileOf(facts: Facts, preferred?: Source): Profile {
+  const { provider } = facts;
+  const own = ownCardsOf(facts);
+  const positions = [
+    { source: "provider" as const, title: provider?.currentRole, company: provider?.company?.name },
+    ...own,
+  ].sort((a, b) => Number(b.source === preferred) - Number(a.source === preferred));
+  const titled = positions.find(({ title }) => title);
+  const employed = positions.find(({ company }) => company);
+  const employer = employerOf(facts, own);
+  const name = employed?.company ?? employer?.facts.name;
+  const about = [provider?.company, employer?.facts].find((known) => known && name && isSameCompany(known.name, name));
+  return {
+    currentRole: titled?.title,
+    headline: provider?.headline,
+    location: provider?.location,
+    company: name ? { news: [], ...about, name } : undefined,
+    experience: provider?.experience ?? [],
+    activity: provider?.activity ?? [],
+    sources: { currentRole: titled?.source, company: employed?.source ?? employer?.source },
+  };
+}
+
+/** True while a revoked permission hides some of the facts, so text written from them earlier must not be shown. */
+export const hasHiddenFacts = ({ device, employer }: Facts): boolean =>
+  [...device, employer].some((part) => part?.hidden);
