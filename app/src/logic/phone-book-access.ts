@@ -1,0 +1,3 @@
+export type PhoneBookAccess = "unasked" | "denied" | "limited" | "full";
+
+export const isReadable = (access: PhoneBookAccess): boolean => access === "limited" || access === "full";

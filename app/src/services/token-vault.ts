@@ -1,0 +1,9 @@
+import * as SecureStore from "expo-secure-store";
+
+const KEY = "session-token";
+/** The background task reads the token while the phone is locked. */
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null);
+export const writeToken = (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, OPTIONS);
+export const removeToken = (): Promise<void> => SecureStore.deleteItemAsync(KEY, OPTIONS);

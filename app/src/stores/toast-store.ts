@@ -1,0 +1,19 @@
+import { create } from "zustand";
+import { asFailure } from "@/logic/failure";
+
+interface ToastMessage {
+  text: string;
+  actions: { label: string; onPress: () => void }[];
+}
+
+export const useToast = create<{ toast?: ToastMessage }>(() => ({}));
+
+export const showToast = (text: string, ...actions: ToastMessage["actions"]): void =>
+  useToast.setState({ toast: { text, actions } });
+
+export const hideToast = (): void => useToast.setState({ toast: undefined });
+
+export function toastFailure(error: unknown): void {
+  const { code, message } = asFailure(error);
+  if (code !== "superseded" && code !== "signed_out") showToast(message);
+}
