@@ -14,6 +14,8 @@ export interface Context {
   matching: Matching;
   provider: ProfileProvider;
   google: { clientIds: ServerInfo["googleClientIds"]; keys: JWTVerifyGetKey };
+  /** What `/health` and `/info` tell about this server. */
+  about: { directoryProfiles: number; demo?: ServerInfo["demo"] };
   /** Never give it tokens, contacts or goals. */
   log: Logger;
   /** Runs a background job now, rather than at its next turn. */

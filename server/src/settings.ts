@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import { z } from "zod";
 
 const optionalText = z.string().optional();
@@ -10,10 +11,10 @@ const commaList = z
 const settingsSchema = z
   .object({
     HOST: z.string().default("127.0.0.1"),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
     DATA_DIR: z.string().default("data"),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-    WEB_DIR: z.string().default("app/dist"),
+    WEB_DIR: z.string().default(fileURLToPath(new URL("../../app/dist", import.meta.url))),
     TRUSTED_PROXIES: commaList,
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("info"),
 

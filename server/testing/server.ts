@@ -14,7 +14,7 @@ import { createStorage } from "./database";
 import { fixedMatching } from "./fixed-matching";
 import { fixedProvider } from "./fixed-provider";
 
-export interface TestOptions extends AppOptions, Partial<Pick<Context, "matching" | "provider" | "google">> {
+export interface TestOptions extends AppOptions, Partial<Pick<Context, "matching" | "provider" | "google" | "about">> {
   /** Where the clock stands until a test moves it. */
   now?: string;
 }
@@ -34,6 +34,7 @@ export async function startTestServer(options: TestOptions = {}) {
     matching: options.matching ?? fixedMatching(),
     provider: options.provider ?? fixedProvider(),
     google: options.google ?? { clientIds: {}, keys: createLocalJWKSet({ keys: [] }) },
+    about: options.about ?? { directoryProfiles: 0 },
     log: createLog("info", { write: (line) => logLines.push(line) }),
     wake: (job) => scheduler.wake(job),
   };

@@ -51,14 +51,22 @@ export async function replaceGoal(db: Db, goal: StoredGoal): Promise<void> {
   await db.updateTable("goals").set(toColumns(goal)).where("id", "=", goal.id).execute();
 }
 
-export async function setGoalSchedule(db: Db, id: string, schedule: { nextBatchAt: string; lastBatchDate?: string }) {
-  await db.updateTable("goals").set(schedule).where("id", "=", id).execute();
+export async function setBatchTimes(
+  db: Db,
+  id: string,
+  times: Partial<Pick<GoalRow, "lastBatchDate" | "nextBatchAt">>,
+) {
+  await db.updateTable("goals").set(times).where("id", "=", id).execute();
 }
 
 /** False if the user has no such goal. */
 export async function removeGoal(db: Db, userId: string, id: string): Promise<boolean> {
   const result = await db.deleteFrom("goals").where("userId", "=", userId).where("id", "=", id).executeTakeFirst();
   return result.numDeletedRows > 0n;
+}
+
+export async function removeGoals(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom("goals").where("userId", "=", userId).execute();
 }
 
 /** Leases active goals that are due. One user's come together, while their contacts are still in memory. */
@@ -72,10 +80,15 @@ export function claimDueGoals(db: Db, lease: { from: string; until: string; limi
     .orderBy("userId")
     .limit(lease.limit)
     .$if(!isSqlite(db), (query) => query.forUpdate().skipLocked());
+  // Materialised, or PostgreSQL may run the selection more than once and lease more than the limit.
   return db
+    .with(
+      (cte) => cte("due").materialized(),
+      () => due,
+    )
     .updateTable("goals")
     .set({ nextBatchAt: lease.until })
-    .where("id", "in", due)
+    .where("id", "in", (eb) => eb.selectFrom("due").select("due.id"))
     .returning(["id", "userId"])
     .execute();
 }

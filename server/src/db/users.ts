@@ -63,3 +63,8 @@ export async function patchUser(tx: Db, id: string, patch: UserPatch & Partial<P
 export async function setPasswordHash(db: Db, id: string, passwordHash: string): Promise<void> {
   await db.updateTable("users").set({ passwordHash }).where("id", "=", id).execute();
 }
+
+/** Everything that the user owns goes with them. */
+export async function removeUser(db: Db, id: string): Promise<void> {
+  await db.deleteFrom("users").where("id", "=", id).execute();
+}

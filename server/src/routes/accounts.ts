@@ -1,4 +1,5 @@
 import { updateUser } from "../services/accounts";
+import { deleteAccount, deleteData } from "../services/deletion";
 import { logInWithGoogle } from "../services/google";
 import { logIn, register } from "../services/passwords";
 import { closeSession } from "../services/sessions";
@@ -11,4 +12,6 @@ export const accountRoutes = {
   logout: ({ context, token }) => closeSession(context, token),
   getMe: async ({ user }) => user,
   updateMe: ({ context, user, body }) => updateUser(context, user, body),
+  deleteData: ({ context, user }) => deleteData(context, user),
+  deleteAccount: ({ context, user }) => deleteAccount(context, user),
 } satisfies Partial<Routes>;

@@ -1,12 +1,16 @@
 import { accountRoutes } from "./accounts";
+import { briefRoutes } from "./briefs";
 import { goalRoutes } from "./goals";
 import { peopleRoutes } from "./people";
+import { recommendationRoutes } from "./recommendations";
 import { statusRoutes } from "./status";
 import type { Routes } from "./types";
 
-export const routes: Partial<Routes> = {
+export const routes: Routes = {
   ...accountRoutes,
+  ...briefRoutes,
   ...goalRoutes,
+  ...recommendationRoutes,
   ...peopleRoutes,
   ...statusRoutes,
 };

@@ -39,7 +39,7 @@ async function refuseStaleWrite({ method, headers, user }: FastifyRequest): Prom
 }
 
 /** Serves every call of the `api` table. Guards run on the headers alone, before a body is read. */
-export function mountRoutes(app: FastifyInstance, context: Context, routes: Partial<Routes>, perMinute: RateLimits) {
+export function mountRoutes(app: FastifyInstance, context: Context, routes: Routes, perMinute: RateLimits) {
   app.decorateRequest("user");
   app.addContentTypeParser(FILE_TYPE, { parseAs: "buffer" }, async (_: FastifyRequest, bytes: Buffer) => bytes);
 

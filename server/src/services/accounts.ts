@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { User, UserPatch } from "@networking/core";
 import type { Context } from "../context";
-import { listGoals, setGoalSchedule } from "../db/goals";
+import { listGoals, setBatchTimes } from "../db/goals";
 import { type Credential, insertUser, patchUser } from "../db/users";
 import { writeAs } from "../db/write-as";
 import { checkTimeZone, doneThrough, nextBatchTime } from "./calendar";
@@ -31,7 +31,7 @@ export function updateUser({ db, now }: Context, before: User, patch: UserPatch)
     const user = await patchUser(tx, before.id, checked);
     if (patch.dailyTime || patch.timeZone) {
       for (const goal of await listGoals(tx, user.id)) {
-        await setGoalSchedule(tx, goal.id, { nextBatchAt: nextBatchTime(user, doneThrough(user, goal), now()) });
+        await setBatchTimes(tx, goal.id, { nextBatchAt: nextBatchTime(user, doneThrough(user, goal), now()) });
       }
     }
     return user;

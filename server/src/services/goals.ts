@@ -3,10 +3,10 @@ import { type Goal, type GoalPatch, goalSchema, MAX_ACTIVE_GOALS, type NewGoal, 
 import type { Context } from "../context";
 import type { Db } from "../db/connection";
 import { findGoal, insertGoal, listGoals, removeGoal, replaceGoal, type StoredGoal } from "../db/goals";
-import { countCardsByGoal } from "../db/recommendations";
 import { writeAs } from "../db/write-as";
 import { notFound, Refusal } from "../refusal";
 import { localDay, nextBatchTime } from "./calendar";
+import { cardsOfDay } from "./cards";
 import { applyEdit, findClash } from "./goal-edits";
 
 export async function requireGoal(db: Db, userId: string, id: string): Promise<StoredGoal> {
@@ -24,8 +24,8 @@ async function parseGoal({ matching }: Context, description: string): Promise<St
 
 /** Gives the function that turns a stored goal into the API's. */
 async function presenter({ db, now }: Context, user: User): Promise<(goal: StoredGoal) => Goal> {
-  const counts = await countCardsByGoal(db, user.id, localDay(user, now()));
-  return (goal) => ({ ...goal, todayCount: counts.get(goal.id) ?? 0 });
+  const cards = await cardsOfDay(db, user.id, localDay(user, now()));
+  return (goal) => ({ ...goal, todayCount: cards.filter(({ goalId }) => goalId === goal.id).length });
 }
 
 /** Call after the write, under the user's lock: the refusal rolls the write back. */

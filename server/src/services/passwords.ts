@@ -26,7 +26,9 @@ const canonical = (password: string) => password.normalize("NFKC");
 const hashPassword = (password: string) => hash(canonical(password));
 
 function hashNewPassword(password: string): Promise<string> {
-  const plain = newPasswordSchema.parse(password).toLowerCase();
+  const [fault] = newPasswordSchema.safeParse(password).error?.issues ?? [];
+  if (fault) throw new Refusal("invalid", fault.message, "password");
+  const plain = password.toLowerCase();
   // The list leaves out repeats and runs, which its own library finds by pattern.
   const isPattern = /^(.{1,4})\1+$/.test(plain) || "abcdefghijklmnopqrstuvwxyz 01234567890 9876543210".includes(plain);
   if (isPattern || dictionary["passwords-common"].includes(plain)) {

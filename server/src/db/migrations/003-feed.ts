@@ -13,7 +13,7 @@ export const createFeed: Migration = async (schema) => {
     .addColumn("batchDate", "text", required)
     .addColumn("position", "integer", required)
     .addColumn("verdict", "text", required)
-    .addColumn("usesDevice", "integer", required)
+    .addColumn("deviceFacts", "text", required)
     .addColumn("status", "text", required)
     .addColumn("statusSince", "text", required)
     .addColumn("dismissReason", "text")
@@ -25,7 +25,7 @@ export const createFeed: Migration = async (schema) => {
     .addColumn("meetingType", "text", required)
     .addColumn("meetingDate", "text")
     .addColumn("content", "text", required)
-    .addColumn("usesDevice", "integer", required)
+    .addColumn("deviceFacts", "text", required)
     .addColumn("createdAt", "text", required)
     .execute();
 

@@ -1,13 +1,13 @@
 import type { Brief, MeetingType, OutreachLog, Recommendation } from "@networking/core";
-import type { Flag, Json } from "./columns";
+import type { Json } from "./columns";
 
 /** Text written from a person's facts. */
 interface Writing {
   id: string;
   userId: string;
   personId: string;
-  /** Whether any of those facts came from the phone's contacts. Revoking access then hides the text. */
-  usesDevice: Flag;
+  /** Those of the facts that came from the phone's contacts. Revoking access to one hides the text. */
+  deviceFacts: Json<string[]>;
 }
 
 export interface RecommendationRow extends Writing, Pick<Recommendation, "goalId" | "batchDate" | "status"> {
