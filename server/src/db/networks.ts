@@ -8,7 +8,7 @@ export const findNetwork = (db: Db, userId: string): Promise<NetworkRow | undefi
 export async function patchNetwork(tx: Db, userId: string, patch: Partial<NetworkRow>): Promise<void> {
   await tx
     .insertInto("networks")
-    .values({ userId, version: randomUUID(), waiting: 0, waitingUntil: "", ...patch })
+    .values({ userId, version: randomUUID(), ...patch })
     .onConflict((conflict) => conflict.column("userId").doUpdateSet(patch))
     .execute();
 }

@@ -4,7 +4,6 @@ import { pacer } from "../pacing";
 import { formerIdKey } from "../people/keys";
 import type { StoredPerson } from "../people/person";
 import { type Db, isSqlite } from "./connection";
-import { findNetwork } from "./networks";
 import { idsHolding } from "./person-keys";
 import { fromJson } from "./tables/columns";
 
@@ -58,7 +57,7 @@ export async function findPerson(db: Db, userId: string, id: string): Promise<St
   return person ?? (await findPeople(db, userId, await idsHolding(db, userId, [formerIdKey(id)])))[0];
 }
 
-const contactsOf = (db: Db, userId: string) =>
+export const contactsOf = (db: Db, userId: string) =>
   db.selectFrom("people").where("userId", "=", userId).where("isListed", "=", 1);
 
 export interface ListQuery {
@@ -101,10 +100,7 @@ export async function countContacts(db: Db, userId: string): Promise<number> {
   return count;
 }
 
-/** `total` includes the rows that a running import has yet to store. */
-export async function countProgress(db: Db, userId: string, now: string): Promise<Progress> {
-  // Read first: a row that is stored in between then counts twice for a moment, rather than not at all.
-  const network = await findNetwork(db, userId);
+export async function countProgress(db: Db, userId: string): Promise<Progress> {
   const groups = await contactsOf(db, userId)
     .select((eb) => ["enrichment", "details", eb.fn.countAll<number>().as("count")])
     .groupBy(["enrichment", "details"])
@@ -112,7 +108,7 @@ export async function countProgress(db: Db, userId: string, now: string): Promis
   const sum = (counted: typeof groups) => counted.reduce((total, { count }) => total + count, 0);
   const settled = groups.filter(({ enrichment }) => enrichment !== "none" && enrichment !== "pending");
   return {
-    total: sum(groups) + (network && network.waitingUntil > now ? network.waiting : 0),
+    total: sum(groups),
     settled: sum(settled),
     found: sum(settled.filter(({ details }) => details > 0)),
   };

@@ -50,7 +50,7 @@ function urlKeys(link: string): string[] {
 export function colleagueKeys({ fullName, company }: Contact): string[] {
   const parts = namePartsOf(fullName);
   if (!company || !isSharedCompany(company) || parts.length === 0) return [];
-  return [`colleague:${[parts[0], parts.at(-1)].sort().join(" ")}@${companyKey(company)}`];
+  return [`colleague:${parts[0]} ${parts.at(-1)}@${companyKey(company)}`];
 }
 
 function keysIn(contact: Contact): string[] {

@@ -23,16 +23,6 @@ export function lookupOf(facts: Facts): Lookup | undefined {
   };
 }
 
-/**
- * The due time of a lookup that someone is waiting for: long past, and in order of `place` within its request.
- * So it comes before every refresh, and one user's large import takes turns with another's small one.
- */
-export const dueAtOnce = (place = 0): string => new Date(place).toISOString();
-
-function queued(person: StoredPerson, place: number): StoredPerson {
-  return { ...person, enrichment: "none", failures: 0, nextLookupAt: dueAtOnce(place), lease: undefined };
-}
-
 function stateOf(facts: Facts): EnrichmentState {
   const { currentRole, company } = profileOf(facts);
   return currentRole || company ? "enriched" : "not_found";
@@ -57,18 +47,20 @@ export function failed(person: StoredPerson, now: Date): StoredPerson {
   return { ...person, enrichment: "failed", failures: person.failures + 1, nextLookupAt, lease: undefined };
 }
 
-/** A contact whose own cards have changed is looked up again only if that could find someone not yet found. */
-export function withOwnFacts(person: StoredPerson, facts: Facts, place: number): StoredPerson {
+/**
+ * A contact whose own cards have changed is looked up again only if that could find someone not yet found.
+ * They wait in state `none` for the upload to end, or for a minute if it dies.
+ */
+export function withOwnFacts(person: StoredPerson, facts: Facts, now: Date): StoredPerson {
   const contact = { ...person, facts, isContact: true };
-  const isSettled = person.enrichment === "enriched" || person.enrichment === "not_found";
-  if (!person.isContact) {
-    const { enrichedAt } = person;
-    return enrichedAt
-      ? { ...contact, nextLookupAt: instantAfter(new Date(enrichedAt), REFRESH_AFTER) }
-      : queued(contact, place);
+  const lookup = lookupOf(facts);
+  if (!facts.provider && lookup && JSON.stringify(lookup) !== JSON.stringify(lookupOf(person.facts))) {
+    return { ...contact, enrichment: "none", failures: 0, nextLookupAt: instantAfter(now, MINUTE), lease: undefined };
   }
-  const hasNewClues = !facts.provider && JSON.stringify(lookupOf(facts)) !== JSON.stringify(lookupOf(person.facts));
-  const hasNewState = isSettled && stateOf(facts) !== person.enrichment;
-  if (hasNewClues && lookupOf(facts)) return queued(contact, place);
-  return hasNewState ? { ...contact, enrichment: stateOf(facts) } : contact;
+  const isSettled = person.enrichment === "enriched" || person.enrichment === "not_found";
+  return {
+    ...contact,
+    enrichment: isSettled ? stateOf(facts) : person.enrichment,
+    nextLookupAt: person.nextLookupAt ?? instantAfter(new Date(person.enrichedAt ?? now), REFRESH_AFTER),
+  };
 }

@@ -14,9 +14,10 @@ export function wordsOf(text: string): string[] {
 
 export const isHonorific = (text: string): boolean => HONORIFICS.has(wordsOf(text).join(""));
 
-/** "Dr. Zoë Brandt, Ph.D." gives zoe and brandt. */
+/** "Dr. Zoë Brandt, Ph.D." and "Brandt, Zoë" both give zoe and brandt. */
 export function namePartsOf(fullName = ""): string[] {
-  const words = wordsOf(fullName.replace(/\([^()]*\)/g, " ").replace(/\bph\.d\b/i, "phd"));
+  const inOrder = fullName.replace(/^([^\s,]+),(.+)/, "$2 $1");
+  const words = wordsOf(inOrder.replace(/\([^()]*\)/g, " ").replace(/\bph\.d\b/i, "phd"));
   const parts = words.filter((word, at) => !(at === 0 ? HONORIFICS.has(word) : at > 1 && LETTERS_AFTER.has(word)));
   return parts.length > 0 ? parts : wordsOf(fullName);
 }

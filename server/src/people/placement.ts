@@ -17,7 +17,8 @@ export interface Row {
   contact: Contact;
   /** The same object as `contact`, where that came from a phone. */
   card?: DeviceCard;
-  place: number;
+  /** The start of the name. Rows stored in this order touch few pages of each index, which keeps a large import linear. */
+  order: string;
   identity: Identity;
   print?: string;
   /** Everyone whom the row may be about holds one of these. */

@@ -3,6 +3,7 @@ import { type Contact, labelOf } from "../importers/contact";
 import { companyKey } from "../matching/respelling";
 import type { Profile } from "../matching/types";
 import { contactOf } from "../providers/profile";
+import { remembered } from "../remembered";
 import { workDomainOf } from "./domains";
 import type { Facts, FromDevice } from "./person";
 
@@ -12,14 +13,14 @@ export const isSameCompany = (one: string, other: string): boolean =>
   one === other || companyKey(one) === companyKey(other);
 
 /** What the user gave, and may be shown: a file's values before a device's. */
-export function ownCardsOf({ file, device }: Facts): SourcedCard[] {
-  const shown = device.filter(({ hidden }) => !hidden).map((card) => ({ ...card, source: "device" as const }));
-  return file ? [{ ...file, source: "file" }, ...shown] : shown;
-}
+export const ownCardsOf = remembered(({ file, device }: Facts): SourcedCard[] => {
+  const shown = device.filter(({ hidden }) => !hidden).map((card) => ({ source: "device" as const, ...card }));
+  return file ? [{ source: "file", ...file }, ...shown] : shown;
+});
 
 export function cardsOf(facts: Facts): SourcedCard[] {
   const own = ownCardsOf(facts);
-  return facts.provider ? [{ ...contactOf(facts.provider), source: "provider" }, ...own] : own;
+  return facts.provider ? [{ source: "provider", ...contactOf(facts.provider) }, ...own] : own;
 }
 
 export const workDomainsIn = (cards: Contact[]): string[] =>

@@ -35,30 +35,30 @@ export class Upload {
   private readonly cardKeys: Set<string>;
   private readonly pagedSince: string;
   private readonly waiting = { sameTitle: [] as Row[], others: [] as Row[] };
-  rowsLeft: number;
 
   constructor(
     readonly userId: string,
     readonly content: UploadContent,
-    now: Date,
+    private readonly now: Date,
   ) {
     this.cardKeys = new Set(content.fileId === undefined ? content.contacts.map(cardKey) : []);
-    this.rowsLeft = content.contacts.length;
     this.pagedSince = instantAfter(now, -SYNC_SPAN);
   }
 
   /** Call once for each contact, in order. */
-  rowOf(contact: Contact | DeviceCard, place: number): Row {
+  rowOf(contact: Contact | DeviceCard): Row {
     const card = "deviceContactId" in contact ? contact : undefined;
     const methods = methodsIn(contact);
     const digest = digestOf(JSON.stringify([!card, contact.fullName, contact.title, contact.company, methods]));
     // Equal rows may be namesakes, so each has a print of its own.
     const times = this.timesSeen.get(digest) ?? 0;
     this.timesSeen.set(digest, times + 1);
-    const print = card && !contact.company && methods.length === 0 ? undefined : `${digest}${times || ""}`;
     const identity = identityOf([contact]);
+    const order = identity.name.join(" ").slice(0, 12);
+    const isBareCard = card && !contact.company && methods.length === 0;
+    const print = isBareCard ? undefined : `${order} ${digest}${times || ""}`;
     const keys = [...identity.keys, ...(print ? [printKey(print)] : []), ...(card ? [cardKey(card)] : [])];
-    return { contact, card, place, identity, print, keys };
+    return { contact, card, order, identity, print, keys };
   }
 
   /** A row that has namesakes waits, since a later row may have a better claim to them. */
@@ -111,9 +111,8 @@ export class Upload {
     const { facts, changes } = row.card
       ? withDeviceCard(known, row.card, (card) => this.isOfThisSync(card, row))
       : withFileRow(known, row.contact, this.content.fileId ?? "");
-    roster.put(withOwnFacts(person, facts, row.place), changes);
+    roster.put(withOwnFacts(person, facts, this.now), changes);
 
-    this.rowsLeft--;
     const isUpdated = this.outcomes.get(person.id) === "updated" || contentOf(facts) !== contentOf(first.facts);
     this.outcomes.set(person.id, isKnown ? (isUpdated ? "updated" : "same") : "added");
   }

@@ -5,6 +5,7 @@ import { peopleRoutes } from "./people";
 import { recommendationRoutes } from "./recommendations";
 import { statusRoutes } from "./status";
 import type { Routes } from "./types";
+import { updateRoutes } from "./updates";
 
 export const routes: Routes = {
   ...accountRoutes,
@@ -13,4 +14,5 @@ export const routes: Routes = {
   ...recommendationRoutes,
   ...peopleRoutes,
   ...statusRoutes,
+  ...updateRoutes,
 };

@@ -3,6 +3,7 @@ import type { z } from "zod";
 import type { Context } from "../context";
 import { setEventsHidden } from "../db/change-events";
 import type { Db } from "../db/connection";
+import { queueWaiting } from "../db/lookups";
 import { findNetwork, patchNetwork } from "../db/networks";
 import { countContacts, findPeople } from "../db/people";
 import { idsHolding, someIdsHolding } from "../db/person-keys";
@@ -18,11 +19,10 @@ import { withAccess } from "../people/revisions";
 import { Roster } from "../people/roster";
 import { Upload, type UploadContent } from "../people/upload";
 import { dataDeleted } from "../refusal";
-import { instantAfter, SECOND } from "../time";
 
 /** Small enough that other requests hardly wait for the database. */
 const SLICE = 50;
-const IMPORT_LEASE = 20 * SECOND;
+const QUEUE_SLICE = 500;
 
 const keysIn = (rows: Row[]) => rows.flatMap(({ keys }) => keys);
 
@@ -41,28 +41,36 @@ async function checkRoom(db: Db, userId: string, rows: Row[]): Promise<void> {
   }
 }
 
+async function startEnrichment({ db, wake }: Context, owner: Owner): Promise<void> {
+  const pause = pacer();
+  const queueFrom = (place: number) => writeAs(db, owner, (tx) => queueWaiting(tx, owner.id, place, QUEUE_SLICE));
+  for (let place = 0; await queueFrom(place); place += QUEUE_SLICE) await pause();
+  wake("enrichment");
+}
+
 /** Stores a slice at a time. If the server dies in between, sending the upload again completes it. */
-async function store({ db, now, wake }: Context, owner: Owner, content: UploadContent) {
+async function store(context: Context, owner: Owner, content: UploadContent) {
+  const { db, now } = context;
   const upload = new Upload(owner.id, content, now());
   const rows: Row[] = [];
   for await (const slice of pacedSlicesOf(content.contacts, SLICE)) {
-    for (const contact of slice) rows.push(upload.rowOf(contact, rows.length));
+    rows.push(...slice.map((contact) => upload.rowOf(contact)));
   }
+  rows.sort((a, b) => Number(a.order > b.order) - Number(a.order < b.order));
   await checkRoom(db, owner.id, rows);
 
   const storeAll = async (some: Row[], step: "offer" | "settle") => {
     for await (const slice of pacedSlicesOf(some, SLICE)) {
-      await writeAs(db, owner, async (tx) => {
-        await editPeople(tx, owner.id, { keys: keysIn(slice), now: now() }, (roster) => {
+      await writeAs(db, owner, (tx) =>
+        editPeople(tx, owner.id, { keys: keysIn(slice), now: now() }, (roster) => {
           for (const row of slice) upload[step](row, roster);
-        });
-        await patchNetwork(tx, owner.id, { waiting: upload.rowsLeft, waitingUntil: instantAfter(now(), IMPORT_LEASE) });
-      });
+        }),
+      );
     }
   };
   await storeAll(rows, "offer");
   await storeAll(upload.waitingRows(), "settle");
-  wake("enrichment");
+  await startEnrichment(context, owner);
   return upload.report();
 }
 
@@ -104,19 +112,19 @@ export async function syncContacts(context: Context, owner: Owner, page: z.outpu
 
 /** Hides what one phone has uploaded, or shows it again. With nothing to change, it costs one query. */
 export async function setContactAccess(context: Context, owner: Owner, installationId: string, granted: boolean) {
-  const { db, now, wake } = context;
+  const { db, now } = context;
   const pause = pacer();
   const nextSlice = () => someIdsHolding(db, owner.id, installationKey({ installationId, hidden: granted }), SLICE);
   for (let ids = await nextSlice(); ids.length > 0; ids = await nextSlice()) {
     await writeAs(db, owner, async (tx) => {
       await editPeople(tx, owner.id, { ids, now: now() }, (roster) => {
         for (const person of roster.loaded.values()) {
-          roster.put(withOwnFacts(person, withAccess(person.facts, installationId, granted), 0));
+          roster.put(withOwnFacts(person, withAccess(person.facts, installationId, granted), now()));
         }
       });
       await setEventsHidden(tx, ids, installationId, !granted);
     });
-    wake("enrichment");
+    if (granted) await startEnrichment(context, owner);
     await pause();
   }
 }

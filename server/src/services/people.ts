@@ -43,8 +43,7 @@ export async function requirePerson(db: Db, userId: string, id: string): Promise
   return person;
 }
 
-export const getProgress = ({ db, now }: Context, userId: string): Promise<Progress> =>
-  countProgress(db, userId, now().toISOString());
+export const getProgress = ({ db }: Context, userId: string): Promise<Progress> => countProgress(db, userId);
 
 export async function listPeople({ db, now }: Context, userId: string, query: PeopleQuery) {
   const { limit = PAGE_SIZE, cursor, q = "", filter } = query;
@@ -118,7 +117,7 @@ export function addToContacts({ db, now }: Context, owner: Owner, id: string, li
       installationId && deviceContactId
         ? withDeviceCard(person.facts, { ...card, installationId, deviceContactId }, () => true)
         : person;
-    const contact = withOwnFacts(person, facts, 0);
+    const contact = withOwnFacts(person, facts, now());
     await editPeople(tx, owner.id, { ids: [person.id], now: now() }, (roster) => roster.put(contact));
     return detailOf(contact);
   });

@@ -1,4 +1,4 @@
-import { type ChangeEvent, fitScoreOf, hasCriteria, MIN_FIT } from "@networking/core";
+import { type ChangeEvent, hasCriteria } from "@networking/core";
 import type { Context } from "../context";
 import { listEvents, saveRelevance, setEventRead } from "../db/change-events";
 import { listGoals, type StoredGoal } from "../db/goals";
@@ -6,7 +6,6 @@ import { findPeople } from "../db/people";
 import { fromJson, toJson } from "../db/tables/columns";
 import type { ChangeEventRow } from "../db/tables/people";
 import { type Owner, writeAs } from "../db/write-as";
-import { groundedReasons } from "../matching/grounding";
 import type { Candidate, Profile } from "../matching/types";
 import { digestOf } from "../people/digest";
 import { displayNameOf, profileOf } from "../people/profile";
@@ -14,6 +13,7 @@ import { stillHolds, whyLine } from "../people/why";
 import { notFound } from "../refusal";
 import { withTraits } from "./candidates";
 import { pageOf, readCursor } from "./cursor";
+import { explain } from "./explaining";
 
 const PAGE_SIZE = 30;
 
@@ -25,13 +25,10 @@ interface Entry {
 }
 
 /** Grounded reasons by candidate, for those who would reach the goal's feed. */
-async function reasonsFor({ matching: { scorer } }: Context, goal: StoredGoal, candidates: Candidate[]) {
-  const matches = hasCriteria(goal.criteria) ? await scorer.score(goal, candidates) : [];
-  const explained = matches.length > 0 ? await scorer.explain(goal, matches) : [];
-  const fitting = explained.filter(({ scores }) => fitScoreOf(scores) >= MIN_FIT);
-  return new Map(
-    fitting.map(({ candidate, reasons }) => [candidate.id, groundedReasons(reasons, candidate.profile, goal)]),
-  );
+async function reasonsFor(context: Context, goal: StoredGoal, candidates: Candidate[]) {
+  const isAskable = hasCriteria(goal.criteria) && candidates.length > 0;
+  const matches = isAskable ? await context.matching.scorer.score(goal, candidates) : [];
+  return new Map((await explain(context, goal, matches)).map(({ candidate, reasons }) => [candidate.id, reasons]));
 }
 
 /** Brings `relevance` up to date with the active goals and the profiles, and stores it for the next time. */

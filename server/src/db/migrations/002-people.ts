@@ -10,8 +10,6 @@ export const createPeople: Migration = async (schema, { bytes }) => {
     .addColumn("version", "text", required)
     .addColumn("importedAt", "text")
     .addColumn("region", "text")
-    .addColumn("waiting", "integer", required)
-    .addColumn("waitingUntil", "text", required)
     .execute();
 
   await schema

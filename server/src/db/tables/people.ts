@@ -31,9 +31,6 @@ export interface NetworkRow {
   importedAt: string | null;
   /** The country of the user's phone, for files that come without one. */
   region: string | null;
-  /** Rows that a running import has yet to store. They count only until `waitingUntil`, in case it has died. */
-  waiting: number;
-  waitingUntil: string;
 }
 
 export interface ChangeEventRow {
