@@ -1,0 +1,109 @@
+# Places that the gazetteer lacks. An area is a list of other places (`of`), or a circle around a city (`around`, `km`).
+- { names: [Middle East, MENA], of: [United Arab Emirates, Saudi Arabia, Qatar, Kuwait, Bahrain, Oman, Jordan, Lebanon, Israel, Iraq, Egypt, Morocco, Tunisia] }
+- { names: [Gulf, GCC, Gulf States], of: [United Arab Emirates, Saudi Arabia, Qatar, Kuwait, Bahrain, Oman] }
+- { names: [UAE, Emirates], of: [United Arab Emirates] }
+- { names: [KSA, Saudi], of: [Saudi Arabia] }
+- { names: [NZ, Aotearoa], of: [New Zealand] }
+- { names: [Oz, Aus], of: [Australia] }
+- { names: [ANZ, Australasia], of: [Australia, New Zealand] }
+- { names: [Holland], of: [Netherlands] }
+- { names: [Korea], of: [South Korea] }
+- { names: [Nordics, Scandinavia], of: [Sweden, Norway, Denmark, Finland, Iceland] }
+- { names: [Baltics, Baltic States], of: [Estonia, Latvia, Lithuania] }
+- { names: [DACH], of: [Germany, Austria, Switzerland] }
+- { names: [Benelux], of: [Belgium, Netherlands, Luxembourg] }
+- { names: [Iberia], of: [Spain, Portugal] }
+- { names: [Balkans], of: [Serbia, Croatia, Slovenia, Bosnia and Herzegovina, Albania, North Macedonia, Montenegro, Bulgaria, Greece] }
+- { names: [Eastern Europe, Central Europe, CEE], of: [Poland, CZ, Slovakia, Hungary, Romania, Ukraine, Baltics, Balkans] }
+- { names: [Western Europe], of: [United Kingdom, Ireland, France, Benelux, DACH, Iberia, Italy] }
+- { names: [Southern Europe], of: [Iberia, Italy, Greece, Malta, Cyprus] }
+- { names: [Northern Europe], of: [Nordics, Baltics, United Kingdom, Ireland] }
+- { names: [EU, European Union], of: [Ireland, France, Germany, Austria, Benelux, Southern Europe, Sweden, Denmark, Finland, Baltics, Poland, CZ, Slovakia, Hungary, Romania, Bulgaria, Croatia, Slovenia] }
+- { names: [EMEA], of: [Europe, Middle East, Africa] }
+- { names: [APAC, Asia Pacific], of: [Asia, Oceania] }
+- { names: [Southeast Asia, South East Asia, SE Asia, ASEAN], of: [Singapore, Malaysia, Indonesia, Thailand, Vietnam, Philippines, Cambodia, Laos, MM] }
+- { names: [South Asia], of: [India, Pakistan, Bangladesh, Sri Lanka, Nepal] }
+- { names: [East Asia], of: [China, Japan, South Korea, Taiwan, Hong Kong] }
+- { names: [Central Asia], of: [Kazakhstan, Uzbekistan, Kyrgyzstan, Tajikistan] }
+- { names: [Central America], of: [Guatemala, Belize, Honduras, El Salvador, Nicaragua, Costa Rica, Panama] }
+- { names: [Caribbean], of: [Jamaica, Cuba, Haiti, Dominican Republic, Puerto Rico, Barbados, Bahamas, Trinidad and Tobago] }
+- { names: [Latin America, LatAm], of: [South America, Mexico, Central America, Caribbean] }
+- { names: [East Africa], of: [Kenya, Tanzania, Uganda, Rwanda, Ethiopia, Burundi, Somalia] }
+- { names: [West Africa], of: [Nigeria, Ghana, Senegal, CI, Mali, Benin, Togo, Burkina Faso, Sierra Leone, Liberia, Guinea] }
+- { names: [North Africa, Maghreb], of: [Egypt, Morocco, Tunisia, Algeria, Libya] }
+- { names: [Southern Africa], of: [South Africa, Namibia, Botswana, Zimbabwe, Zambia, Mozambique, Malawi] }
+- { names: [Sub-Saharan Africa], of: [East Africa, West Africa, Southern Africa, Cameroon, Angola, CD] }
+- { names: [Midwest], of: [Ohio, Indiana, Illinois, Michigan, Wisconsin, Minnesota, Iowa, Missouri, Kansas, Nebraska, North Dakota, South Dakota] }
+- { names: [New England], of: [Maine, New Hampshire, Vermont, Massachusetts, Rhode Island, Connecticut] }
+- { names: [Northeast, Northeast US], of: [New England, New York State, New Jersey, Pennsylvania] }
+- { names: [Mid-Atlantic], of: [New Jersey, Pennsylvania, Delaware, Maryland, Virginia, District of Columbia] }
+- { names: [Carolinas], of: [North Carolina, South Carolina] }
+- { names: [Dakotas], of: [North Dakota, South Dakota] }
+- { names: [Southeast, Southeast US, Deep South], of: [Georgia, Florida, Alabama, Mississippi, Tennessee, Carolinas, Louisiana] }
+- { names: [Southwest, Southwest US], of: [Arizona, New Mexico, Nevada, Utah, Texas] }
+- { names: [Gulf Coast], of: [Houston, Louisiana, Mississippi, Alabama, Tampa, Corpus Christi] }
+- { names: [East Coast], of: [Northeast, Mid-Atlantic, Carolinas, Georgia, Florida] }
+- { names: [West Coast], of: [California, Oregon, Washington State] }
+- { names: [Pacific Northwest, PNW], of: [Oregon, Washington State, Idaho, British Columbia] }
+- { names: [Mountain West, Rockies], of: [Colorado, Utah, Wyoming, Montana, Idaho] }
+- { names: [Prairies], of: [Alberta, Saskatchewan, Manitoba] }
+- { names: [Maritimes, Atlantic Canada], of: [Nova Scotia, New Brunswick, Prince Edward Island, Newfoundland and Labrador] }
+- { names: [Newfoundland], of: [Newfoundland and Labrador] }
+- { names: [BC], of: [British Columbia] }
+- { names: [NSW], of: [New South Wales] }
+- { names: [QLD], of: [Queensland] }
+- { names: [NRW], of: [North Rhine-Westphalia] }
+- { names: [New York, NYC, Tri-State], around: "New York City, US", km: 70 }
+- { names: [Upstate New York, Upstate NY, Finger Lakes], around: "Syracuse, US", km: 230 }
+- { names: [Hudson Valley, Catskills], around: "Poughkeepsie, US", km: 80 }
+- { names: [Long Island], around: "Brentwood, NY", km: 60 }
+- { names: [Bay Area, SF Bay Area, San Francisco Bay Area, SF, Silicon Valley], around: "San Mateo, CA", km: 70 }
+- { names: [LA, Hollywood], around: "Los Angeles, US", km: 70 }
+- { names: [Southern California, SoCal, Orange County, Inland Empire], around: "Irvine, US", km: 150 }
+- { names: [Northern California, NorCal], around: "Fairfield, CA", km: 200 }
+- { names: [Central Valley, San Joaquin Valley], around: "Fresno, US", km: 230 }
+- { names: [DC, Washington DC, DMV, Northern Virginia], around: "Arlington, VA", km: 60 }
+- { names: [DFW, Dallas-Fort Worth, North Texas], around: "Irving, TX", km: 80 }
+- { names: [Permian, Permian Basin, West Texas], around: "Midland, TX", km: 250 }
+- { names: [Twin Cities], around: "Minneapolis, US", km: 60 }
+- { names: [Chicagoland], around: "Chicago, US", km: 70 }
+- { names: [Philly], around: "Philadelphia, US", km: 60 }
+- { names: [Vegas], around: "Las Vegas, US", km: 60 }
+- { names: [Research Triangle], around: "Durham, NC", km: 60 }
+- { names: [South Florida], around: "Fort Lauderdale, US", km: 100 }
+- { names: [Front Range], around: "Denver, US", km: 120 }
+- { names: [GTA], around: "Toronto, Canada", km: 70 }
+- { names: [Midlands, West Midlands, East Midlands], around: "Nuneaton, GB", km: 80 }
+- { names: [Yorkshire, West Yorkshire, North Yorkshire, South Yorkshire], around: "York, GB", km: 75 }
+- { names: [North West England, Lancashire, Merseyside, Cheshire], around: "Wigan, GB", km: 65 }
+- { names: [North East England, Tyneside, Northumberland, Teesside], around: "Gateshead, GB", km: 70 }
+- { names: [North of England, Northern England], around: "Harrogate, GB", km: 135 }
+- { names: [South West England, West Country], around: "Exeter, GB", km: 160 }
+- { names: [South East England, Home Counties], around: "Croydon, GB", km: 105 }
+- { names: [East Anglia, Norfolk, Suffolk, Cambridgeshire], around: "Thetford, GB", km: 70 }
+- { names: [Cornwall], around: "Truro, GB", km: 70 }
+- { names: [Devon], around: "Exeter, GB", km: 65 }
+- { names: [Somerset, Dorset], around: "Yeovil, GB", km: 55 }
+- { names: [Kent], around: "Ashford, GB", km: 55 }
+- { names: [Sussex, Surrey], around: "Horsham, GB", km: 55 }
+- { names: [Essex], around: "Chelmsford, GB", km: 45 }
+- { names: [Hampshire, Solent], around: "Winchester, GB", km: 45 }
+- { names: [Cotswolds, Gloucestershire, Oxfordshire, Wiltshire], around: "Cirencester, GB", km: 60 }
+- { names: [Cumbria, Lake District], around: "Penrith, GB", km: 65 }
+- { names: [Lincolnshire], around: "Lincoln, GB", km: 65 }
+- { names: [Highlands, Scottish Highlands, Speyside], around: "Inverness, GB", km: 130 }
+- { names: [Ruhr], around: "Essen, DE", km: 55 }
+- { names: [Randstad], around: "Gouda, NL", km: 50 }
+- { names: [Kansai], around: "Osaka, JP", km: 80 }
+- { names: [Delhi NCR, NCR, Gurugram], around: "Delhi, India", km: 60 }
+- { names: [Bangalore], around: "Bengaluru, India", km: 50 }
+- { names: [Bombay], around: "Mumbai, India", km: 50 }
+- { names: [Cologne], around: "Köln, DE", km: 50 }
+- { names: [Frankfurt], around: "Frankfurt am Main, DE", km: 50 }
+- { names: [Geneva], around: "Genève, CH", km: 50 }
+- { names: [Gothenburg], around: "Göteborg, SE", km: 50 }
+- { names: [Antwerp], around: "Antwerpen, BE", km: 40 }
+- { names: [Saigon, HCMC], around: "Ho Chi Minh City, VN", km: 50 }
+- { names: [Joburg], around: "Johannesburg, ZA", km: 60 }
+- { names: [CDMX], around: "Mexico City, MX", km: 50 }
+- { names: [Pilbara], around: "Karratha, AU", km: 450 }

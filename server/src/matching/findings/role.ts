@@ -1,0 +1,182 @@
+import type { Ask, WantedRole } from "../goal/asks";
+import type { RoleFunction } from "../knowledge/goal-kinds";
+import { isWithin } from "../knowledge/industries";
+import { isKindOf, occupationLineage, occupations } from "../knowledge/occupations";
+import { LEVEL } from "../knowledge/seniority";
+import type { JobTraits, Passage, Traits } from "../traits";
+import { bestOf, between, either, type Finding, ramp } from "./finding";
+import { sharedWords, similarity } from "./topic";
+import { WEIGHTS } from "./weights";
+
+export interface RoleFinding extends Finding {
+  role?: WantedRole;
+  job: JobTraits;
+  /** How far the person's rank suits the ask; `value` is the occupation alone. */
+  rank: number;
+}
+
+const kinships = new Map<string, Map<string, "same" | "broader" | "near" | "sibling">>();
+
+/** How each occupation stands to a wanted one. */
+function kinOf(wanted: string) {
+  let kin = kinships.get(wanted);
+  if (!kin) {
+    const { near = [], is: parent } = occupations.get(wanted) ?? {};
+    kin = new Map();
+    for (const other of occupations.values()) {
+      const isNear = other.near.includes(wanted) || near.some((id) => isKindOf(other.id, id));
+      if (isKindOf(other.id, wanted)) kin.set(other.id, "same");
+      else if (isKindOf(wanted, other.id)) kin.set(other.id, "broader");
+      else if (isNear) kin.set(other.id, "near");
+      else if (parent && isKindOf(other.id, parent)) kin.set(other.id, "sibling");
+    }
+    kinships.set(wanted, kin);
+  }
+  return kin;
+}
+
+export function closeness(held: string, wanted: string): number {
+  const kin = kinOf(wanted).get(held);
+  return kin === undefined ? 0 : kin === "same" ? 1 : WEIGHTS[`${kin}Role`];
+}
+
+const holdsAny = (job: JobTraits, wanted: readonly string[]) =>
+  bestOf(job.occupations, ([id, strength]) => ({
+    value: strength * wanted.reduce((most, other) => Math.max(most, closeness(id, other)), 0),
+    through: id,
+  })) ?? { value: 0, through: undefined };
+
+const runsTheFirm = (job: JobTraits): boolean => job.occupations.some(([id]) => isKindOf(id, "chief-executive"));
+
+/** Whoever runs a plumbing firm serves someone who asks for a plumber. */
+function ownsTrade(job: JobTraits, wanted: readonly string[]): number {
+  if (!runsTheFirm(job)) return 0;
+  const homes = wanted.flatMap((id) => occupations.get(id)?.industries ?? []);
+  return WEIGHTS.tradeOwner * (job.industries.find(([id]) => homes.some((home) => isWithin(id, home)))?.[1] ?? 0);
+}
+
+function playsFunction(plays: RoleFunction, ask: Ask, job: JobTraits) {
+  const byLevel =
+    job.level >= LEVEL.director ? plays.leaders : job.level === LEVEL.senior ? plays.managers : plays.others;
+  const authority = job.level >= LEVEL.director ? 1 : job.level === LEVEL.senior ? 0.92 : 0.8;
+  const listed = bestOf(job.occupations, ([id, strength]) => ({
+    value:
+      strength *
+      (occupationLineage(id)
+        .map((wide) => plays.occupations[wide])
+        .find(Boolean) ?? 0),
+    through: id,
+  }));
+  const counterpart = holdsAny(job, plays.id === "supplier" ? [] : ask.counterparts);
+  const buyer = holdsAny(job, plays.id === "decision-maker" ? ask.sectorBuyers : []);
+  const options = [
+    { value: byLevel, through: undefined },
+    listed,
+    { ...counterpart, value: counterpart.value * authority },
+    { ...buyer, value: buyer.value * authority * 0.92 },
+  ];
+  return bestOf(options, (option) => option) ?? { value: byLevel, through: undefined };
+}
+
+function holdsRole(role: WantedRole, ask: Ask, job: JobTraits, traits: Traits, texts: Passage[]) {
+  if (role.plays) return playsFunction(role.plays, ask, job);
+  const [title, ...others] = texts;
+  const isRankOnly = role.occupations.length === 0 && role.level !== undefined && role.topic.stems.length <= 1;
+  if (isRankOnly)
+    return { value: job.level >= Math.min(role.level ?? 0, LEVEL.director) ? 0.9 : 0.3, through: undefined };
+
+  const held = holdsAny(job, role.occupations);
+  const alike = ramp(similarity(role.topic, title, traits), WEIGHTS.titleMeaningFrom, WEIGHTS.titleMeaningTo);
+  const words = title ? sharedWords(role.topic, title) : 0;
+  if (held.value > 0.95) return { ...held, value: 1 - WEIGHTS.exactTitle * (1 - Math.max(alike, words)) };
+  // "Nurse Recruiter" looks like "nurse" in every way but the one that counts.
+  const isQualifier =
+    held.through !== undefined && role.occupations.some((id) => closeness(held.through ?? "", id) === 1);
+  const byTitle = isQualifier ? 0 : Math.max(WEIGHTS.titleMeaning * alike, words > 0.99 ? 0.95 : 0);
+
+  const describes = (passage: Passage) =>
+    passage.work.some((id) => role.occupations.some((wide) => isKindOf(id, wide)));
+  const duties = others.filter(({ about }) => about === "duties");
+  const dutyMeaning = duties.reduce((most, passage) => Math.max(most, similarity(role.topic, passage, traits)), 0);
+  const byDuties = Math.max(
+    duties.some(describes) ? WEIGHTS.describedRole : 0,
+    WEIGHTS.dutyMeaning * ramp(dutyMeaning, WEIGHTS.meaningFrom, WEIGHTS.meaningTo),
+  );
+  const confirmation = held.value > 0 && !isQualifier && others.some(describes) ? WEIGHTS.confirmedRole : 0;
+  const owner = ownsTrade(job, role.occupations);
+  return {
+    through: held.through,
+    value: Math.max(
+      either(Math.max(held.value, byTitle, owner), byDuties),
+      either(held.value, confirmation * held.value),
+    ),
+  };
+}
+
+function rankSuits(ask: Ask, role: WantedRole | undefined, { level }: JobTraits): number {
+  const asked = ask.levels.map((wanted) => wanted.level);
+  const wanted = asked.length > 0 ? asked : role?.level !== undefined && role.level !== LEVEL.staff ? [role.level] : [];
+  if (wanted.length === 0) {
+    const ideal = ask.kind.favoursSeniors && !role?.plays ? LEVEL.director : LEVEL.staff;
+    return (
+      1 - WEIGHTS.seniorityStep * Math.max(0, ideal - level) - WEIGHTS.levelStep * Math.max(0, LEVEL.staff - level)
+    );
+  }
+  const steps = wanted.map((want) => {
+    if (want <= LEVEL.staff) return Math.max(0, level - want - 0.5);
+    const tooSenior = ask.kind.id === "hire" && want === LEVEL.senior ? Math.max(0, level - LEVEL.director) * 0.3 : 0;
+    return Math.max(0, Math.min(want, LEVEL.director) - level) + (level < want ? 0.2 : 0) + tooSenior;
+  });
+  return Math.max(0.2, 1 - WEIGHTS.levelStep * Math.min(...steps));
+}
+
+/** Where no role is asked for: those who do the wanted industry's own work, or lead it, serve best. */
+function standing(ask: Ask, job: JobTraits): number {
+  if (ask.sectors.length === 0 && ask.background.length === 0) return 1;
+  const isOwnWork = job.occupations.some(([id]) =>
+    occupations
+      .get(id)
+      ?.industries.some((home) => ask.sectors.some((sector) => sector.industries.some((wide) => isWithin(home, wide)))),
+  );
+  return between(WEIGHTS.openRole, isOwnWork ? 1 : ramp(job.level, LEVEL.staff, LEVEL.director));
+}
+
+export function findRole(ask: Ask, traits: Traits): RoleFinding {
+  const job = traits.current;
+  const [first] = traits.passages;
+  const passage = first?.about === "title" ? first : undefined;
+  const texts = passage ? traits.passages.filter(({ about }) => about !== "past" && about !== "activity") : [];
+  const found = bestOf(ask.roles, (role) => {
+    const { value, through } = holdsRole(role, ask, job, traits, texts);
+    return {
+      criterion: role.topic.label,
+      value,
+      through,
+      role,
+      job,
+      passage,
+      isUnknown: !passage,
+      rank: rankSuits(ask, role, job),
+    };
+  });
+  return found ?? { criterion: "", value: standing(ask, job), job, passage, rank: rankSuits(ask, undefined, job) };
+}
+
+/** The earlier job that is most like a wanted role. */
+export function findPastRole(ask: Ask, traits: Traits): (RoleFinding & { field: string }) | undefined {
+  return bestOf(traits.past, (job) =>
+    bestOf(ask.roles, (role) => {
+      const { value, through } = holdsAny(job, role.plays?.id === "hiring-manager" ? [] : role.occupations);
+      if (value === 0) return undefined;
+      return {
+        criterion: role.topic.label,
+        value,
+        through,
+        role,
+        job,
+        field: job.field,
+        rank: rankSuits(ask, role, job),
+      };
+    }),
+  );
+}

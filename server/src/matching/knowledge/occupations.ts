@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { PhraseTable } from "../text/phrase-table";
+import { lineages, phrasesSchema, readKnowledgeFolder } from "./files";
+
+const occupationSchema = z.strictObject({
+  id: z.string(),
+  name: z.string(),
+  plural: z.string(),
+  is: z.string().optional(),
+  near: phrasesSchema,
+  titles: phrasesSchema,
+  heads: phrasesSchema,
+  areas: phrasesSchema,
+  at: z
+    .array(
+      z.strictObject({ industries: phrasesSchema, titles: phrasesSchema, heads: phrasesSchema, areas: phrasesSchema }),
+    )
+    .default([]),
+  industries: phrasesSchema,
+  duty: z.string(),
+  leads: z.string().optional(),
+  terms: phrasesSchema,
+  buys: phrasesSchema,
+});
+export type Occupation = z.infer<typeof occupationSchema>;
+
+export interface TitleMeaning {
+  id: string;
+  form: "title" | "head" | "area";
+  /** The industries where the phrase has this meaning; absent where it has it everywhere. */
+  at?: string[];
+}
+
+export const occupationList = readKnowledgeFolder("occupations", z.array(occupationSchema)).flat();
+export const occupations = new Map(occupationList.map((occupation) => [occupation.id, occupation]));
+export const occupationLineage = lineages(occupations, (occupation) => occupation.is);
+export const isKindOf = (id: string, broader: string): boolean => occupationLineage(id).includes(broader);
+
+export const titlePhrases = new PhraseTable<TitleMeaning>();
+/** Words for the work itself, as a job summary or a request for help would put it. */
+export const workTerms = new PhraseTable<string>();
+export const purchases = new PhraseTable<string>();
+
+for (const occupation of occupationList) {
+  const { id } = occupation;
+  const everywhere = { ...occupation, industries: undefined };
+  for (const { industries: at, titles, heads, areas } of [everywhere, ...occupation.at]) {
+    titlePhrases.add(titles, { id, form: "title", at });
+    titlePhrases.add(heads, { id, form: "head", at });
+    titlePhrases.add(areas, { id, form: "area", at });
+  }
+  workTerms.add([...occupation.terms, ...occupation.areas], id);
+  purchases.add(occupation.buys, id);
+}
