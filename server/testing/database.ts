@@ -14,21 +14,24 @@ async function administer(statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty place for data: a folder, and with TEST_DATABASE_URL a PostgreSQL schema of its own. */
-export async function createStorage(): Promise<{ settings: DbSettings; remove(): Promise<void> }> {
+export type Isolation = "schema" | "database";
+
+/** An empty place for data: a folder, and with TEST_DATABASE_URL a PostgreSQL schema or database of its own. */
+export async function createStorage(isolation: Isolation = "schema") {
   const settings: DbSettings = { DATA_DIR: mkdtempSync(join(tmpdir(), "networking-test-")) };
-  const schema = `test_${randomUUID().replaceAll("-", "")}`;
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
   if (TEST_DATABASE_URL) {
-    await administer(`create schema ${schema}`);
+    await administer(`create ${isolation} ${name}`);
     const url = new URL(TEST_DATABASE_URL);
-    url.searchParams.set("options", `-csearch_path=${schema}`);
+    if (isolation === "schema") url.searchParams.set("options", `-csearch_path=${name}`);
+    else url.pathname = name;
     settings.DATABASE_URL = url.href;
   }
   return {
     settings,
-    async remove() {
+    async remove(): Promise<void> {
       rmSync(settings.DATA_DIR, { recursive: true, force: true });
-      if (onPostgres) await administer(`drop schema ${schema} cascade`);
+      if (onPostgres) await administer(`drop ${isolation} ${name} ${isolation === "schema" ? "cascade" : "(force)"}`);
     },
   };
 }

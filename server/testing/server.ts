@@ -10,13 +10,14 @@ import { createLog } from "../src/log";
 import { Scheduler } from "../src/scheduler";
 import { createUser } from "../src/services/accounts";
 import { openSession } from "../src/services/sessions";
-import { createStorage } from "./database";
+import { createStorage, type Isolation } from "./database";
 import { fixedMatching } from "./fixed-matching";
 import { fixedProvider } from "./fixed-provider";
 
 export interface TestOptions extends AppOptions, Partial<Pick<Context, "matching" | "provider" | "google" | "about">> {
   /** Where the clock stands until a test moves it. */
   now?: string;
+  isolation?: Isolation;
 }
 
 type Method = NonNullable<InjectOptions["method"]>;
@@ -26,7 +27,7 @@ const UNLIMITED = { callsPerUser: 1e9, signInsPerAddress: 1e9 };
 export async function startTestServer(options: TestOptions = {}) {
   let time = Date.parse(options.now ?? "2027-03-01T12:00:00Z");
   const logLines: string[] = [];
-  const storage = await createStorage();
+  const storage = await createStorage(options.isolation);
   const scheduler = new Scheduler();
   const context: Context = {
     now: () => new Date(time),
