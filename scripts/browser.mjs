@@ -33,3 +33,11 @@ export function installBrowserIfMissing() {
   }
   run(process.execPath, [scriptOf("@playwright/test", "playwright"), "install", "chromium", "--no-shell"], ASIDE);
 }
+
+/** How the tests and the benchmark see the app. */
+export const PHONE_BROWSER = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: "en-US",
+  timezoneId: "UTC",
+};
