@@ -38,6 +38,10 @@ export async function buildApp(context: Context, options: AppOptions = {}): Prom
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound("address"), request, reply));
+  // Closing waits for connections, and one that is busy just then would be kept alive after its answer.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   await app.register(helmet, {
     // HTTPS is a proxy's job, and the app must also load over plain HTTP on a home network.

@@ -1,7 +1,7 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, sql } from "kysely";
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from "kysely";
 import pg from "pg";
 import type { Settings } from "../settings";
 import { migrate } from "./migrate";
@@ -42,8 +42,3 @@ export async function openDatabase({ DATA_DIR, DATABASE_URL }: DbSettings): Prom
 export const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
 
 export const isDiskFull = ({ code }: { code?: unknown }): boolean => code === "SQLITE_FULL" || code === "53100";
-
-/** SQLite zeroes deleted rows, but its write-ahead log keeps the earlier pages until it is emptied. */
-export async function emptyWriteLog(db: Db): Promise<void> {
-  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
-}

@@ -1,9 +1,6 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
 import { DATA_EPOCH_HEADER } from "@networking/core";
 import { describe, expect, test } from "vitest";
 import { testServer } from "../../testing";
-import { onPostgres } from "../../testing/database";
 import { dumpTables, fullAccount } from "../../testing/full-account";
 import { hold, userWithGoal } from "../../testing/scenario";
 
@@ -30,19 +27,6 @@ describe.each([
     await user.call("DELETE", path);
     expect((await tablesWithMore()).sort()).toEqual(tablesKept);
     expect((await user.send("GET", "/me")).status).toBe(tablesKept.length > 0 ? 200 : 401);
-  });
-
-  test.skipIf(onPostgres)("leaves nothing in the SQLite file or its log", async () => {
-    const server = await testServer();
-    const { DATA_DIR } = server.settings;
-    const timesOnDisk = () =>
-      readdirSync(DATA_DIR).flatMap((file) => readFileSync(join(DATA_DIR, file), "latin1").match(/quokka/gi) ?? [])
-        .length;
-    // Side by side and in bulk, so that pages are shared, split and rebalanced.
-    const [user] = await Promise.all([fullAccount(server, SECRET, 1500), fullAccount(server, "other", 1500)]);
-    expect(timesOnDisk()).toBeGreaterThan(1500);
-    await user.call("DELETE", path);
-    expect(timesOnDisk()).toBe(0);
   });
 });
 

@@ -1,4 +1,5 @@
 import { deleteExpiredAttempts } from "../db/password-attempts";
+import { scrub } from "../db/scrub";
 import type { BackgroundJob } from "../scheduler";
 import { HOUR } from "../time";
 import { forgetIdleSessions } from "./sessions";
@@ -9,6 +10,7 @@ export const housekeepingJob: BackgroundJob = {
   async run(context) {
     await forgetIdleSessions(context);
     await deleteExpiredAttempts(context.db, context.now().toISOString());
+    await scrub(context.db);
     return false;
   },
 };
