@@ -2,15 +2,15 @@
 - id: farmer
   name: Farmer
   plural: farmers
-  near: [agronomist, farm-worker]
-  titles: [farmer, farm manager, farm owner, farm director, farm operator, grower, smallholder, crofter, agriculturist, organic farmer, agricultural producer, landwirt, agriculteur, agricultor]
+  near: [agronomist, farm-worker, farm-adviser]
+  titles: [farmer, farm manager, farm owner, farm director, farm operator, grower, smallholder, crofter, agriculturist, organic farmer, agricultural producer, landwirt, agriculteur, agricultor, landwirtin, agricultrice, agricultora, agricoltore, imprenditore agricolo, produtor rural, fazendeiro, exploitant agricole, akkerbouwer, agrariër]
   areas: [farming, farm operations]
   at:
-    - { industries: [farms], titles: [owner, partner, manager, general manager, proprietor, operator, owner operator, producer, director, estate manager] }
+    - { industries: [farms], titles: [owner, partner, manager, general manager, proprietor, operator, owner operator, producer, director, estate manager, betriebsleiter] }
   industries: [farms]
   duty: raise crops or animals and run the farm
   leads: run the farm and decide what it buys
-  terms: [harvest, acreage, regenerative agriculture, farm subsidy, crop rotation, farm business]
+  terms: [harvest, acreage, regenerative agriculture, farm subsidy, crop rotation, farm business, family farm, mixed farm, hectare, tenant farming, farm diversification, organic farming, countryside stewardship, farm succession, farmland, agritourism, smallholding, farm shop, growing crops]
   buys: [farm machinery, seed, fertiliser, farm software, animal feed, irrigation, crop insurance]
 
 - id: crop-farmer
@@ -23,7 +23,7 @@
     - { industries: [crop-farms], titles: [owner, partner, manager, farmer, farm manager] }
   industries: [crop-farms]
   duty: grow and sell field crops
-  terms: [wheat, soybean, no till, combine harvester, cover crop, grain storage]
+  terms: [wheat, soybean, no till, combine harvester, cover crop, grain storage, barley, canola, oilseed rape, maize, row crop, direct drilling, sugar beet, grain marketing, bushel, center pivot, strip till, combinable crops, crop spraying]
   buys: [seed, fertiliser, crop protection, farm machinery, precision agriculture]
 
 - id: dairy-farmer
@@ -31,12 +31,12 @@
   plural: dairy farmers
   is: farmer
   near: [livestock-farmer]
-  titles: [dairy farmer, herd manager, herdsman, herdsperson, dairyman, sharemilker, dairy farm manager, milk producer]
+  titles: [dairy farmer, herd manager, herdsman, herdsperson, dairyman, sharemilker, dairy farm manager, milk producer, melkveehouder, milchbauer, éleveur laitier]
   at:
     - { industries: [dairy-farms], titles: [owner, partner, manager, farmer, farm manager, dairy manager] }
   industries: [dairy-farms]
   duty: breed, feed and milk dairy herds
-  terms: [milking, milk yield, calving, mastitis, silage]
+  terms: [milking, milk yield, calving, mastitis, silage, milking parlour, robotic milking, holstein, heifer, somatic cell, dairy herd, butterfat, total mixed ration, calf rearing, milk price, dry cow, herd fertility, milking cows]
   buys: [milking equipment, animal feed, herd management software, cow monitoring]
 
 - id: livestock-farmer
@@ -44,12 +44,12 @@
   plural: livestock farmers
   is: farmer
   near: [dairy-farmer]
-  titles: [livestock farmer, rancher, ranch manager, cattle farmer, beef farmer, sheep farmer, pig farmer, hog farmer, poultry farmer, egg producer, grazier, pastoralist, shepherd, stockman, cattleman, feedlot manager, livestock manager, beekeeper, apiarist]
+  titles: [livestock farmer, rancher, ranch manager, cattle farmer, beef farmer, sheep farmer, pig farmer, hog farmer, poultry farmer, egg producer, grazier, pastoralist, shepherd, stockman, cattleman, feedlot manager, livestock manager, beekeeper, apiarist, ganadero, éleveur, allevatore, pecuarista, veehouder]
   at:
     - { industries: [livestock-farms], titles: [owner, partner, manager, farmer, farm manager, station manager] }
   industries: [livestock-farms]
   duty: breed and rear farm animals
-  terms: [cattle, grazing, lambing, pasture, poultry, livestock breeding]
+  terms: [cattle, grazing, lambing, pasture, poultry, livestock breeding, cow calf, suckler, ewe, broiler, laying hen, farrowing, feedlot, rotational grazing, grass fed, angus, beekeeping, rangeland, weaning]
   buys: [animal feed, fencing, animal health products, livestock tracking]
 
 - id: horticulturist
@@ -57,23 +57,24 @@
   plural: horticulturists
   is: farmer
   near: [agronomist, gardener]
-  titles: [horticulturist, horticulturalist, head grower, fruit grower, vegetable grower, market gardener, orchardist, orchard manager, greenhouse manager, nurseryman, flower farmer, cultivator, master grower]
+  titles: [horticulturist, horticulturalist, head grower, fruit grower, vegetable grower, market gardener, orchardist, orchard manager, greenhouse manager, nurseryman, flower farmer, cultivator, master grower, packhouse manager, maraîcher, teler, kweker]
   areas: [horticulture, cultivation]
   at:
     - { industries: [horticulture, orchards], titles: [owner, manager, grower, nursery manager, farm manager] }
+  industries: [horticulture]
   duty: grow fruit, vegetables and plants for sale
-  terms: [greenhouse, propagation, hydroponics, pruning, vertical farming]
+  terms: [greenhouse, propagation, hydroponics, pruning, vertical farming, polytunnel, glasshouse, nursery stock, soft fruit, fertigation, controlled environment agriculture, grafting, packhouse, bedding plants, integrated pest management, microgreens, top fruit, seedling]
   buys: [greenhouse equipment, growing media, grow lights, irrigation, seasonal labour]
 
 - id: agronomist
   name: Agronomist
   plural: agronomists
   near: [farmer, agricultural-scientist]
-  titles: [agronomist, crop consultant, crop advisor, crop adviser, agricultural consultant, agricultural adviser, agricultural advisor, farm adviser, farm advisor, farm consultant, extension officer, extension agent, agricultural officer, precision agriculture specialist]
+  titles: [agronomist, crop consultant, crop advisor, crop adviser, agricultural consultant, agricultural adviser, agricultural advisor, farm adviser, farm advisor, farm consultant, extension officer, extension agent, agricultural officer, precision agriculture specialist, agrónomo, agrónoma, agronome, ingeniero agrónomo, engenheiro agrônomo, ingénieur agronome, agronom]
   areas: [agronomy, agricultural extension, precision agriculture]
   industries: [agriculture]
   duty: advise farmers on soil, seed and crop care
-  terms: [soil test, crop protection, nutrient management, field trial, crop scouting, soil health]
+  terms: [soil test, crop protection, nutrient management, field trial, crop scouting, soil health, basis qualified, certified crop adviser, herbicide, fungicide, weed control, variable rate, yield map, fertiliser plan, seed variety, crop nutrition, tissue testing, crop walking, crop yield]
 
 - id: agricultural-scientist
   name: Agricultural scientist
@@ -83,7 +84,7 @@
   titles: [agricultural scientist, plant breeder, crop scientist, soil scientist, plant scientist, plant pathologist, animal scientist, animal nutritionist, livestock nutritionist, seed technologist]
   areas: [plant breeding, crop science, soil science, animal nutrition, animal science]
   duty: research better crops, soils and livestock
-  terms: [germplasm, variety trial, soil carbon, feed formulation, plant disease]
+  terms: [germplasm, variety trial, soil carbon, feed formulation, plant disease, marker assisted, phenotyping, genomic selection, drought tolerance, soil microbiome, biostimulant, ruminant nutrition, feed additive, cultivar, plant physiology, seed trait, enteric methane, plot trial]
 
 - id: agricultural-engineer
   name: Agricultural engineer
@@ -93,7 +94,7 @@
   titles: [agricultural engineer, farm machinery technician, agricultural mechanic, agricultural technician, tractor mechanic]
   areas: [agricultural engineering]
   duty: design and service farm machinery
-  terms: [tractor, sprayer, autosteer, grain dryer, irrigation system]
+  terms: [tractor, sprayer, autosteer, grain dryer, irrigation system, farm equipment repair, baler, planter, pto, isobus, drip irrigation, tile drainage, post harvest, farm mechanisation, combine harvester, tillage equipment, grain handling, forage harvester]
 
 - id: farm-worker
   name: Farm worker
@@ -102,7 +103,7 @@
   titles: [farm worker, farmhand, farm hand, farm labourer, ranch hand, tractor driver, fruit picker, station hand, jackaroo, shearer, milker, agricultural worker]
   industries: [farms]
   duty: tend crops and animals day to day
-  terms: [fruit picking, tractor driving, mustering, livestock handling, seasonal work]
+  terms: [fruit picking, tractor driving, mustering, livestock handling, seasonal work, farm work, hay baling, shearing, crop picking, feeding stock, stock fencing, mucking out, drenching, weeding, harvest crew, relief milking, irrigation pipe, lambing]
 
 - id: horse-trainer
   name: Horse trainer
@@ -113,17 +114,17 @@
     - { industries: [equine], titles: [trainer, groom, yard manager, barn manager, owner, rider] }
   industries: [equine]
   duty: train, breed and care for horses
-  terms: [dressage, show jumping, thoroughbred, livery, horse racing]
+  terms: [dressage, show jumping, thoroughbred, livery, horse racing, eventing, riding lesson, foaling, yearling, horseshoe, bloodstock, horse riding, breaking in, stallion, hunter jumper, horsemanship, horse boarding, racehorse]
 
 - id: forester
   name: Forester
   plural: foresters
   near: [arborist, ranger]
-  titles: [forester, forest manager, woodland manager, silviculturist, forest officer, logger, lumberjack, harvesting manager, forest engineer, conservator of forests]
+  titles: [forester, forest manager, woodland manager, silviculturist, forest officer, logger, lumberjack, harvesting manager, forest engineer, conservator of forests, förster, ingeniero forestal, engenheiro florestal]
   areas: [forestry, silviculture, forest management]
   industries: [forestry]
   duty: plant, manage and harvest forests
-  terms: [timber harvest, reforestation, fsc, forest inventory, woodland creation]
+  terms: [timber harvest, reforestation, fsc, forest inventory, woodland creation, timber cruising, felling licence, tree planting, thinning, prescribed burn, stumpage, sawlog, afforestation, pefc, woodland management, forest carbon, timber sale, agroforestry]
   buys: [forestry machinery, seedlings, forest mapping]
 
 - id: arborist
@@ -134,7 +135,7 @@
   titles: [arborist, tree surgeon, arboriculturist, tree officer, tree climber, arboricultural consultant]
   areas: [arboriculture, tree care]
   duty: prune, fell and assess trees
-  terms: [tree removal, tree survey, stump grinding, crown reduction, tree preservation order]
+  terms: [tree removal, tree survey, stump grinding, crown reduction, tree preservation order, tree felling, tree trimming, pollarding, chainsaw, bs5837, tree risk, ash dieback, deadwooding, isa certified, urban forestry, tree pruning, fallen tree, tree health]
 
 - id: ranger
   name: Ranger
@@ -144,7 +145,7 @@
   at:
     - { industries: [conservation], titles: [warden] }
   duty: protect parks, wildlife and their visitors
-  terms: [national park, anti poaching, trail maintenance, nature reserve, wildlife management]
+  terms: [national park, anti poaching, trail maintenance, nature reserve, wildlife management, backcountry patrol, protected area, deer management, poaching, campground, footpath, habitat management, state park, hunting licence, guided walk, game reserve, wilderness area, predator control]
 
 - id: fisher
   name: Fisher
@@ -155,7 +156,7 @@
     - { industries: [fishing], titles: [skipper, captain, deckhand] }
   industries: [fishing]
   duty: catch fish and manage what is landed
-  terms: [trawling, fishing quota, bycatch, fishing vessel, wild catch]
+  terms: [trawling, fishing quota, bycatch, fishing vessel, wild catch, longline, purse seine, gillnet, creel, crab pot, scallop, inshore fishing, fish landing, trawler, lobster, catch limit, net mending, fishery]
 
 - id: fish-farmer
   name: Fish farmer
@@ -168,5 +169,15 @@
     - { industries: [aquaculture], titles: [site manager, farm manager, hatchery manager, owner] }
   industries: [aquaculture]
   duty: rear fish and shellfish for sale
-  terms: [hatchery, sea lice, smolt, recirculating aquaculture, shellfish]
+  terms: [hatchery, sea lice, smolt, recirculating aquaculture, shellfish, sea cage, broodstock, feed conversion, salmon farming, tilapia, oyster, mussel, kelp, fingerling, net pen, fish welfare, asc certification, shrimp pond]
   buys: [fish feed, nets and cages, water monitoring]
+
+- id: farm-adviser
+  name: Farm business adviser
+  plural: farm business advisers
+  near: [agronomist, farmer]
+  titles: [farm business adviser, farm business consultant, agribusiness consultant, rural surveyor, rural consultant, agricultural economist, dairy consultant, livestock consultant, grazing consultant]
+  areas: [agribusiness]
+  industries: [agriculture]
+  duty: advise farms on grants, budgets and land use
+  terms: [farm budget, farm subsidy, countryside stewardship, farm succession, farm diversification, farm tenancy, contract farming, farm grant, farm benchmarking, sustainable farming incentive, farm bill, eqip, rural estate, share farming, whole farm plan, farm profitability, agri environment, farm valuation]

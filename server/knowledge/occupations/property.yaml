@@ -3,15 +3,15 @@
   name: Property developer
   plural: property developers
   near: [real-estate-investor, general-contractor]
-  titles: [property developer, real estate developer, land developer, housing developer, residential developer, commercial developer, promoteur immobilier]
+  titles: [property developer, real estate developer, land developer, housing developer, residential developer, commercial developer, promoteur immobilier, promotor inmobiliario, bauträger, projectontwikkelaar, incorporador, desarrollador inmobiliario]
   areas: [property development, real estate development, land development]
   at:
     - { industries: [property-development], titles: [developer, development, development manager, development director, director of development, head of development, owner, principal, partner] }
     - { industries: [home-builders, commercial-property, social-housing, real-estate-investment], titles: [developer, development manager, development director, vp development] }
-  industries: [real-estate]
+  industries: [real-estate, property-development]
   duty: buy sites and get buildings financed and built
   leads: choose sites, funders, designers and builders
-  terms: [entitlement, development appraisal, mixed use, ground up, build to rent, site assembly]
+  terms: [entitlement, development appraisal, mixed use, ground up, build to rent, site assembly, site acquisition, pro forma, infill, multifamily development, lihtc, gdv, master planned, brownfield, residential scheme, forward funding, rezoning, subdivision, spec building]
   buys: [architectural services, construction services, development finance, land]
 
 - id: land-buyer
@@ -23,35 +23,35 @@
   at:
     - { industries: [home-builders, property-development, renewables, oil-gas], titles: [land] }
   duty: find land and negotiate the rights to use it
-  terms: [option agreement, strategic land, easement, landowner, mineral rights]
+  terms: [option agreement, strategic land, easement, landowner, mineral rights, land assembly, off market land, promotion agreement, wayleave, mineral lease, title research, land bank, eminent domain, compulsory purchase, site sourcing, overage, consented land, surface rights]
 
 - id: property-manager
   name: Property manager
   plural: property managers
   near: [facilities, leasing-agent]
-  titles: [property manager, block manager, strata manager, building manager, apartment manager, community association manager, hoa manager, estate manager, managing agent, resident manager, condominium manager, short term rental manager, hausverwalter]
+  titles: [property manager, block manager, strata manager, building manager, apartment manager, community association manager, hoa manager, estate manager, managing agent, resident manager, condominium manager, short term rental manager, hausverwalter, administrador de fincas, gestionnaire locatif, gestionnaire de copropriété, syndic, immobilienverwalter, vastgoedbeheerder, amministratore di condominio]
   areas: [property management, property operations, block management]
   at:
     - { industries: [property-management], titles: [community manager, regional manager, portfolio manager, general manager, site manager, owner] }
     - { industries: [commercial-property, coworking], titles: [centre manager, general manager] }
-  industries: [real-estate]
+  industries: [real-estate, property-management]
   duty: look after buildings, tenants and rents
   leads: run property portfolios and choose contractors
-  terms: [tenant, rent collection, service charge, yardi, lease renewal, multifamily]
-  buys: [property management software, building maintenance, cleaning services, access control, landscaping, pest control]
+  terms: [tenant, rent collection, service charge, yardi, lease renewal, multifamily, appfolio, buildium, cam reconciliation, unit turn, eviction, tenant relations, section 20, leasehold, hoa, rental property, resident retention, rent arrears, move out inspection]
+  buys: [property management software, building maintenance, cleaning services, access control, landscaping, pest control, smart locks, tenant screening, laundry equipment, roofing services, snow removal]
 
 - id: estate-agent
   name: Estate agent
   plural: estate agents
   near: [commercial-property-broker, leasing-agent]
-  titles: [estate agent, real estate agent, realtor, real estate broker, real estate salesperson, real estate advisor, real estate consultant, real estate professional, property consultant, property agent, property dealer, listing agent, buyer's agent, broker associate, sales negotiator, immobilienmakler, agent immobilier, makelaar]
+  titles: [estate agent, real estate agent, realtor, real estate broker, real estate salesperson, real estate advisor, real estate consultant, real estate professional, property consultant, property agent, property dealer, listing agent, buyer's agent, broker associate, sales negotiator, immobilienmakler, agent immobilier, makelaar, agente inmobiliario, agente inmobiliaria, asesor inmobiliario, asesora inmobiliaria, agente immobiliare, corretor de imóveis, corretora de imóveis, conseiller immobilier, immobilienmaklerin, consultor imobiliário, real estate associate]
   areas: [residential sales]
   at:
     - { industries: [estate-agencies], titles: [agent, broker, associate broker, managing broker, negotiator, sales associate, branch manager, principal, owner, partner, team leader] }
   industries: [estate-agencies]
   duty: help people buy and sell homes
   leads: run property sales teams and choose their tools
-  terms: [home sale, mls, open house, property listing, house hunting, buying a house]
+  terms: [home sale, mls, open house, property listing, house hunting, buying a house, sell my house, first time buyer, comparative market analysis, rightmove, zillow, luxury homes, property viewing, home buyer, residential resale, selling homes, market appraisal, off plan, buyer representation]
   buys: [property photography, real estate crm, home staging, property portals]
 
 - id: commercial-property-broker
@@ -64,7 +64,7 @@
     - { industries: [commercial-property], titles: [broker, agent, brokerage, leasing, capital markets, surveyor] }
   industries: [commercial-property]
   duty: let and sell offices, shops and warehouses
-  terms: [office space, commercial lease, lease negotiation, retail space, warehouse space, rent review]
+  terms: [office space, commercial lease, lease negotiation, retail space, warehouse space, rent review, ccim, sior, costar, triple net, sublease, landlord representation, heads of terms, 1031 exchange, sale leaseback, office search, industrial unit, new premises, build to suit]
 
 - id: leasing-agent
   name: Leasing agent
@@ -76,18 +76,18 @@
     - { industries: [property-management, estate-agencies, property-development], titles: [leasing] }
   industries: [real-estate]
   duty: find tenants and agree their leases
-  terms: [tenant screening, tenancy agreement, lease up, rental listing, tenant referencing]
+  terms: [tenant screening, tenancy agreement, lease up, rental listing, tenant referencing, apartment tour, rental application, right to rent, tenancy deposit, arla, fair housing, find tenants, apartment hunting, void period, buy to let, tenancy renewal, move in, flat to rent]
 
 - id: valuer
   name: Valuer
   plural: valuers
   near: [building-surveyor, estate-agent]
-  titles: [valuer, appraiser, real estate appraiser, property valuer, valuation surveyor, property assessor, registered valuer]
+  titles: [valuer, appraiser, real estate appraiser, property valuer, valuation surveyor, property assessor, registered valuer, tasador, taxateur, immobiliengutachter]
   areas: [property valuation, real estate valuation]
   at:
     - { industries: [real-estate], titles: [valuation, appraisal] }
   duty: work out what property is worth
-  terms: [red book, comparables, property appraisal, uspap, market value]
+  terms: [red book, comparables, property appraisal, uspap, market value, home appraisal, mortgage valuation, income approach, highest and best, residual valuation, business rates, property tax appeal, lease extension, mai, rics valuation, land valuation, probate valuation, rateable value]
 
 - id: real-estate-asset-manager
   name: Real estate asset manager
@@ -99,7 +99,7 @@
     - { industries: [real-estate], titles: [asset manager, asset management] }
   duty: raise the income and value of buildings
   leads: decide when to refit, refinance or sell buildings
-  terms: [net operating income, rent roll, cap rate, argus, tenant mix]
+  terms: [net operating income, rent roll, cap rate, argus, tenant mix, noi, hold sell analysis, lease regear, wault, property repositioning, value add, property disposition, leasing strategy, gresb, operating partner oversight, argus enterprise, reversion, vacancy rate]
   buys: [proptech, property management services, energy retrofit]
 
 - id: housing-officer
@@ -112,5 +112,15 @@
     - { industries: [social-housing, local-government, housing-charities], titles: [housing, neighbourhood] }
   duty: house people and manage their tenancies
   leads: run housing services and let their contracts
-  terms: [social housing, rent arrears, housing allocation, section 8, temporary accommodation]
+  terms: [social housing, rent arrears, housing allocation, section 8, temporary accommodation, anti social behaviour, rough sleeping, housing voucher, rapid rehousing, housing first, tenancy sustainment, hud, supported housing, housing register, eviction prevention, public housing, disrepair, housing benefit]
   buys: [housing management software, repairs contractors]
+
+- id: landlord
+  name: Landlord
+  plural: landlords
+  near: [real-estate-investor, property-manager]
+  titles: [landlord, property owner, rental property owner, buy to let landlord, airbnb host, superhost, holiday let owner, vacation rental owner, building owner, vermieter]
+  industries: [real-estate]
+  duty: own and let homes or commercial space
+  terms: [rental portfolio, buy to let, hmo, rental income, short term rental, holiday let, rental yield, duplex, single family rental, tenant, rental unit, house hacking, serviced accommodation, vacation rental, eviction, tenancy agreement, rent increase, rental property]
+  buys: [landlord insurance, property management services, tenant screening, property maintenance]
