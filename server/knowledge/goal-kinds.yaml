@@ -56,7 +56,7 @@
   cues: [sell to, selling to, sell into, selling into, sell direct to, pitch to, pitch, demo, prospects, sales leads, new clients,
     new customers, more clients, more customers, first customers, customers for, clients for, buyers for, to pilot, who'd pilot,
     would pilot, pilot sites, pilot customers, pilot with, to trial, design partners, stock our, stock my, carry our, carry my,
-    stockists, offtakers, to license, who buys, who buy, that buy]
+    stockists, offtakers, to license, who buys, who buy, that buy, who picks, who decides]
   offers: [sell, selling, we make, i make, we built, we've built, i built, we build, we supply, i supply, we provide, i provide,
     we offer, i offer, we manufacture, we produce, i grow, we grow, we do, we install, sales at, sales for, get my, get our, getting my, getting our]
   roles: [Decision maker]
@@ -119,13 +119,15 @@
     knows: "so should see why your story matters"
 - id: speaker
   cues: [speaker, keynote, keynote speaker, guest speaker, panelist, panellist, panel, to speak, guest lecture, guest lecturer, podcast guest, guests for, to give a talk]
+  roles: [Speaker]
   sectorFocus: 1
   says:
     fits: "so could speak on {subject|it} from practice"
     helps: "so could bring a practitioner's view to your audience"
     knows: "so would have real stories for your audience"
 - id: cofounder
-  cues: [a co founder, technical co founder, commercial co founder, business co founder, co founder for, co founder with, co founder who, co found, a business partner]
+  cues: [co found, start a company with]
+  roles: [Co-founder candidate]
   sectorFocus: 1
   usesContext: true
   says:
@@ -141,8 +143,8 @@
     helps: "so could add a view to your research"
     knows: "which is what your research needs"
 - id: advice
-  cues: [advice, advise, help with, help me with, help us with, guidance, mentor, mentoring, mentorship, second opinion, expert witness,
-    to review, walk me through, learn from, an advisor, advisors, advisor wanted, expert on, expert in, an expert, experts]
+  cues: [advice, advise, help with, help me with, help us with, guidance, mentor, mentoring, mentorship, second opinion, sanity check,
+    to review, walk me through, learn from, advisor, advisor wanted, expert]
   servedBy: [lawyer, consultant, adviser, accountant, tax-adviser, fractional-cfo, financial-adviser, insurance-broker, mediator,
     executive-coach, business-coach, career-coach, immigration-adviser]
   sectorFocus: 1

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
-import { mergeCriteria, readGoal } from "./goal/drafts";
+import { mergeCriteria } from "./goal/chips";
+import { readGoal } from "./goal/drafts";
 import { titleFor } from "./goal/title";
 import { knowledgeTexts } from "./knowledge/files";
 import { languageModelParser, languageModelScorer } from "./language-model";

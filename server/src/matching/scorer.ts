@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { exactFit, fitScoreOf, MIN_FIT } from "@networking/core";
 import { LRUCache } from "lru-cache";
-import { assess, scoresOf } from "./findings/assess";
+import { assess } from "./findings/assess";
+import { scoresOf } from "./findings/scores";
 import { type Ask, asksOf } from "./goal/asks";
 import { explainBatch } from "./reasons/explain";
 import type { SentenceModel } from "./sentence-model/vectors";

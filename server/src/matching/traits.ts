@@ -10,7 +10,7 @@ export interface JobTraits {
   industries: Reading[];
   /** The employer's name as compared, and the well-known employer that it is or belongs to. */
   companyKey: string;
-  employer?: string;
+  employers: string[];
 }
 
 /** A stretch of the profile that is searched and embedded as one. */
@@ -22,6 +22,7 @@ export interface Passage {
   /** The sectors and lines of work that its words belong to. */
   sectors: string[];
   work: string[];
+  subjects: number[];
   stages?: Span;
   /** The position of its vector, where it has one. */
   vector?: number;
@@ -36,6 +37,7 @@ export interface Traits {
   place?: Place;
   fundingStage?: Span;
   headCount?: Span;
+  /** The whole profile's vector, then the passages'. Empty without the sentence model. */
   vectors: Int8Array;
 }
 

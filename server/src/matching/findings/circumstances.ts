@@ -3,8 +3,8 @@ import { kilometresBetween, type Place } from "../knowledge/places";
 import { distanceBetween, type Span, usualStages } from "../knowledge/stages";
 import type { Traits } from "../traits";
 import { bestOf, type Finding, ramp } from "./finding";
-import { WEIGHTS } from "./weights";
 
+const NEUTRAL = 0.6;
 const SAME_STATE = 0.4;
 const SAME_COUNTRY = 0.15;
 /** Where the profile names only the country or state that the wanted place lies in. */
@@ -30,9 +30,7 @@ export function findPlace(ask: Ask, { place, passages }: Traits): Finding | unde
     const value = place ? places.reduce((most, wanted) => Math.max(most, liesIn(place, wanted)), 0) : 0;
     const passage = value < 0.9 ? passages.find((one) => one.about !== "past" && one.stems.includes(stems)) : undefined;
     if (passage) return { criterion, value: 0.9, passage };
-    return place && places.length > 0
-      ? { criterion, value }
-      : { criterion, value: WEIGHTS.unknownPlace, isUnknown: true };
+    return place && places.length > 0 ? { criterion, value } : { criterion, value: NEUTRAL, isUnknown: true };
   });
 }
 
@@ -42,7 +40,7 @@ const nearness = (held: Span, wanted: Span): number => Math.max(0, 1 - 0.6 * dis
 export function findStage({ stage, kind }: Ask, traits: Traits): Finding | undefined {
   if (!stage) return undefined;
   const { label: criterion, stages, headCount } = stage;
-  const unknown = { criterion, value: WEIGHTS.unknownStage, isUnknown: true };
+  const unknown = { criterion, value: NEUTRAL, isUnknown: true };
   if (headCount) {
     const held = traits.headCount;
     if (!held) return unknown;

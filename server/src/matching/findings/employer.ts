@@ -21,7 +21,7 @@ export interface EmployerFinding extends Finding {
 }
 
 export function isCompany({ key, employer }: WantedCompany, job: JobTraits): boolean {
-  if (job.companyKey === key || (employer !== undefined && job.employer === employer)) return true;
+  if (job.companyKey === key || (employer !== undefined && job.employers.includes(employer.name))) return true;
   if (employer || !job.companyKey.startsWith(`${key} `)) return false;
   const rest = job.companyKey.slice(key.length + 1).split(" ");
   return rest.filter((word) => !isUnitWord(word)).length <= 1;
@@ -83,7 +83,7 @@ export function findEmployer(ask: Ask, traits: Traits): EmployerFinding | undefi
     const criterion = company.label;
     if (isCompany(company, traits.current)) return { criterion, how: "named", value: 1, passage };
     const field = traits.past.find((job) => isCompany(company, job))?.field;
-    if (field) return { criterion, how: "past", value: WEIGHTS.pastEmployer, field };
+    if (field) return { criterion, how: "past", value: company.isFormer ? 1 : WEIGHTS.pastEmployer, field };
     return { criterion, how: "named", value: 0, isUnknown: !passage };
   });
   const sector = bestOf(ask.sectors, (topic) => findSector(topic, ask, traits));

@@ -40,7 +40,7 @@ export function closeness(held: string, wanted: string): number {
   return kin === undefined ? 0 : kin === "same" ? 1 : WEIGHTS[`${kin}Role`];
 }
 
-const holdsAny = (job: JobTraits, wanted: readonly string[]) =>
+export const holdsAny = (job: JobTraits, wanted: readonly string[]) =>
   bestOf(job.occupations, ([id, strength]) => ({
     value: strength * wanted.reduce((most, other) => Math.max(most, closeness(id, other)), 0),
     through: id,

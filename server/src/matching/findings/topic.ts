@@ -19,6 +19,10 @@ export function similarity({ vector }: Topic, passage: Passage | undefined, { ve
   return vector && passage?.vector !== undefined && vectors.length > 0 ? cosine(vector, vectors, passage.vector) : 0;
 }
 
+/** The cosine between a topic and the whole profile; undefined without the sentence model. */
+export const overallSimilarity = ({ vector }: Topic, { vectors }: Traits): number | undefined =>
+  vector && vectors.length > 0 ? cosine(vector, vectors, 0) : undefined;
+
 export const inSector = (wanted: readonly string[], passage: Passage): string | undefined =>
   passage.sectors.find((id) => wanted.some((wide) => isWithin(id, wide)));
 
@@ -26,7 +30,8 @@ function sharedKnowledge(topic: Topic, passage: Passage): number {
   const named = inSector(topic.industries, passage) ? WEIGHTS.namedSector * between(0.5, topic.namedShare) : 0;
   const sector = named || (inSector(topic.sectors, passage) ? WEIGHTS.sharedSector : 0);
   const sharesWork = passage.work.some((id) => topic.work.some((wide) => isKindOf(id, wide)));
-  return Math.max(sector, sharesWork ? WEIGHTS.sharedWork : 0);
+  const sharesSubject = passage.subjects.some((subject) => topic.subjects.includes(subject));
+  return Math.max(sector, sharesWork ? WEIGHTS.sharedWork : 0, sharesSubject ? WEIGHTS.sharedSubject : 0);
 }
 
 export function topicIn(topic: Topic, passage: Passage, traits: Traits): number {

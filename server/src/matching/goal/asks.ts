@@ -1,5 +1,5 @@
 import { hasCriteria } from "@networking/core";
-import { employerNames } from "../knowledge/employers";
+import { type Employer, employerNames } from "../knowledge/employers";
 import {
   formerWords,
   functionTitles,
@@ -18,10 +18,11 @@ import { readTitle } from "../reading/title";
 import { companyKey, companyTokens } from "../respelling";
 import type { SentenceModel } from "../sentence-model/vectors";
 import { isPlainWord, stemText } from "../text/english";
-import { phraseKey, type Token, textOf, tokenize } from "../text/words";
+import { type Token, textOf, tokenize } from "../text/words";
 import type { Reading } from "../traits";
 import type { GoalQuery } from "../types";
-import { addChips, CHIP_LISTS, type Draft, mergeCriteria, readGoal } from "./drafts";
+import { addChips, CHIP_LISTS, hasChip, mergeCriteria } from "./chips";
+import { type Draft, readGoal } from "./drafts";
 import { type Topic, toTopic } from "./topics";
 
 export interface WantedRole {
@@ -38,7 +39,9 @@ export interface WantedRole {
 export interface WantedCompany {
   label: string;
   key: string;
-  employer?: string;
+  employer?: Employer;
+  /** Whether its former staff will do. */
+  isFormer: boolean;
 }
 
 export interface Exclusion {
@@ -54,6 +57,8 @@ export interface Exclusion {
 export interface Ask {
   kind: GoalKind;
   roles: WantedRole[];
+  /** Those of all its roles. */
+  occupations: string[];
   sectors: Topic[];
   companies: WantedCompany[];
   levels: { label: string; level: number }[];
@@ -69,33 +74,43 @@ export interface Ask {
   counterparts: string[];
   /** Who usually decides purchases in the wanted industries. */
   sectorBuyers: string[];
-  /** The whole ask as one text, for what the chips miss apart. */
+  /** The chips as one text, for what they miss apart. */
   gist: Topic;
+  /** The goal's own words for the ask, or the chips again once the user has edited them. */
+  wording: Topic;
+  /** The user's own occupations and industries: a peer is seldom whom they need. */
+  peers: { occupations: string[]; industries: string[] };
 }
 
 /** The description groups the chips into asks; a chip that the user removed goes, and one they added joins each ask. */
 function applyChips({ description, criteria }: GoalQuery): Draft[] {
   const drafts = readGoal(description);
   const parsed = mergeCriteria(drafts);
-  const isIn = (chips: string[], chip: string) => chips.some((other) => phraseKey(other) === phraseKey(chip));
+  const isEdited =
+    parsed.stage !== criteria.stage || CHIP_LISTS.some((list) => parsed[list].join() !== criteria[list].join());
   const edited = drafts.map((draft) => {
     const own = { ...draft.criteria };
     for (const list of CHIP_LISTS) {
-      own[list] = own[list].filter((chip) => isIn(criteria[list], chip));
+      own[list] = own[list].filter((chip) => hasChip(criteria[list], chip));
       if (list !== "roles")
         addChips(
           own[list],
-          criteria[list].filter((chip) => !isIn(parsed[list], chip)),
+          criteria[list].filter((chip) => !hasChip(parsed[list], chip)),
         );
     }
     if (criteria.stage !== parsed.stage) own.stage = criteria.stage;
-    return { ...draft, criteria: own, lostRoles: draft.criteria.roles.length > 0 && own.roles.length === 0 };
+    return {
+      ...draft,
+      ...(isEdited && { wording: "" }),
+      criteria: own,
+      lostRoles: draft.criteria.roles.length > 0 && own.roles.length === 0,
+    };
   });
   const heir = edited.find(({ lostRoles }) => lostRoles) ?? edited[0];
   if (heir)
     addChips(
       heir.criteria.roles,
-      criteria.roles.filter((chip) => !isIn(parsed.roles, chip)),
+      criteria.roles.filter((chip) => !hasChip(parsed.roles, chip)),
     );
   const standing = edited.filter((draft) => !draft.lostRoles || draft.criteria.roles.length > 0);
   return (standing.length > 0 ? standing : edited).filter((draft) => hasCriteria(draft.criteria));
@@ -114,7 +129,12 @@ function toRole(label: string, employers: readonly Reading[]): WantedRole {
   const named = title.occupations.filter(([, strength]) => strength >= surest * 0.9).map(([id]) => id);
   // A title that needs an employer to read ("pilot") takes any of its meanings where the goal names none.
   const anywhere = playing || rankWords.exact(tokens).length > 0 ? [] : titlePhrases.exact(tokens).map(({ id }) => id);
-  const occupations = playing && playing.to === tokens.length ? [] : named.length > 0 ? named : anywhere;
+  const isPart =
+    playing !== undefined &&
+    playing.to === tokens.length &&
+    titlePhrases.scan(tokens).every(({ from, to }) => to < tokens.length || from >= playing.from);
+  const byWork = named.length + anywhere.length === 0 ? workTerms.meaningsIn(tokens).slice(0, 3) : [];
+  const occupations = isPart ? [] : named.length > 0 ? named : [...anywhere, ...byWork];
   const qualifiers = new Set(title.qualifiers);
   const rest = tokens.filter(
     (token) =>
@@ -132,17 +152,19 @@ function toRole(label: string, employers: readonly Reading[]): WantedRole {
     topic: toTopic(label, tokens),
     occupations,
     plays: occupations.length === 0 ? playing?.meanings[0] : undefined,
-    level: playing ? undefined : title.level,
+    level: isPart ? undefined : title.level,
     isFormer: tokens.length < all.length,
     specialty: hasSpecialty ? toTopic(textOf(label, rest), rest) : undefined,
   };
 }
 
-const toCompany = (label: string): WantedCompany => ({
-  label,
-  key: companyKey(label),
-  employer: [...employerNames.exact(tokenize(label)), ...employerNames.exact(companyTokens(label))][0]?.name,
-});
+function toCompany(label: string, takesAlumni = false): WantedCompany {
+  const [first, second] = tokenize(label);
+  const isFormer = first !== undefined && second !== undefined && formerWords.has(first.key);
+  const name = isFormer ? label.slice(second.start) : label;
+  const [employer] = [...employerNames.exact(tokenize(name)), ...employerNames.exact(companyTokens(name))];
+  return { label, key: companyKey(name), employer, isFormer: isFormer || takesAlumni };
+}
 
 function toExclusion(label: string): Exclusion {
   const tokens = tokenize(label);
@@ -165,12 +187,12 @@ function toStage(label: string): Ask["stage"] {
   return { label, headCount: sizePhrases.meaningsIn(tokens)[0] ?? headCountIn(label) };
 }
 
-function toAsk({ kind, criteria, incidental, own, offer }: Draft): Ask {
+function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }: Draft): Ask {
   const sectors = criteria.industries.map((label) => toTopic(label));
-  const companies = criteria.companies.map(toCompany);
+  const companies = criteria.companies.map((label) => toCompany(label, takesAlumni));
   const employerIndustries = [
     ...sectors.flatMap((sector) => sector.industries),
-    ...companies.flatMap(({ label }) => employerNames.exact(tokenize(label)).map(({ industry }) => industry)),
+    ...companies.flatMap(({ employer }) => employer?.industry ?? []),
   ];
   const background = criteria.background.map((label) => ({
     ...toTopic(label),
@@ -197,10 +219,18 @@ function toAsk({ kind, criteria, incidental, own, offer }: Draft): Ask {
     served.length > 0 &&
     !served.includes(kind);
   const specialties = roles.flatMap(({ specialty }) => (specialty ? [{ ...specialty, isIncidental: false }] : []));
+  const trades = roles
+    .filter(({ plays }) => !plays || !["sell", "job"].includes(plays.kind))
+    .map(({ topic }) => topic.label);
+  const gist = toTopic(
+    [...trades, ...criteria.industries, ...criteria.companies, ...criteria.background].join(", ") ||
+      criteria.roles.join(", "),
+  );
   return {
     kind: goalKinds[isStale ? (served[0] ?? "meet") : kind],
     sectorFocus: goalKinds[kind].sectorFocus,
     roles,
+    occupations: roles.flatMap(({ occupations }) => occupations),
     sectors,
     companies,
     levels: criteria.seniority.flatMap((label) => {
@@ -220,15 +250,12 @@ function toAsk({ kind, criteria, incidental, own, offer }: Draft): Ask {
     offer,
     counterparts,
     sectorBuyers: employerIndustries.flatMap((id) => industries.get(id)?.buyers ?? []),
-    gist: toTopic(
-      [
-        ...roles
-          .filter(({ plays }) => plays?.id !== "decision-maker" && plays?.id !== "hiring-manager")
-          .map(({ topic }) => topic.label),
-        ...criteria.industries,
-        ...criteria.background,
-      ].join(", "),
-    ),
+    gist,
+    wording: wording ? toTopic(wording) : gist,
+    peers: {
+      occupations: ownTokens.flatMap((tokens) => readTitle(tokens, []).occupations.map(([id]) => id)),
+      industries: own.flatMap((label) => toTopic(label).industries),
+    },
   };
 }
 
@@ -236,7 +263,14 @@ export async function asksOf(goal: GoalQuery, model?: SentenceModel): Promise<As
   const asks = applyChips(goal).map(toAsk);
   const topics = asks
     .flatMap((ask) =>
-      [...ask.roles.map(({ topic }) => topic), ...ask.sectors, ...ask.background, ask.gist, ask.own ?? []].flat(),
+      [
+        ...ask.roles.map(({ topic }) => topic),
+        ...ask.sectors,
+        ...ask.background,
+        ask.gist,
+        ask.wording,
+        ask.own ?? [],
+      ].flat(),
     )
     .filter(({ label }) => label);
   const vectors = await model?.embed(

@@ -1,66 +1,78 @@
 import { employerNames } from "../knowledge/employers";
-import { type Cue, functionTitles, goalCues, type KindId } from "../knowledge/goal-kinds";
+import { type Cue, functionTitles, goalCues, type KindId, organisationWords } from "../knowledge/goal-kinds";
 import { sectorTerms } from "../knowledge/industries";
 import { titlePhrases, workTerms } from "../knowledge/occupations";
 import { stagePhrases } from "../knowledge/stages";
-import { isPlainWord } from "../text/english";
-import { isParted, splitBefore, type Token, tokenize, wordSet } from "../text/words";
+import { isGrammarWord, isPlainWord } from "../text/english";
+import type { PhraseTable } from "../text/phrase-table";
+import { isParted, joinKeys, splitBefore, type Token, tokenize, wordSet } from "../text/words";
 
 /** A stretch of a goal that is about one thing. */
 export interface Clause {
   about: "wanted" | "detail" | "own" | "offer" | "excluded" | "aside";
   tokens: Token[];
-  /** The words that opened it; none where it merely starts a sentence. */
+  /** The words that opened it, none where it merely starts a sentence, and the word that opened the next. */
   opener: string;
+  closer: string;
   kind?: KindId;
+  /** Opened by "need", "looking for" or the like. */
+  isExplicit?: boolean;
   /** Joined on by "also" or the like, so that it adds an ask and explains no earlier one. */
-  isAddition: boolean;
+  isAddition?: boolean;
 }
 
 const ARTICLES = wordSet(["a", "an", "some"]);
 const FINITE_VERBS = wordSet(["is", "are", "was", "were", "has", "have", "got", "just", "keeps", "left", "quit"]);
-const LEADS_TO_NEGATION = wordSet(["so", "but", "and", "please", "definitely"]);
+const CONJUNCTIONS = wordSet(["so", "but", "and", "please", "definitely"]);
 const QUESTION_WORDS = wordSet(["who", "which", "whoever"]);
-const KNOWN_PHRASES = [titlePhrases, functionTitles, sectorTerms, workTerms, employerNames, stagePhrases];
+const TRADE_PHRASES: PhraseTable<unknown>[] = [sectorTerms, workTerms];
+const NAMES: PhraseTable<unknown>[] = [titlePhrases, functionTitles, employerNames, stagePhrases];
 
 function startsSentence(token: Token, text: string): boolean {
   const afterShortForm = /\b(sr|jr|dr|st|mt|[a-z]|vs|etc|approx|incl|esp)\.\s*$/i.test(text.slice(0, token.start));
   return /[!?;:\n—–]|\s-+>?\s|→/.test(token.gap) || (/\.\s/.test(token.gap) && !afterShortForm);
 }
 
-/** Positions inside a longer known phrase, where a cue is no cue: "hiring manager", "no code". */
-function shielded(tokens: Token[]): number[] {
+/** For each word, the length of the known phrase that it lies in. A shorter cue there is no cue: "hiring manager". */
+function phraseLengths(tokens: Token[]): number[] {
   const lengths = tokens.map(() => 0);
-  for (const { from, to } of KNOWN_PHRASES.flatMap((table) => table.scan(tokens) as { from: number; to: number }[])) {
-    const isWhole = to - from > 1 && !tokens.slice(from + 1, to).some(isParted);
-    for (let at = from; isWhole && at < to; at++) lengths[at] = Math.max(lengths[at] ?? 0, to - from);
+  for (const table of [...NAMES, ...TRADE_PHRASES]) {
+    for (const { from, to } of table.scan(tokens)) {
+      const hasLooseEnd =
+        TRADE_PHRASES.includes(table) && [from, to - 1].some((at) => isGrammarWord(tokens[at]?.key ?? ""));
+      if (hasLooseEnd || tokens.slice(from + 1, to).some(isParted)) continue;
+      for (let at = from; at < to; at++) lengths[at] = Math.max(lengths[at] ?? 0, to - from);
+    }
   }
   return lengths;
 }
 
-/** What the words after a cue are about, given the clause that it stands in. */
-function follow(cue: Cue, clause: Clause, tokens: Token[], at: number): Clause["about"] | undefined {
-  const token = tokens[at] as Token;
-  const isSelf = clause.about === "own" || clause.about === "offer";
-  const isFresh = at === 0 || isParted(token) || LEADS_TO_NEGATION.has(tokens[at - 1]?.key ?? "");
-  const isBound = (clause.about === "detail" || clause.about === "excluded" || clause.about === "aside") && !isFresh;
+/** What the words after a cue are about, given the clause that it stands in. Undefined where it changes nothing. */
+function follow(cue: Cue, { about }: Clause, tokens: Token[], at: number): Clause["about"] | undefined {
+  const { key } = tokens[at] as Token;
+  const isSelf = about === "own" || about === "offer";
+  const isAsking = about === "wanted" || about === "detail";
+  const isFresh = at === 0 || isParted(tokens[at] as Token) || CONJUNCTIONS.has(tokens[at - 1]?.key ?? "");
+  const isBound = !isFresh && !isSelf && about !== "wanted" && !/^(i|we)('|$)/.test(key);
   switch (cue.signal) {
     case "own":
-      return clause.about === "offer" && !isFresh ? undefined : "own";
+      return (about === "offer" || about === "aside") && !isFresh ? undefined : "own";
     case "offer":
-      return isBound && !/^(i|we)/.test(token.key) ? undefined : "offer";
+      return isBound ? undefined : "offer";
+    case "another":
+      return "wanted";
     case "wantVerbs":
     case "want":
-    case "another":
-      return isBound && cue.signal !== "another" && !/^(i|we)'/.test(token.key) ? undefined : "wanted";
+      return isBound ? undefined : "wanted";
     case "kind":
-      return clause.about === "excluded" && !isFresh ? undefined : isBound ? "detail" : "wanted";
+      if (isBound && about !== "detail") return undefined;
+      return isBound || (isAsking && at > 0 && /^(who|that|would)/.test(key)) ? "detail" : "wanted";
     case "detail":
-      if (clause.about === "offer" && token.key === "to") return "wanted";
-      if (isFresh && QUESTION_WORDS.has(token.key) && (at === 0 || isSelf)) return "wanted";
-      return clause.about === "wanted" || clause.about === "detail" ? "detail" : undefined;
+      if (about === "offer" && key === "to") return "wanted";
+      if (isFresh && QUESTION_WORDS.has(key) && (at === 0 || isSelf)) return "wanted";
+      return isAsking ? "detail" : undefined;
     case "weakExclude":
-      return (isSelf || clause.about === "detail") && !isFresh ? "aside" : "excluded";
+      return isSelf && !isFresh ? "aside" : "excluded";
     case "exclude":
       return "excluded";
     case "aside":
@@ -68,74 +80,92 @@ function follow(cue: Cue, clause: Clause, tokens: Token[], at: number): Clause["
   }
 }
 
-/** A sentence with no cue that tells of the user's situation: "Opening a bakery", "Our lease is up". */
+/** A sentence with no cue that tells of the user's situation: "Opening a bakery", "The lease is up". */
 function isNarrative({ tokens }: Clause, text: string): boolean {
-  const first = tokens[0];
+  const [first] = tokens;
   if (!first) return false;
-  const isGerund =
-    /ing$/.test(first.key) && (isPlainWord(first.key) || /^\s*(an?|the|\d|out|to|up|of)/i.test(text.slice(first.end)));
+  const takesObject = /^\s*((an?|the|out|to|up|of|my|our)\b|\d)/i.test(text.slice(first.end));
+  const isGerund = first.key.endsWith("ing") && (isPlainWord(first.key) || takesObject);
   return isGerund || tokens.at(-1)?.key === "here" || tokens.slice(0, 4).some(({ key }) => FINITE_VERBS.has(key));
 }
 
+/** A turn that punctuation or a conjunction makes, with no cue. */
+function turnAt(tokens: Token[], at: number, clauses: Clause[], text: string): Partial<Clause> | undefined {
+  const token = tokens[at] as Token;
+  const before = tokens[at - 1]?.key ?? "";
+  const about = clauses.at(-1)?.about;
+  const isAsking = about === "wanted" || about === "detail";
+  if (/\s\+\s|\b[2-5][).]\s/.test(text.slice(Math.max(0, token.start - 3), token.start)))
+    return { opener: "plus", isAddition: true };
+  if (isAsking && before === "and" && (ARTICLES.has(token.key) || tokens[at - 1]?.gap.includes(",")))
+    return { opener: before, isAddition: true };
+  if (isAsking && before === "or" && (ARTICLES.has(token.key) || tokens[at - 1]?.gap.includes(",")))
+    return { opener: before };
+  if (token.key === "into" && about === "offer") return { opener: "into" };
+  const continuesList =
+    tokens.slice(at, at + 5).some(({ key }) => key === "or" || key === "nor") && !token.gap.includes(")");
+  const endsHere =
+    isParted(token) && !token.gap.includes("/") && (about === "aside" || (about === "excluded" && !continuesList));
+  if (!endsHere) return undefined;
+  return {
+    opener: ",",
+    about: clauses.findLast((clause) => clause.about !== "aside" && clause.about !== "excluded")?.about,
+  };
+}
+
 function readSentence(tokens: Token[], text: string): Clause[] {
-  const shields = shielded(tokens);
-  let clause: Clause = { about: "wanted", tokens: [], opener: "", isAddition: false };
-  const clauses = [clause];
-  function open(about: Clause["about"], opener: string, rest: Partial<Clause> = {}) {
-    const isAddition = clause.isAddition && clause.tokens.every(({ key }) => isPlainWord(key));
-    clause = { about, tokens: [], opener, isAddition, ...rest };
+  const lengths = phraseLengths(tokens);
+  const first: Clause = { about: "wanted", tokens: [], opener: "", closer: "" };
+  const clauses = [first];
+  let clause = first;
+  function open({ about = "wanted", opener = "", ...rest }: Partial<Clause>) {
+    const isEmpty = clause.tokens.every(({ key }) => isPlainWord(key));
+    const inherited = isEmpty && { isAddition: clause.isAddition, isExplicit: clause.isExplicit };
+    clause.closer = opener.split(" ")[0] ?? "";
+    clause = { about, tokens: [], opener, closer: "", ...inherited, ...rest };
     clauses.push(clause);
   }
 
   for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at] as Token;
-    const before = tokens[at - 1]?.key ?? "";
-    const isAsking = clause.about === "wanted" || clause.about === "detail";
-    const continuesList = tokens.slice(at, at + 5).some(({ key }) => key === "or" || key === "nor");
-    if (/\s\+\s|\b[2-5][).]\s/.test(text.slice(Math.max(0, token.start - 3), token.start)))
-      open("wanted", "plus", { isAddition: true });
-    else if (isAsking && ARTICLES.has(token.key) && (before === "and" || before === "or"))
-      open("wanted", before, { isAddition: before === "and" });
-    else if (
-      isParted(token) &&
-      !token.gap.includes("/") &&
-      (clause.about === "aside" || (clause.about === "excluded" && !continuesList))
-    ) {
-      open(clauses.findLast(({ about }) => about !== "aside" && about !== "excluded")?.about ?? "wanted", ",");
-    }
-    if (token.key === "into" && clause.about === "offer") open("wanted", "into");
-
+    const turn = turnAt(tokens, at, clauses, text);
+    if (turn) open(turn);
     const hit = goalCues.longestAt(tokens, at);
-    const cue = hit && hit.to - at >= (shields[at] ?? 0) ? hit.meanings[0] : undefined;
+    const cue = hit && hit.to - at >= (lengths[at] ?? 0) ? hit.meanings[0] : undefined;
     const about = cue && follow(cue, clause, tokens, at);
     if (!hit || !cue || !about) {
-      clause.tokens.push(token);
+      clause.tokens.push(tokens[at] as Token);
       continue;
     }
-    if (cue.signal === "wantVerbs" && clause === clauses[0] && clause.about === "wanted") {
-      clause.about = "own";
-    }
-    const opener = tokens
-      .slice(at, hit.to)
-      .map(({ key }) => key)
-      .join(" ");
-    const isAddition = cue.signal === "another" || (cue.signal === "kind" && before === "and");
-    open(about, opener, { ...(cue.signal === "kind" && { kind: cue.kind }), ...(isAddition && { isAddition }) });
+    if (cue.signal === "wantVerbs" && clause === first) first.about = "own";
+    open({
+      about,
+      opener: joinKeys(tokens.slice(at, hit.to)),
+      ...(cue.signal === "kind" && { kind: cue.kind }),
+      ...(cue.signal === "wantVerbs" && { isExplicit: true }),
+      ...((cue.signal === "another" || (cue.signal === "kind" && tokens[at - 1]?.key === "and")) && {
+        isAddition: true,
+      }),
+    });
     at = hit.to - 1;
   }
 
-  const [first] = clauses;
-  if (first?.about === "wanted" && isNarrative(first, text)) {
-    for (const early of clauses) {
-      if (early !== first && (early.about !== "detail" || early.kind)) break;
-      early.about = "own";
-    }
+  if (first.about === "wanted" && isNarrative(first, text)) {
+    const end = clauses.findIndex((one) => one !== first && (one.about !== "detail" || one.kind));
+    for (const early of clauses.slice(0, end < 0 ? undefined : end)) early.about = "own";
   }
   return clauses;
 }
 
+/** "Selling my HVAC company" offers the business itself. */
+function markExit(clause: Clause): void {
+  const [first, ...rest] = clause.tokens.slice(0, 5).map(({ key }) => key);
+  const isOwn = /^sell/.test(clause.opener) && (first === "my" || first === "our");
+  if (isOwn && rest.some((key) => organisationWords.has(key))) Object.assign(clause, { about: "own", kind: "exit" });
+}
+
 export function readClauses(text: string): Clause[] {
-  return splitBefore(tokenize(text), (token) => startsSentence(token, text)).flatMap((sentence) =>
-    readSentence(sentence, text),
-  );
+  const sentences = splitBefore(tokenize(text), (token) => startsSentence(token, text));
+  const clauses = sentences.flatMap((sentence) => readSentence(sentence, text));
+  clauses.forEach(markExit);
+  return clauses;
 }

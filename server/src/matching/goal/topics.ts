@@ -1,5 +1,6 @@
 import { industryNames, sectorTerms } from "../knowledge/industries";
 import { titlePhrases, workTerms } from "../knowledge/occupations";
+import { subjectTerms } from "../knowledge/subjects";
 import { isGrammarWord, stemOf, wordWeight } from "../text/english";
 import { type Token, tokenize } from "../text/words";
 
@@ -12,6 +13,7 @@ export interface Topic {
   industries: string[];
   sectors: string[];
   work: string[];
+  subjects: number[];
   /** How much of it the named industries cover: all of "hospitals", half of "veterinary hospitals". */
   namedShare: number;
   vector?: Int8Array;
@@ -31,6 +33,7 @@ export function toTopic(label: string, tokens: readonly Token[] = tokenize(label
     industries: named?.meanings ?? [],
     sectors: [...new Set(sectorTerms.meaningsIn(tokens))],
     work: [...new Set([...titles, ...workTerms.meaningsIn(tokens)])],
+    subjects: [...new Set(subjectTerms.meaningsIn(tokens))],
     namedShare: named ? Math.min(1, weigh(tokens.slice(named.from, named.to)) / total) : 0,
   };
 }

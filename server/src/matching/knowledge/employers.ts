@@ -2,7 +2,12 @@ import { z } from "zod";
 import { PhraseTable } from "../text/phrase-table";
 import { phrasesSchema, readKnowledgeFolder } from "./files";
 
-const entrySchema = z.strictObject({ name: z.coerce.string(), aka: phrasesSchema, domain: z.string().optional() });
+const entrySchema = z.strictObject({
+  name: z.coerce.string(),
+  aka: phrasesSchema,
+  domain: z.string().optional(),
+  partOf: z.coerce.string().optional(),
+});
 export type Employer = z.infer<typeof entrySchema> & { industry: string };
 
 export const employerList: Employer[] = readKnowledgeFolder("employers", z.record(z.string(), z.array(entrySchema)))

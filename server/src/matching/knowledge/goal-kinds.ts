@@ -33,7 +33,9 @@ export function kindServedBy(occupation: string): KindId | undefined {
 }
 
 const functionSchema = z.strictObject({
-  id: z.enum(["decision-maker", "supplier", "hiring-manager"]),
+  id: z.string(),
+  name: z.string(),
+  industries: phrasesSchema,
   kind: kindIdSchema,
   titles: phrasesSchema,
   occupations: z.record(z.string(), z.number()),
@@ -48,7 +50,15 @@ export const functionTitles = new PhraseTable<RoleFunction>();
 for (const entry of functionList) functionTitles.add(entry.titles, entry);
 
 const SIGNALS = ["own", "wantVerbs", "want", "detail", "exclude", "weakExclude", "aside", "another"] as const;
-const WORD_LISTS = ["personWords", "dutyVerbs", "formerWords", "organisationWords", "cultureWords"] as const;
+const WORD_LISTS = [
+  "personWords",
+  "dutyVerbs",
+  "formerWords",
+  "organisationWords",
+  "cultureWords",
+  "leftWords",
+  "alumniWords",
+] as const;
 const grammar = readKnowledge("goal-grammar.yaml", z.record(z.enum([...SIGNALS, ...WORD_LISTS]), phrasesSchema));
 
 export type Cue = { signal: (typeof SIGNALS)[number] | "offer" } | { signal: "kind"; kind: KindId };
@@ -64,3 +74,5 @@ export const dutyVerbs = wordSet(grammar.dutyVerbs);
 export const formerWords = wordSet(grammar.formerWords);
 export const organisationWords = wordSet(grammar.organisationWords);
 export const cultureWords = wordSet(grammar.cultureWords);
+export const leftWords = wordSet(grammar.leftWords);
+export const alumniWords = wordSet(grammar.alumniWords);

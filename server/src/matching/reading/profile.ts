@@ -3,6 +3,7 @@ import { titlePhrases, workTerms } from "../knowledge/occupations";
 import { readPlace } from "../knowledge/places";
 import { LEVEL } from "../knowledge/seniority";
 import { fundingStageOf, headCountIn, stagesIn } from "../knowledge/stages";
+import { subjectTerms } from "../knowledge/subjects";
 import { currentJobIndex } from "../profile-fields";
 import { companyKey, isSharedCompany } from "../respelling";
 import { type SentenceModel, VECTOR_SIZE } from "../sentence-model/vectors";
@@ -27,7 +28,7 @@ function readJob(titles: Token[][], companyName: string, company: CompanyReading
     level: levels.length > 0 ? Math.max(...levels) : LEVEL.staff,
     industries: company.industries,
     companyKey: isSharedCompany(companyName) ? companyKey(companyName) : "",
-    employer: company.employer?.name,
+    employers: [company.employer?.name, company.employer?.partOf].filter((name) => name !== undefined),
   };
 }
 
@@ -39,14 +40,23 @@ function toPassage(about: Passage["about"], fields: string[], tokens: Token[], s
     stems: stemText(tokens),
     sectors: [...new Set([...sectors, ...sectorTerms.meaningsIn(tokens)])],
     work: [...new Set([...titles, ...workTerms.meaningsIn(tokens)])],
+    subjects: [...new Set(subjectTerms.meaningsIn(tokens))],
     stages: stagesIn(tokens),
   };
+}
+
+function wholeText({ currentRole, headline, company, experience }: Profile): string {
+  const at = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(" at ");
+  const jobs = experience.flatMap((job) => [job.end && at(job.title, job.company), job.summary]);
+  return [at(currentRole ?? headline, company?.name), company?.industry, company?.description, ...jobs]
+    .filter(Boolean)
+    .join(". ");
 }
 
 /** A profile's traits without vectors, and the texts to embed for them. */
 function readProfile(profile: Profile): { traits: Traits; texts: string[] } {
   const passages: Passage[] = [];
-  const texts: string[] = [];
+  const texts = [wholeText(profile)];
   function add(about: Passage["about"], fields: Record<string, string | undefined>, words?: Token[], job?: JobTraits) {
     const present = Object.entries(fields).filter(([, text]) => text?.trim());
     if (present.length === 0) return;

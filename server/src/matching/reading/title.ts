@@ -105,7 +105,11 @@ function weightOf(mention: Mention, all: Mention[], tokens: Token[]): number {
   if (rivals.some((rival) => runsInto(mention, rival) && (mention.form === "area" || rival.form !== "area"))) {
     return QUALIFIER;
   }
-  if (mention.form !== "area" || rivals.some(isJoinedTo)) return 1;
+  if (rivals.some(isJoinedTo)) return 1;
+  // "Recruiter, Nurses" recruits them; "Nurse, Author" is both, but less surely the second.
+  const isListedAfter = (rival: Mention) =>
+    rival.form !== "area" && all.indexOf(rival) < all.indexOf(mention) && isSpecific(mention);
+  if (mention.form !== "area") return rivals.some(isListedAfter) ? QUALIFIER : 1;
   const outranks = (rival: Mention) => {
     const isLater = all.indexOf(rival) > all.indexOf(mention);
     if (isLater) return rival.form !== "area" && tokens[position(mention.tokens.at(-1)) + 1]?.key !== "and";

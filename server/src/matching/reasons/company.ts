@@ -82,7 +82,7 @@ function businessReason(about: Case, name: string): Draft | undefined {
   const what = label
     ? `listed under ${label}`
     : industry && isSure
-      ? `${traits.current.employer ? "known as" : "which by its name is likely"} ${industry.one}`
+      ? `${traits.current.employers.length > 0 ? "known as" : "which by its name is likely"} ${industry.one}`
       : topic && "going by its name";
   if (!what) return undefined;
   return draft(about, {

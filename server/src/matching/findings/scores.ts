@@ -1,0 +1,80 @@
+import { exactFit, MIN_FIT, type Scores, STRONG_FIT } from "@networking/core";
+import type { Ask } from "../goal/asks";
+import type { Traits } from "../traits";
+import type { Findings } from "./assess";
+import { MET, PARTLY_MET } from "./finding";
+import FITTED from "./fitted-weights.json";
+import { isBare, type Signals, signalsOf } from "./signals";
+
+/** The log-odds of being a clear fit at which a card is worth showing, and at which it is worth acting on. */
+const SHOWN_FROM = -3;
+const STRONG_FROM = 0;
+/** How fast the fit nears 100 above that. */
+const STRONG_SLOPE = 0.5;
+
+/** Weights are fitted apart for each of these, since the same signal tells more where less else is known. */
+export function weightSetFor(ask: Ask, traits: Traits): keyof typeof FITTED {
+  const hasModel = ask.wording.vector !== undefined && traits.vectors.length > 0;
+  if (isBare(traits)) return hasModel ? "bare" : "bareWithoutModel";
+  return hasModel ? "full" : "fullWithoutModel";
+}
+
+export function logOdds(signals: Signals, weights: Record<keyof Signals, Record<string, number>>): number {
+  let sum = 0;
+  for (const group of ["asked", "helps", "hurts"] as const) {
+    const values: Record<string, number> = signals[group];
+    for (const name in values) sum += (values[name] ?? 0) * (weights[group][name] ?? 0);
+  }
+  return sum;
+}
+
+function fitFrom(odds: number): number {
+  if (odds >= STRONG_FROM) return 100 - (100 - STRONG_FIT) * Math.exp(-STRONG_SLOPE * (odds - STRONG_FROM));
+  return Math.max(0, STRONG_FIT - ((STRONG_FIT - MIN_FIT) * (STRONG_FROM - odds)) / (STRONG_FROM - SHOWN_FROM));
+}
+
+/** What each side shows by itself. A side that the ask leaves open follows those that it constrains. */
+function sidesOf(ask: Ask, { role, pastRole, employer, background, stage }: Findings): Scores {
+  const topic = background.length > 0 ? Math.max(...background.map(({ value }) => value)) : undefined;
+  const held = ask.roles.length > 0 ? role.value * role.rank : undefined;
+  const open = held ?? employer?.value ?? topic ?? role.value;
+  const career = Math.max(open, pastRole?.value ?? 0);
+  return {
+    role: open,
+    experience: topic === undefined ? career : (topic + career) / 2,
+    company: (employer?.value ?? topic ?? open) * (stage ? (1 + stage.value) / 2 : 1),
+  };
+}
+
+/** Moves the three sides together, keeping their order, until the spec's formula gives this fit. */
+function spread(sides: Scores, fit: number): Scores {
+  const own = exactFit(sides);
+  const moved = (side: number) => (fit <= own ? (side * fit) / own : 1 - ((1 - side) * (100 - fit)) / (100 - own));
+  const rounded = (side: number) => Math.round(1000 * moved(side)) / 1000 || 0;
+  return { role: rounded(sides.role), experience: rounded(sides.experience), company: rounded(sides.company) };
+}
+
+/** Plain cases, which no fitted weight may overrule. */
+function bounded(odds: number, ask: Ask, findings: Findings, { hurts, helps }: Signals): number {
+  const { role, employer, place, stage, background } = findings;
+  const asked = [
+    ask.roles.length > 0 ? role : undefined,
+    employer,
+    place,
+    stage,
+    ...background.filter((_, at) => !ask.background[at]?.isIncidental),
+  ].filter((finding) => finding !== undefined);
+  const meetsAll =
+    asked.length > 0 && asked.every(({ value, isUnknown }) => value > 0.88 && !isUnknown) && role.rank > 0.88;
+  if (meetsAll && !hurts.stillInRole) return Math.max(odds, STRONG_FROM + 1 / (1 + Math.exp(STRONG_FROM - odds)));
+  // A nurse earns nothing for her hospital when the ask is hospital CIOs.
+  const hasNothingOfRole =
+    hurts.otherWork && role.value < PARTLY_MET && helps.pastRole < PARTLY_MET && helps.topicInOwnWords < MET;
+  return hasNothingOfRole ? Math.min(odds, SHOWN_FROM - 1) : odds;
+}
+
+export function scoresOf(ask: Ask, findings: Findings, traits: Traits): Scores {
+  const signals = signalsOf(ask, findings, traits);
+  const odds = logOdds(signals, FITTED[weightSetFor(ask, traits)]);
+  return spread(sidesOf(ask, findings), fitFrom(bounded(odds, ask, findings, signals)));
+}
