@@ -34,6 +34,7 @@
   areas: [speech therapy, speech and language therapy, speech pathology]
   duty: treat speech, language and swallowing problems
   terms: [dysphagia, aphasia, stammer, stutter, speech delay, aac, swallowing, apraxia, articulation disorder, language delay, voice therapy, ccc slp, late talker, lisp therapy, dysarthria, videofluoroscopy, feeding therapy, speech sound, communication aid]
+  buys: [aac devices, speech therapy apps]
 
 - id: audiologist
   name: Audiologist
@@ -90,6 +91,7 @@
   areas: [medical physics, radiation protection]
   duty: make sure that radiation is used safely
   terms: [dosimetry, linac, treatment planning, radiation shielding, brachytherapy, imrt, vmat, proton therapy, linear accelerator, radiotherapy physics, radiation safety, stereotactic, dose calculation, dabr, sbrt, beam commissioning, radioisotope, dose audit]
+  buys: [dosimetry equipment, treatment planning software]
 
 - id: medical-laboratory-scientist
   name: Medical laboratory scientist
@@ -119,11 +121,14 @@
   name: Respiratory therapist
   plural: respiratory therapists
   near: [pulmonologist]
-  titles: [respiratory therapist, rrt, respiratory care practitioner, respiratory physiologist, sleep technologist, polysomnographer]
+  titles: [respiratory therapist, rrt, respiratory care practitioner, respiratory physiologist, sleep technologist, polysomnographer, sleep lab manager]
   areas: [respiratory therapy, respiratory care]
+  at:
+    - { industries: [hospitals], areas: [respiratory] }
   industries: [healthcare]
   duty: treat and monitor patients' breathing
   terms: [ventilator, oxygen therapy, spirometry, cpap, sleep study, mechanical ventilation, bipap, blood gas, nebuliser, pulmonary function, pulmonary rehab, tracheostomy care, airway clearance, ventilator weaning, polysomnography, nbrc, high flow oxygen, lung function]
+  buys: [ventilators, cpap devices]
 
 - id: surgical-technologist
   name: Surgical technologist
@@ -134,6 +139,7 @@
   industries: [hospitals]
   duty: prepare and run equipment during operations
   terms: [sterilisation, instrument tray, aseptic technique, autoclave, cardiopulmonary bypass, sterile field, scrubbing in, surgical instrument, cssd, crcst, case cart, instrument reprocessing, surgical count, heart lung machine, anaesthetic machine, endoscope reprocessing, patient draping, instrument decontamination]
+  buys: [sterilisers, instrument tracking]
 
 - id: podiatrist
   name: Podiatrist
@@ -143,6 +149,7 @@
   areas: [podiatry]
   duty: treat problems of the feet and ankles
   terms: [foot care, diabetic foot, bunion, plantar fasciitis, gait analysis, ingrown toenail, heel pain, verruca, foot ulcer, insole, nail surgery, foot pain, flat feet, callus, fungal nail, dpm, hammertoe, custom orthotics]
+  buys: [orthotics, podiatry supplies]
 
 - id: orthotist
   name: Orthotist
@@ -151,7 +158,7 @@
   titles: [orthotist, prosthetist, prosthetist orthotist, pedorthist]
   areas: [orthotics, prosthetics]
   duty: make and fit braces and artificial limbs
-  terms: [prosthesis, amputee, orthosis, socket fitting, bracing, artificial limb, prosthetic limb, afo, limb loss, myoelectric, scoliosis brace, cranial helmet, residual limb, microprocessor knee, custom orthotics, orthopaedic footwear, transtibial, bionic hand]
+  terms: [prosthesis, amputee, orthosis, socket fitting, artificial limb, prosthetic limb, afo, limb loss, myoelectric, scoliosis brace, cranial helmet, residual limb, microprocessor knee, custom orthotics, orthopaedic footwear, transtibial, bionic hand, orthotic bracing]
 
 - id: chiropractor
   name: Chiropractor
@@ -160,7 +167,8 @@
   titles: [chiropractor, osteopath, doctor of chiropractic, chiropractic physician, ostéopathe, osteópata, quiropráctico]
   areas: [chiropractic, osteopathy]
   duty: treat back and joint pain by hand
-  terms: [spinal manipulation, back pain, neck pain, posture, sciatica, spinal adjustment, subluxation, whiplash, slipped disc, spinal decompression, bad back, joint mobilisation, cranial osteopathy, activator method, pinched nerve, herniated disc, gonstead, spinal alignment]
+  terms: [spinal manipulation, back pain, neck pain, sciatica, spinal adjustment, subluxation, whiplash, slipped disc, spinal decompression, bad back, joint mobilisation, cranial osteopathy, activator method, pinched nerve, herniated disc, gonstead, spinal alignment, posture correction]
+  buys: [treatment tables, clinic software]
 
 - id: complementary-therapist
   name: Complementary therapist

@@ -29,7 +29,7 @@
   name: Interior designer
   plural: interior designers
   near: [architect]
-  titles: [interior designer, interior architect, interior decorator, interior stylist, kitchen designer, kitchen and bath designer, home stager, ff&e designer, workplace designer, innenarchitekt, innenarchitektin, architecte d'intérieur, interiorista, diseñadora de interiores, décoratrice, interieurarchitect]
+  titles: [interior designer, interior architect, interior decorator, interior stylist, kitchen designer, kitchen and bath designer, home stager, ff&e designer, workplace designer, innenarchitekt, innenarchitektin, architecte d'intérieur, interiorista, diseñadora de interiores, décoratrice, interieurarchitect, interior design director, interior design manager]
   areas: [interior design, interiors, interior architecture]
   at:
     - { industries: [interior-design], titles: [designer, principal, owner, design director, creative director, principal designer] }
@@ -58,7 +58,8 @@
     - { industries: [local-government], titles: [planner, planning, development management, community development] }
   duty: decide and advise on how land is used
   leads: set local plans and steer major approvals
-  terms: [zoning, planning permission, planning application, local plan, rezoning, land use, comprehensive plan, section 106, planning appeal, masterplan, zoning variance, entitlement, ceqa, placemaking, change of use, permitted development, transit oriented, green belt, planning committee]
+  terms: [zoning, planning permission, planning application, local plan, rezoning, land use, comprehensive plan, section 106, planning appeal, masterplan, zoning variance, ceqa, placemaking, change of use, permitted development, transit oriented, green belt, planning committee, land entitlement]
+  buys: [planning software, community engagement platform]
 
 - id: civil-engineer
   name: Civil engineer
@@ -72,7 +73,8 @@
     - { industries: [local-government, national-government], titles: [executive engineer, superintending engineer, assistant engineer] }
   duty: design roads, drainage and other public works
   leads: lead infrastructure schemes and let contracts
-  terms: [civil 3d, earthworks, stormwater, road design, grading, public infrastructure, drainage design, highway design, site civil, culvert, microdrainage, suds, openroads, pavement design, erosion control, roads and bridges, section 278, utility design, aashto]
+  terms: [civil 3d, earthworks, stormwater, road design, public infrastructure, drainage design, highway design, site civil, culvert, microdrainage, suds, openroads, pavement design, erosion control, roads and bridges, section 278, utility design, aashto, site grading]
+  buys: [civil design software, drainage products, survey services]
 
 - id: structural-engineer
   name: Structural engineer
@@ -83,16 +85,18 @@
   areas: [structural engineering, structural design]
   duty: make sure that buildings and bridges stand up
   terms: [load bearing, reinforced concrete, steel design, seismic design, structural calculation, etabs, eurocode, staad, sap2000, foundation design, post tensioned, steel beam, structural survey, subsidence, bridge design, load path, mass timber, wind load, underpinning, wall removal]
+  buys: [structural analysis software, structural steel, fixings]
 
 - id: geotechnical-engineer
   name: Geotechnical engineer
   plural: geotechnical engineers
   is: engineer
-  near: [civil-engineer, geologist]
+  near: [civil-engineer, geologist, structural-engineer]
   titles: [geotechnical engineer, engineering geologist, ground engineer, tunnel engineer, soils engineer, tailings engineer]
   areas: [geotechnical, geotechnics, ground engineering, tunnelling]
   duty: test the ground and design foundations
   terms: [site investigation, piling, slope stability, borehole, retaining wall, soil mechanics, plaxis, ground investigation, ground improvement, liquefaction, bearing capacity, cone penetration, deep excavation, tbm, landslide, rock mechanics, soil report, dewatering]
+  buys: [ground investigation, monitoring instruments]
 
 - id: building-services-engineer
   name: Building services engineer
@@ -122,7 +126,8 @@
   titles: [transport planner, transportation planner, traffic engineer, transportation engineer, transit planner, transport modeller, mobility planner]
   areas: [transport planning, transportation planning, traffic engineering, active travel]
   duty: plan how people and traffic move
-  terms: [traffic model, transport assessment, cycle lane, road safety, travel demand, vissim, traffic impact study, signal timing, junction design, travel plan, traffic calming, complete streets, vision zero, parking study, trip generation, bus rapid transit, congestion, traffic count]
+  terms: [traffic model, transport assessment, cycle lane, road safety, travel demand, vissim, traffic impact study, signal timing, junction design, travel plan, traffic calming, complete streets, vision zero, parking study, trip generation, bus rapid transit, traffic count, traffic congestion]
+  buys: [traffic data, traffic modelling software]
 
 - id: land-surveyor
   name: Land surveyor
@@ -142,6 +147,7 @@
   areas: [gis, geospatial, remote sensing, earth observation]
   duty: make maps and analyse location data
   terms: [arcgis, qgis, satellite imagery, spatial analysis, cartography, esri, postgis, geodatabase, web mapping, earth engine, geocoding, shapefile, ndvi, land cover, mapbox, spatial data, raster, map making]
+  buys: [satellite imagery, gis software]
 
 - id: quantity-surveyor
   name: Quantity surveyor
@@ -174,3 +180,4 @@
   areas: [building control, code enforcement]
   duty: check that building work meets the rules
   terms: [building code, building regulations, building permit, certificate of occupancy, plan review, plan check, code compliance, code violation, icc certified, completion certificate, rough in inspection, stop work order, dangerous structure, approved inspector, ibc, framing inspection, occupancy permit, special inspection]
+  buys: [permitting software]

@@ -11,7 +11,7 @@
   industries: [museums]
   duty: choose and interpret what goes on show
   leads: decide the exhibitions and what is acquired
-  terms: [exhibition, art acquisition, catalogue essay, contemporary art, biennale, museum collection, curating, retrospective, group show, permanent collection, touring exhibition, wall text, studio visit, exhibition programme, modern art, decorative arts, curatorial research, artist commission, exhibition catalogue]
+  terms: [art acquisition, catalogue essay, contemporary art, biennale, museum collection, curating, group show, permanent collection, touring exhibition, wall text, studio visit, exhibition programme, modern art, decorative arts, curatorial research, artist commission, exhibition catalogue, art exhibition, retrospective exhibition]
   buys: [artwork, exhibition design]
 
 - id: museum-director
@@ -47,7 +47,7 @@
     - { industries: [museums, galleries], titles: [registrar, collections, collections manager, technician] }
   industries: [arts]
   duty: track, move and care for collections
-  terms: [accessioning, loan agreement, art shipping, provenance, art storage, outgoing loan, art handling, crating, condition checking, art installation, museum system, object handling, mount making, government indemnity, deaccession, collection inventory, facility report, art courier]
+  terms: [accessioning, loan agreement, art shipping, art storage, outgoing loan, art handling, crating, condition checking, art installation, museum system, object handling, mount making, government indemnity, deaccession, collection inventory, facility report, art courier, provenance research]
   buys: [collections management software, art shipping, display cases]
 
 - id: museum-educator
@@ -121,7 +121,7 @@
   titles: [jeweller, jeweler, goldsmith, silversmith, jewellery designer, jewelry designer, gemologist, gemmologist, watchmaker, diamond setter, diamantaire, goldschmied, joyero, bijoutier, joaillier, orafo, uhrmacher, horloger]
   industries: [jewellery]
   duty: design, make and value jewellery and watches
-  terms: [gemstone, engagement ring, stone setting, hallmark, diamond grading, fine jewellery, wedding band, lost wax, gia, lab grown diamond, ring resizing, bespoke jewellery, watch repair, horology, pavé, jewellery repair, sterling silver, custom ring]
+  terms: [gemstone, engagement ring, stone setting, diamond grading, fine jewellery, wedding band, lost wax, gia, lab grown diamond, ring resizing, bespoke jewellery, watch repair, horology, pavé, jewellery repair, sterling silver, custom ring, hallmarking]
   buys: [gemstones, precious metals]
 
 - id: fashion-designer
@@ -156,7 +156,7 @@
   near: [fashion-designer]
   titles: [tailor, seamstress, dressmaker, sewing machinist, alterations specialist, cobbler, shoemaker, embroiderer, sastre, couturière, costurera, sarto, schneiderin, kleermaker]
   duty: make and alter clothes and shoes to fit
-  terms: [bespoke suit, alterations, made to measure, sewing, hemming, tailoring, dressmaking, wedding dress alteration, savile row, embroidery, mending, shirtmaking, shoe repair, custom suit, hand stitching, zip replacement, corsetry, overlocker]
+  terms: [bespoke suit, alterations, made to measure, sewing, hemming, tailoring, dressmaking, wedding dress alteration, savile row, embroidery, shirtmaking, shoe repair, custom suit, hand stitching, zip replacement, corsetry, overlocker, clothes mending]
 
 - id: costume-designer
   name: Costume designer
@@ -175,7 +175,7 @@
   at:
     - { industries: [fashion, department-stores, photography, ecommerce], titles: [stylist] }
   duty: choose clothes for shoots and private clients
-  terms: [styling, lookbook, editorial shoot, capsule wardrobe, red carpet, personal styling, colour analysis, wardrobe edit, outfit, personal shopping, editorial styling, celebrity dressing, closet audit, style consultation, pulling samples, what to wear, body shape, image makeover]
+  terms: [lookbook, editorial shoot, capsule wardrobe, red carpet, personal styling, colour analysis, wardrobe edit, personal shopping, editorial styling, celebrity dressing, closet audit, style consultation, pulling samples, body shape, image makeover, fashion styling, outfit planning, dressing advice]
 
 - id: fashion-model
   name: Fashion model
@@ -185,7 +185,7 @@
   at:
     - { industries: [fashion, talent-agencies], titles: [model] }
   duty: model clothes and products for brands
-  terms: [catwalk, modelling agency, comp card, campaign shoot, test shoot, runway show, e commerce modelling, posing, go see, mother agency, editorial modelling, showroom modelling, plus size model, hand model, fashion week, swimwear shoot, fit modelling, lookbook]
+  terms: [catwalk, modelling agency, comp card, campaign shoot, test shoot, runway show, e commerce modelling, mother agency, editorial modelling, showroom modelling, plus size model, hand model, fashion week, swimwear shoot, fit modelling, lookbook, model posing, model casting]
 
 - id: illustrator
   name: Illustrator

@@ -10,18 +10,19 @@
   industries: [dental]
   duty: treat teeth and gums
   leads: run dental practices and choose their suppliers
-  terms: [root canal, dental implant, crown, oral health, veneer, teeth whitening, restorative dentistry, dental filling, toothache, endodontics, periodontics, prosthodontics, cosmetic dentistry, smile makeover, composite bonding, cerec, tooth decay, dental check up, tooth extraction, uda]
+  terms: [root canal, dental implant, oral health, veneer, teeth whitening, restorative dentistry, dental filling, toothache, endodontics, periodontics, prosthodontics, cosmetic dentistry, smile makeover, composite bonding, cerec, tooth decay, dental check up, tooth extraction, uda, dental crown]
   buys: [dental supplies, dental equipment, dental software, intraoral scanner, dental lab services, dental chairs, dental implants, clear aligners]
 
 - id: orthodontist
   name: Orthodontist
   plural: orthodontists
   is: dentist
+  near: [oral-surgeon]
   titles: [orthodontist, kieferorthopäde, ortodoncista, orthodontiste]
   areas: [orthodontics]
   industries: [dental]
   duty: straighten teeth and correct bites
-  terms: [braces, clear aligner, invisalign, malocclusion, retainer, teeth straightening, crooked teeth, overbite, underbite, crossbite, cephalometric, palatal expander, lingual braces, archwire, bite correction, fixed appliance, dental crowding, aligner]
+  terms: [braces, clear aligner, invisalign, malocclusion, teeth straightening, crooked teeth, overbite, underbite, crossbite, cephalometric, palatal expander, lingual braces, archwire, bite correction, fixed appliance, dental crowding, aligner, orthodontic retainer]
   buys: [clear aligners, intraoral scanner]
 
 - id: oral-surgeon
@@ -33,6 +34,7 @@
   areas: [oral surgery, maxillofacial surgery]
   duty: operate on the mouth, jaw and face
   terms: [wisdom teeth, jaw surgery, bone graft, dental implant, tooth extraction, orthognathic, tmj, sinus lift, impacted tooth, facial trauma, omfs, cleft palate, oral cancer, all on 4, dentoalveolar, jaw fracture, apicoectomy, third molar]
+  buys: [dental implants, bone graft materials]
 
 - id: dental-hygienist
   name: Dental hygienist
@@ -63,6 +65,7 @@
   industries: [dental]
   duty: make crowns, bridges and dentures
   terms: [denture, zirconia, crown and bridge, dental cad, exocad, 3shape, dental lab, wax up, emax, shade matching, implant abutment, night guard, dental milling, porcelain layering, partial denture, false teeth, articulator, dental prosthetics]
+  buys: [dental milling machines, dental materials]
 
 - id: pharmacist
   name: Pharmacist
@@ -87,7 +90,7 @@
   at:
     - { industries: [pharmacies], titles: [technician, dispenser] }
   duty: prepare prescriptions and manage medicine stock
-  terms: [prescription, refill, dispensary, accuracy checking, blister pack, prescription filling, ptcb, pyxis, omnicell, dosette box, sterile compounding, unit dose, repeat prescription, usp 797, iv admixture, medication history, pill counting, dispensing robot]
+  terms: [prescription, dispensary, accuracy checking, blister pack, prescription filling, ptcb, pyxis, omnicell, dosette box, sterile compounding, unit dose, repeat prescription, usp 797, iv admixture, medication history, pill counting, dispensing robot, prescription refill]
 
 - id: veterinarian
   name: Veterinarian
@@ -126,6 +129,7 @@
   industries: [pet-care]
   duty: groom, train and look after animals
   terms: [dog training, pet grooming, dog boarding, animal behaviour, puppy, dog walking, pet sitting, doggy daycare, obedience training, reactive dog, cattery, kennel, rehoming, animal rescue, hand stripping, clicker training, dog agility, assistance dog]
+  buys: [pet food, grooming supplies, pet booking software]
 
 - id: zookeeper
   name: Zookeeper
@@ -135,4 +139,4 @@
   at:
     - { industries: [attractions], titles: [keeper] }
   duty: feed and care for wild animals in collections
-  terms: [animal husbandry, animal enrichment, captive breeding, enclosure, exotic animal, aza, eaza, primate, big cat, reptile, aviary, studbook, keeper talk, species survival plan, aquarium, wildlife rescue, hoofstock, hand rearing]
+  terms: [animal husbandry, animal enrichment, captive breeding, exotic animal, aza, eaza, primate, big cat, reptile, aviary, studbook, keeper talk, species survival plan, aquarium, wildlife rescue, hoofstock, hand rearing, animal enclosure]

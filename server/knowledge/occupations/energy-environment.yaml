@@ -10,7 +10,7 @@
     - { industries: [electric-utilities], titles: [network engineer, network planning, transmission, distribution, asset management] }
   duty: design and protect electricity networks
   leads: plan grid investment and choose its equipment
-  terms: [substation, load flow, protection relay, transformer, high voltage, grid code, pscad, etap, powerfactory, pss e, short circuit study, arc flash, hvdc, interconnection study, microgrid, power quality, reactive power, iec 61850, grid stability]
+  terms: [substation, load flow, protection relay, high voltage, grid code, pscad, etap, powerfactory, pss e, short circuit study, arc flash, hvdc, interconnection study, microgrid, power quality, reactive power, iec 61850, grid stability, power transformer]
   buys: [transformers, switchgear, grid software, grid sensors, cables, protection relays]
 
 - id: grid-operator
@@ -23,7 +23,8 @@
     - { industries: [electric-utilities], titles: [system operator, dispatcher, control engineer, system operations] }
   industries: [electric-utilities]
   duty: balance electricity supply and demand
-  terms: [load balancing, outage management, frequency response, nerc, demand response, switching order, balancing authority, black start, economic dispatch, adms, load shedding, ancillary services, contingency analysis, grid reliability, real time operations, curtailment, outage coordination, derms]
+  terms: [outage management, frequency response, nerc, demand response, switching order, balancing authority, black start, economic dispatch, adms, load shedding, ancillary services, contingency analysis, grid reliability, real time operations, curtailment, outage coordination, derms, grid balancing]
+  buys: [grid software, load forecasting]
 
 - id: lineworker
   name: Lineworker
@@ -31,7 +32,7 @@
   near: [electrician, power-engineer]
   titles: [lineworker, lineman, linesman, line worker, powerline technician, cable jointer, cable splicer, substation technician, meter technician, smart meter installer]
   duty: build and repair power lines and meters
-  terms: [overhead line, storm restoration, underground cable, utility pole, metering, power line, bucket truck, hot stick, pole climbing, live line, cable jointing, power outage, service drop, recloser, smart meter, conductor stringing, 11kv, pole replacement]
+  terms: [overhead line, storm restoration, underground cable, utility pole, power line, bucket truck, hot stick, pole climbing, live line, cable jointing, power outage, service drop, recloser, smart meter, conductor stringing, 11kv, pole replacement, meter installation]
 
 - id: renewable-energy-developer
   name: Renewable energy developer
@@ -45,7 +46,7 @@
   industries: [renewables]
   duty: take energy projects from site to financing
   leads: choose which energy projects get built
-  terms: [power purchase agreement, ppa, permitting, grid connection, utility scale, offtake, solar farm, wind farm, interconnection queue, site control, community solar, ready to build, greenfield development, bess project, land lease, mw pipeline, contract for difference, repowering, agrivoltaics]
+  terms: [power purchase agreement, ppa, permitting, grid connection, utility scale, offtake, solar farm, wind farm, interconnection queue, community solar, greenfield development, bess project, land lease, mw pipeline, contract for difference, repowering, agrivoltaics, land control, rtb project]
   buys: [solar panels, wind turbines, battery storage, epc services]
 
 - id: renewable-energy-engineer
@@ -60,6 +61,7 @@
   industries: [renewables]
   duty: design solar, wind and other clean power plant
   terms: [pvsyst, energy yield, photovoltaic, inverter, wind resource, electrolyser, helioscope, windpro, solar design, string sizing, solar tracker, balance of plant, yield assessment, met mast, turbine layout, irradiance, green hydrogen, floating wind, performance ratio]
+  buys: [inverters, solar design software, mounting systems]
 
 - id: battery-engineer
   name: Battery engineer
@@ -70,6 +72,7 @@
   areas: [battery engineering, battery technology, energy storage]
   duty: design and test batteries and storage systems
   terms: [lithium ion, battery management system, cathode, cell testing, thermal runaway, anode, electrolyte, solid state battery, lfp, nmc cell, battery pack, cycle life, state of charge, cell chemistry, electrode coating, sodium ion, un 38.3, pouch cell]
+  buys: [battery cells, battery materials, battery testing]
 
 - id: renewables-technician
   name: Renewables technician
@@ -140,6 +143,7 @@
   industries: [mining]
   duty: plan how ore is mined and processed
   terms: [open pit, underground mining, pit design, flotation, ore reserve, deswik, surpac, stope, mine design, life of mine, mine ventilation, block cave, heap leach, comminution, cut off grade, strip ratio, mine closure, blast design]
+  buys: [mine planning software, ground support]
 
 - id: mine-manager
   name: Mine manager
@@ -152,7 +156,7 @@
   industries: [mining]
   duty: run a mine's output, safety and costs
   leads: own mine budgets and approve equipment
-  terms: [mine safety, haulage, cost per tonne, msha, tailings, mine production, quarrying, crushing plant, load and haul, run of mine, statutory mine, ore grade, pit operations, fifo roster, aggregates, mine site, mine rehabilitation, tonnes mined]
+  terms: [mine safety, haulage, cost per tonne, msha, tailings, mine production, quarrying, crushing plant, load and haul, run of mine, statutory mine, ore grade, pit operations, fifo roster, mine site, mine rehabilitation, tonnes mined, aggregate quarry]
   buys: [mining equipment, explosives, mine software, contract mining]
 
 - id: miner
@@ -175,6 +179,7 @@
   areas: [water resources, water engineering, water and sanitation]
   duty: design water supply and sewage systems
   terms: [water treatment, hydraulic modelling, sewer, desalination, pumping station, epanet, infoworks, water main, activated sludge, reverse osmosis, sewer overflow, water reuse, flood defence, water supply, spillway, membrane bioreactor, non revenue water, rural sanitation]
+  buys: [pumps, membranes, hydraulic modelling software]
 
 - id: water-treatment-operator
   name: Water treatment operator
@@ -183,7 +188,7 @@
   titles: [water treatment operator, wastewater operator, water operator, water plant operator, treatment plant operator, water superintendent]
   areas: [water treatment, wastewater, water quality, water operations]
   at:
-    - { industries: [water-utilities], titles: [operator, superintendent, plant operator, plant manager] }
+    - { industries: [water-utilities], titles: [operator, superintendent, plant operator, plant manager, network technician, process scientist, process controller], areas: [leakage] }
   industries: [water-utilities]
   duty: keep drinking water and sewage works running
   leads: run water works and choose their equipment

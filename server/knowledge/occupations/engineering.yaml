@@ -6,18 +6,18 @@
   titles: [engineer, chartered engineer, professional engineer, project engineer, graduate engineer, consulting engineer, design engineer, development engineer, ceng, ingenieur, ingeniero, ingegnere, engenheiro, ingeniera, engenheira, ingénieure, ingenieurin, entwicklungsingenieur, projektingenieur]
   heads: [chief engineer]
   at:
-    - { industries: [manufacturing, construction, energy, natural-resources, medical-devices, rail, food-drink, environmental-services], titles: [engineering, engineering manager, engineering director, director of engineering, head of engineering, vp engineering, vp of engineering, technical director] }
+    - { industries: [manufacturing, construction, energy, natural-resources, medical-devices, rail, food-drink, environmental-services], titles: [engineering, engineering manager, engineering director, director of engineering, head of engineering, vp engineering, vp of engineering, technical director, eng manager, technical manager, responsable bureau d'études, konstruktionsleiter] }
   industries: [engineering-firms]
   duty: design and test machines, systems or structures
   leads: lead engineering teams and approve designs
-  terms: [technical drawing, engineering design, design review, cad, design calculation, technical specification, engineering analysis, design verification, pe license, engineering drawing, dfmea, requirements specification, engineering change, technical feasibility, prototype testing, front end engineering, detailed design, engineering standards]
+  terms: [technical drawing, engineering design, cad, design calculation, technical specification, engineering analysis, design verification, pe license, engineering drawing, dfmea, requirements specification, engineering change, technical feasibility, prototype testing, detailed design, engineering standards, engineering design review, feed study]
   buys: [cad software, simulation software, engineering services]
 
 - id: mechanical-engineer
   name: Mechanical engineer
   plural: mechanical engineers
   is: engineer
-  near: [manufacturing-engineer, industrial-designer]
+  near: [manufacturing-engineer, industrial-designer, aerospace-engineer, automotive-engineer]
   titles: [mechanical engineer, mechanical design engineer, product design engineer, machine designer, mechanical designer, thermal engineer, stress engineer, fea engineer, cfd engineer, cae engineer, hydraulics engineer, piping engineer, rotating equipment engineer, product development engineer, konstrukteur, maschinenbauingenieur, ingeniero mecánico, ingénieur mécanique, ingegnere meccanico, engenheiro mecânico, werktuigbouwkundige]
   areas: [mechanical engineering, mechanical design, mechanical systems]
   duty: design machines, mechanisms and their parts
@@ -33,6 +33,7 @@
   areas: [electrical engineering, electrical design]
   duty: design electrical systems and equipment
   terms: [switchgear, single line diagram, electric motor, eplan, power distribution, circuit design, low voltage design, cable sizing, motor control, earthing, load calculation, variable frequency drive, wiring harness, control panel design, arc flash, autocad electrical, short circuit study, ups system, electrical schematic]
+  buys: [switchgear, cables, electrical design software]
 
 - id: electronics-engineer
   name: Electronics engineer
@@ -59,7 +60,7 @@
     - { industries: [semiconductors], titles: [design engineer, verification engineer, layout engineer, architect] }
   industries: [semiconductors]
   duty: design and verify integrated circuits
-  terms: [verilog, vhdl, tapeout, uvm, mixed signal, risc v, systemverilog, rtl, fpga, static timing, place and route, timing closure, cadence virtuoso, serdes, finfet, post silicon, cmos, microarchitecture, chiplet]
+  terms: [verilog, vhdl, tapeout, uvm, mixed signal, risc v, systemverilog, fpga, static timing, place and route, timing closure, cadence virtuoso, serdes, finfet, post silicon, cmos, microarchitecture, chiplet, rtl design]
   buys: [eda tools, semiconductor ip, foundry services]
 
 - id: rf-engineer
@@ -70,7 +71,8 @@
   titles: [rf engineer, antenna engineer, microwave engineer, radar engineer, radio engineer, ran engineer, satellite communications engineer]
   areas: [rf engineering, radio planning]
   duty: design radio links, antennas and radar
-  terms: [antenna, 5g, radio frequency, link budget, spectrum, hfss, mmwave, phased array, beamforming, lte, network analyser, power amplifier, drive test, mimo, satcom, impedance matching, open ran, software defined radio]
+  terms: [antenna, 5g, radio frequency, link budget, hfss, mmwave, phased array, beamforming, lte, network analyser, power amplifier, drive test, mimo, satcom, impedance matching, open ran, software defined radio, radio spectrum]
+  buys: [antennas, rf test equipment]
 
 - id: optical-engineer
   name: Optical engineer
@@ -80,7 +82,8 @@
   titles: [optical engineer, photonics engineer, laser engineer, optomechanical engineer, lens designer, optical scientist]
   areas: [photonics, optical engineering]
   duty: design lenses, lasers and optical systems
-  terms: [zemax, laser, lidar, optics, silicon photonics, lens design, ray tracing, interferometry, waveguide, optical alignment, stray light, optical coating, diffraction, fibre laser, photodetector, imaging optics, photonic integrated, spectrometer]
+  terms: [zemax, lidar, silicon photonics, lens design, ray tracing, interferometry, waveguide, optical alignment, stray light, optical coating, diffraction, fibre laser, photodetector, imaging optics, photonic integrated, spectrometer, laser system, optical system]
+  buys: [lasers, optical components]
 
 - id: controls-engineer
   name: Controls engineer
@@ -104,7 +107,8 @@
   areas: [robotics, mechatronics]
   industries: [robotics]
   duty: build robots and make them move
-  terms: [ros, motion planning, slam, actuator, cobot, kinematics, ros2, robot arm, path planning, sensor fusion, gazebo, fanuc, kuka, end effector, autonomous navigation, mobile robot, humanoid, teleoperation, robot manipulation]
+  terms: [ros, motion planning, actuator, cobot, kinematics, ros2, robot arm, path planning, sensor fusion, gazebo, fanuc, kuka, end effector, autonomous navigation, mobile robot, humanoid, teleoperation, robot manipulation, visual slam]
+  buys: [actuators, lidar sensors, robot arms]
 
 - id: chemical-engineer
   name: Chemical engineer
@@ -114,14 +118,14 @@
   titles: [chemical engineer, process engineer, process design engineer, refinery engineer, process technologist, verfahrensingenieur, ingeniero químico, ingénieur procédés, engenheiro químico]
   areas: [chemical engineering, process engineering]
   duty: design and tune industrial processes
-  terms: [p&id, mass balance, reactor, distillation, scale up, aspen, hysys, heat exchanger, process simulation, pilot plant, unit operations, debottlenecking, process flow diagram, relief valve sizing, reaction kinetics, crystallisation, icheme, separation process, techno economic]
+  terms: [p&id, mass balance, reactor, distillation, aspen, hysys, heat exchanger, process simulation, pilot plant, unit operations, debottlenecking, process flow diagram, relief valve sizing, reaction kinetics, crystallisation, icheme, separation process, techno economic, process scale up]
   buys: [process equipment, pumps, valves]
 
 - id: aerospace-engineer
   name: Aerospace engineer
   plural: aerospace engineers
   is: engineer
-  near: [mechanical-engineer]
+  near: [mechanical-engineer, systems-engineer]
   titles: [aerospace engineer, aeronautical engineer, avionics engineer, propulsion engineer, flight test engineer, aerodynamicist, spacecraft engineer, satellite engineer, rocket engineer, rocket scientist, gnc engineer, airworthiness engineer, space systems engineer]
   areas: [aerospace engineering, avionics, propulsion, aerodynamics, airworthiness]
   at:
@@ -129,6 +133,7 @@
   industries: [aerospace]
   duty: design aircraft, spacecraft and their systems
   terms: [airframe, flight test, orbital mechanics, do 178, type certification, jet engine, aerostructure, cubesat, launch vehicle, wind tunnel, flight controls, do 254, gas turbine, attitude control, rocket engine, evtol, aeroelasticity, arp4754, aircraft design]
+  buys: [aerospace components, simulation software]
 
 - id: automotive-engineer
   name: Automotive engineer
@@ -142,6 +147,7 @@
   industries: [automotive]
   duty: design and test vehicles and their systems
   terms: [drivetrain, iso 26262, crash testing, vehicle dynamics, homologation, nvh, adas, autosar, can bus, suspension design, body in white, engine calibration, dyno, ev powertrain, aspice, emissions testing, hardware in loop, motorsport]
+  buys: [automotive components, vehicle testing]
 
 - id: biomedical-engineer
   name: Biomedical engineer
@@ -154,7 +160,8 @@
     - { industries: [medical-devices], titles: [r&d engineer, design engineer, systems engineer, product development engineer] }
   industries: [medical-devices]
   duty: design and test medical devices
-  terms: [iso 13485, design controls, biocompatibility, iec 60601, implant, catheter, design history file, iso 14971, iec 62304, medical device design, biosensor, usability engineering, iso 10993, tissue engineering, drug delivery device, microfluidics, biomaterial, wearable sensor, class ii device]
+  terms: [iso 13485, design controls, biocompatibility, iec 60601, catheter, design history file, iso 14971, iec 62304, medical device design, biosensor, usability engineering, iso 10993, tissue engineering, drug delivery device, microfluidics, biomaterial, wearable sensor, class ii device, implantable device]
+  buys: [biocompatibility testing, contract manufacturing]
 
 - id: naval-architect
   name: Naval architect
@@ -184,7 +191,7 @@
   areas: [r&d, research and development, new product development, npd, forschung und entwicklung, recherche et développement]
   duty: turn new ideas into products that can be made
   leads: own the R&D budget and choose its projects
-  terms: [stage gate, prototype, product development, patent, technology roadmap, proof of principle, technology readiness, r&d portfolio, technology scouting, applied research, pilot trial, invention, r&d pipeline, triz, lab to market, feasibility study, new formulation, design of experiments]
+  terms: [stage gate, patent, proof of principle, technology readiness, r&d portfolio, technology scouting, applied research, pilot trial, invention, r&d pipeline, triz, lab to market, feasibility study, new formulation, design of experiments, working prototype, experimental development, r&d roadmap]
   buys: [testing services, contract research, prototyping services]
 
 - id: field-service-engineer
@@ -197,7 +204,7 @@
     - { industries: [machinery, medical-devices, farm-machinery, lab-supplies], titles: [service manager, service technician, service director] }
   duty: install and repair equipment at customer sites
   leads: run service teams and choose their tools
-  terms: [fault finding, service contract, site acceptance test, call out, first time fix, break fix, on site repair, equipment installation, installed base, preventive maintenance visit, warranty repair, service call, machine commissioning, field upgrade, remote diagnostics, servicemax, service report, factory acceptance test]
+  terms: [fault finding, service contract, site acceptance test, first time fix, on site repair, equipment installation, preventive maintenance visit, warranty repair, machine commissioning, field upgrade, remote diagnostics, servicemax, service report, factory acceptance test, emergency call out, equipment repair, equipment uptime, repair visit]
   buys: [field service software, service vans, spare parts]
 
 - id: engineering-technician
@@ -229,7 +236,7 @@
   titles: [drafter, draftsman, draughtsman, draughtsperson, draftsperson, cad technician, cad designer, cad drafter, cad operator, cad engineer, steel detailer, piping designer, technischer zeichner, bauzeichner, dessinateur, delineante, projeteur, tekenaar, desenhista]
   areas: [drafting, cad]
   duty: produce technical drawings and 3D models
-  terms: [autocad, shop drawing, as built, tekla, microstation, redline markup, 2d drawing, fabrication drawing, isometric drawing, steel detailing, general arrangement, blueprint, title block, assembly drawing, solid edge, cad drawing, drawing register, rebar detailing]
+  terms: [autocad, shop drawing, as built, tekla, microstation, redline markup, 2d drawing, fabrication drawing, isometric drawing, steel detailing, general arrangement, title block, assembly drawing, solid edge, cad drawing, drawing register, rebar detailing, blueprint reading]
 
 - id: packaging-engineer
   name: Packaging engineer
@@ -241,3 +248,14 @@
   duty: design packs that protect and ship products
   terms: [corrugated, drop test, sustainable packaging, dieline, barrier film, artioscad, ista testing, folding carton, flexible packaging, blister packaging, pallet pattern, lightweighting, recyclable packaging, thermoforming, transit testing, pack format, compostable packaging, closure design]
   buys: [packaging, packaging materials, labels]
+
+- id: systems-engineer
+  name: Systems and test engineer
+  plural: systems and test engineers
+  is: engineer
+  near: [aerospace-engineer, electronics-engineer, mechanical-engineer]
+  titles: [systems and test engineer, functional safety engineer, mbse engineer, v&v engineer, systems integration engineer, hardware test engineer, rams engineer]
+  areas: [functional safety, verification and validation, integration and test]
+  duty: specify complex products and prove that they work
+  terms: [mbse, sysml, incose, ibm doors, requirements traceability, interface control, trade study, iec 61508, fault tree, fmeca, halt testing, weibull, qualification testing, mil std, concept of operations, hardware in loop, cameo modeler, v model]
+  buys: [requirements software, test equipment]

@@ -10,7 +10,7 @@
   industries: [farms]
   duty: raise crops or animals and run the farm
   leads: run the farm and decide what it buys
-  terms: [harvest, acreage, regenerative agriculture, farm subsidy, crop rotation, farm business, family farm, mixed farm, hectare, tenant farming, farm diversification, organic farming, countryside stewardship, farm succession, farmland, agritourism, smallholding, farm shop, growing crops]
+  terms: [acreage, regenerative agriculture, farm subsidy, crop rotation, farm business, family farm, mixed farm, hectare, tenant farming, farm diversification, organic farming, countryside stewardship, farm succession, farmland, agritourism, smallholding, farm shop, growing crops, crop harvest]
   buys: [farm machinery, seed, fertiliser, farm software, animal feed, irrigation, crop insurance]
 
 - id: crop-farmer
@@ -63,7 +63,7 @@
     - { industries: [horticulture, orchards], titles: [owner, manager, grower, nursery manager, farm manager] }
   industries: [horticulture]
   duty: grow fruit, vegetables and plants for sale
-  terms: [greenhouse, propagation, hydroponics, pruning, vertical farming, polytunnel, glasshouse, nursery stock, soft fruit, fertigation, controlled environment agriculture, grafting, packhouse, bedding plants, integrated pest management, microgreens, top fruit, seedling]
+  terms: [greenhouse, propagation, hydroponics, pruning, vertical farming, polytunnel, glasshouse, nursery stock, soft fruit, fertigation, controlled environment agriculture, packhouse, bedding plants, integrated pest management, microgreens, top fruit, seedling, plant grafting]
   buys: [greenhouse equipment, growing media, grow lights, irrigation, seasonal labour]
 
 - id: agronomist
@@ -75,6 +75,7 @@
   industries: [agriculture]
   duty: advise farmers on soil, seed and crop care
   terms: [soil test, crop protection, nutrient management, field trial, crop scouting, soil health, basis qualified, certified crop adviser, herbicide, fungicide, weed control, variable rate, yield map, fertiliser plan, seed variety, crop nutrition, tissue testing, crop walking, crop yield]
+  buys: [soil testing, crop imagery, biologicals, agronomy software]
 
 - id: agricultural-scientist
   name: Agricultural scientist
@@ -94,13 +95,13 @@
   titles: [agricultural engineer, farm machinery technician, agricultural mechanic, agricultural technician, tractor mechanic]
   areas: [agricultural engineering]
   duty: design and service farm machinery
-  terms: [tractor, sprayer, autosteer, grain dryer, irrigation system, farm equipment repair, baler, planter, pto, isobus, drip irrigation, tile drainage, post harvest, farm mechanisation, combine harvester, tillage equipment, grain handling, forage harvester]
+  terms: [tractor, sprayer, autosteer, grain dryer, irrigation system, farm equipment repair, baler, planter, isobus, drip irrigation, tile drainage, post harvest, farm mechanisation, combine harvester, tillage equipment, grain handling, forage harvester, pto shaft]
 
 - id: farm-worker
   name: Farm worker
   plural: farm workers
   near: [farmer]
-  titles: [farm worker, farmhand, farm hand, farm labourer, ranch hand, tractor driver, fruit picker, station hand, jackaroo, shearer, milker, agricultural worker]
+  titles: [farm worker, farmhand, farm hand, farm labourer, ranch hand, tractor driver, fruit picker, station hand, jackaroo, shearer, milker, agricultural worker, custom applicator, sprayer operator, combine operator]
   industries: [farms]
   duty: tend crops and animals day to day
   terms: [fruit picking, tractor driving, mustering, livestock handling, seasonal work, farm work, hay baling, shearing, crop picking, feeding stock, stock fencing, mucking out, drenching, weeding, harvest crew, relief milking, irrigation pipe, lambing]
@@ -114,7 +115,8 @@
     - { industries: [equine], titles: [trainer, groom, yard manager, barn manager, owner, rider] }
   industries: [equine]
   duty: train, breed and care for horses
-  terms: [dressage, show jumping, thoroughbred, livery, horse racing, eventing, riding lesson, foaling, yearling, horseshoe, bloodstock, horse riding, breaking in, stallion, hunter jumper, horsemanship, horse boarding, racehorse]
+  terms: [dressage, show jumping, thoroughbred, livery, horse racing, eventing, riding lesson, foaling, yearling, horseshoe, bloodstock, horse riding, stallion, hunter jumper, horsemanship, horse boarding, racehorse, horse breaking]
+  buys: [horse feed, tack, horse bedding]
 
 - id: forester
   name: Forester
@@ -124,7 +126,7 @@
   areas: [forestry, silviculture, forest management]
   industries: [forestry]
   duty: plant, manage and harvest forests
-  terms: [timber harvest, reforestation, fsc, forest inventory, woodland creation, timber cruising, felling licence, tree planting, thinning, prescribed burn, stumpage, sawlog, afforestation, pefc, woodland management, forest carbon, timber sale, agroforestry]
+  terms: [timber harvest, reforestation, fsc, forest inventory, woodland creation, timber cruising, felling licence, tree planting, prescribed burn, stumpage, sawlog, afforestation, pefc, woodland management, forest carbon, timber sale, agroforestry, forest thinning]
   buys: [forestry machinery, seedlings, forest mapping]
 
 - id: arborist
@@ -134,8 +136,10 @@
   near: [forester, gardener]
   titles: [arborist, tree surgeon, arboriculturist, tree officer, tree climber, arboricultural consultant]
   areas: [arboriculture, tree care]
+  industries: [landscaping]
   duty: prune, fell and assess trees
   terms: [tree removal, tree survey, stump grinding, crown reduction, tree preservation order, tree felling, tree trimming, pollarding, chainsaw, bs5837, tree risk, ash dieback, deadwooding, isa certified, urban forestry, tree pruning, fallen tree, tree health]
+  buys: [chainsaws, wood chippers]
 
 - id: ranger
   name: Ranger
@@ -157,6 +161,7 @@
   industries: [fishing]
   duty: catch fish and manage what is landed
   terms: [trawling, fishing quota, bycatch, fishing vessel, wild catch, longline, purse seine, gillnet, creel, crab pot, scallop, inshore fishing, fish landing, trawler, lobster, catch limit, net mending, fishery]
+  buys: [fishing gear, marine electronics]
 
 - id: fish-farmer
   name: Fish farmer
@@ -181,3 +186,15 @@
   industries: [agriculture]
   duty: advise farms on grants, budgets and land use
   terms: [farm budget, farm subsidy, countryside stewardship, farm succession, farm diversification, farm tenancy, contract farming, farm grant, farm benchmarking, sustainable farming incentive, farm bill, eqip, rural estate, share farming, whole farm plan, farm profitability, agri environment, farm valuation]
+
+- id: grain-merchant
+  name: Grain merchant
+  plural: grain merchants
+  near: [trader, distributor]
+  titles: [grain merchant, grain merchandiser, grain buyer, grain originator, grain trader, grain broker, grain elevator manager, livestock buyer, livestock agent, cattle buyer]
+  at:
+    - { industries: [grain-trading, farm-supplies], titles: [merchandiser, originator, elevator manager] }
+  industries: [grain-trading]
+  duty: buy, store and sell farmers' crops
+  terms: [grain origination, basis trading, cash grain, grain contract, grain elevator, grain marketing, bushel, hedge to arrive, milling wheat, malting barley, oilseed, grain storage, crush margin, gafta, ex farm, grain grading, feed grain, harvest pool]
+  buys: [grain, grain handling equipment]

@@ -23,7 +23,8 @@
     - { industries: [film-tv], titles: [director, commercials director, series director] }
   industries: [film-tv]
   duty: direct the cast and camera to tell a story
-  terms: [directing, short film, feature film, shot list, film festival, documentary, directing actors, music video, director's treatment, director's cut, storyboard, dga, narrative film, sundance, tv commercial, episodic directing, debut feature, filmmaking, verite]
+  terms: [short film, feature film, shot list, film festival, documentary, directing actors, music video, director's treatment, director's cut, storyboard, dga, narrative film, sundance, tv commercial, episodic directing, debut feature, filmmaking, verite, film directing]
+  buys: [scripts, film scores]
 
 - id: screenwriter
   name: Screenwriter
@@ -33,7 +34,7 @@
   at:
     - { industries: [film-tv], titles: [writer, staff writer] }
   duty: write scripts for the screen or the stage
-  terms: [screenplay, writers room, spec script, pilot script, script coverage, screenwriting, wga, beat sheet, series bible, logline, script doctor, teleplay, story arc, final draft, script notes, stage play, sitcom, book adaptation]
+  terms: [screenplay, writers room, spec script, pilot script, script coverage, screenwriting, wga, beat sheet, series bible, logline, script doctor, teleplay, story arc, script notes, stage play, sitcom, book adaptation, screenplay draft]
 
 - id: film-distributor
   name: Film distributor
@@ -45,7 +46,7 @@
     - { industries: [film-tv, broadcasting], titles: [acquisitions, distribution, sales agent, commissioner, commissioning, international sales] }
   duty: buy, sell and release films and programmes
   leads: decide which titles are bought and released
-  terms: [distribution deal, theatrical release, streaming rights, minimum guarantee, film market, svod, avod, output deal, marché du film, territory rights, windowing, fast channel, film acquisition, day and date, tv format, mipcom, cinema booking, home entertainment]
+  terms: [distribution deal, theatrical release, streaming rights, minimum guarantee, film market, svod, avod, output deal, marché du film, territory rights, fast channel, film acquisition, day and date, tv format, mipcom, cinema booking, home entertainment, release window]
   buys: [films, documentaries, tv formats]
 
 - id: production-coordinator
@@ -57,7 +58,7 @@
     - { industries: [film-tv, broadcasting], titles: [production manager, production assistant, assistant director, runner, floor manager] }
     - { industries: [film-tv], titles: [prod coordinator, upm] }
   duty: schedule shoots and organise crews and locations
-  terms: [call sheet, shooting schedule, filming permit, crew booking, location scouting, movie magic, script breakdown, crew list, recce, day out days, production office, wrap report, location agreement, unit base, release form, on set, script continuity, deal memo]
+  terms: [call sheet, shooting schedule, filming permit, crew booking, location scouting, movie magic, script breakdown, crew list, recce, day out days, production office, wrap report, location agreement, unit base, release form, script continuity, deal memo, film set]
 
 - id: cinematographer
   name: Cinematographer
@@ -78,6 +79,7 @@
   areas: [video production, videography]
   duty: shoot and edit video for clients
   terms: [corporate video, promo video, explainer video, brand film, b roll, testimonial video, event filming, wedding film, shoot and edit, talking head, product video, highlight reel, social video, drone footage, interview filming, recruitment video, training video, self shooting]
+  buys: [cameras, stock music, editing software]
 
 - id: film-editor
   name: Film editor
@@ -89,7 +91,7 @@
     - { industries: [film-tv], titles: [editor, assistant editor, monteur, monteuse, cutter, montador] }
   industries: [post-production]
   duty: cut and finish footage
-  terms: [avid, premiere pro, davinci resolve, colour grading, rough cut, final cut pro, media composer, video editing, picture lock, online edit, conform, dailies, assembly edit, trailer cutting, colour correction, baselight, footage, dcp]
+  terms: [premiere pro, davinci resolve, colour grading, rough cut, final cut pro, media composer, video editing, picture lock, online edit, dailies, assembly edit, trailer cutting, colour correction, baselight, dcp, avid editing, online conform, raw footage]
   buys: [editing software, media storage]
 
 - id: vfx-artist
@@ -102,7 +104,8 @@
     - { industries: [animation-vfx], titles: [artist, technical director, td, rigger, supervisor, modeller, modeler] }
   industries: [animation-vfx]
   duty: create digital effects for the screen
-  terms: [nuke, houdini, cgi, green screen, virtual production, rendering, rotoscoping, matchmove, matte painting, previs, particle simulation, lookdev, shotgrid, led volume, chroma key, set extension, photoreal, katana, creature effects]
+  terms: [houdini, cgi, green screen, virtual production, rotoscoping, matchmove, matte painting, previs, particle simulation, lookdev, shotgrid, led volume, chroma key, set extension, photoreal, katana, creature effects, nuke compositing, cg rendering]
+  buys: [render farm, vfx software]
 
 - id: production-designer
   name: Production designer
@@ -113,7 +116,7 @@
   at:
     - { industries: [film-tv], titles: [art director, art department] }
   duty: design the sets and props of a production
-  terms: [set build, props, set dressing, scale model, scenic painting, art department, set construction, prop making, model box, scenography, set decoration, vectorworks, backdrop, period set, prop sourcing, stage set, immersive set, standby art]
+  terms: [set build, set dressing, scale model, scenic painting, art department, set construction, prop making, model box, scenography, set decoration, vectorworks, period set, prop sourcing, stage set, immersive set, standby art, stage props, painted backdrop]
 
 - id: casting-director
   name: Casting director
@@ -123,7 +126,7 @@
   at:
     - { industries: [film-tv, performing-arts, talent-agencies], titles: [casting] }
   duty: find and audition performers for roles
-  terms: [audition, self tape, casting call, callback, screen test, casting breakdown, street casting, chemistry read, extras casting, open casting, casting session, spotlight casting, actors access, attach talent, voice casting, background actors, find actors, lead casting]
+  terms: [audition, self tape, casting call, screen test, casting breakdown, street casting, chemistry read, extras casting, open casting, casting session, spotlight casting, actors access, attach talent, voice casting, background actors, find actors, lead casting, callback audition]
 
 - id: talent-agent
   name: Talent agent
@@ -135,15 +138,15 @@
     - { industries: [talent-agencies], titles: [agent, manager, talent manager, booker, partner] }
   industries: [talent-agencies]
   duty: find work for their clients and agree the deals
-  terms: [representation, client roster, endorsement deal, booking fee, deal negotiation, talent roster, represent actors, represent athletes, appearance fee, image rights, brand endorsement, artist career, signing talent, nil deal, player contract, management deal, get signed, literary and talent]
+  terms: [endorsement deal, booking fee, talent roster, represent actors, represent athletes, appearance fee, image rights, brand endorsement, artist career, signing talent, nil deal, player contract, management deal, literary and talent, talent management deal, artist roster, talent deal, seeking representation]
 
 - id: actor
   name: Actor
   plural: actors
   near: [entertainer]
-  titles: [actor, actress, voice actor, voice over artist, voiceover artist, voice artist, stunt performer, musical theatre performer, audiobook narrator, schauspieler, actriz, acteur, actrice, attore, attrice, schauspielerin, comédienne, ator, atriz]
+  titles: [actor, actress, voice actor, voice over artist, voiceover artist, voice artist, stunt performer, musical theatre performer, audiobook narrator, schauspieler, actriz, acteur, actrice, attore, attrice, schauspielerin, comédienne, ator, atriz, voiceover, voice talent]
   duty: play roles on stage, on screen or by voice
-  terms: [acting, audition, showreel, sag aftra, voiceover, screen acting, stage acting, shakespeare, self tape, voice over, meisner, drama school, guest star, motion capture, dubbing, musical theatre, narration, stunt work]
+  terms: [audition, showreel, sag aftra, voiceover, screen acting, stage acting, shakespeare, self tape, voice over, meisner, drama school, guest star, motion capture, dubbing, musical theatre, narration, stunt work, acting role]
 
 - id: entertainer
   name: Entertainer
@@ -151,7 +154,7 @@
   near: [actor, musician]
   titles: [entertainer, comedian, stand up comedian, magician, live performer, circus artist, acrobat, puppeteer, drag artist, performing artist]
   duty: entertain live audiences
-  terms: [stand up, cabaret, improv, live act, comedy club, close up magic, open mic, sketch comedy, juggling, aerial silks, burlesque, edinburgh fringe, mentalism, clowning, puppetry, party entertainment, corporate entertainment, ventriloquist]
+  terms: [cabaret, improv, live act, comedy club, close up magic, open mic, sketch comedy, juggling, aerial silks, burlesque, edinburgh fringe, mentalism, clowning, puppetry, party entertainment, corporate entertainment, ventriloquist, stand up comedy]
 
 - id: dancer
   name: Dancer
@@ -159,7 +162,7 @@
   near: [entertainer]
   titles: [dancer, choreographer, ballet dancer, ballerina, dance teacher, dance instructor, ballet master, movement director, principal dancer, bailarina, bailarín, danseuse, danseur, tänzerin, chorégraphe, coreógrafo]
   duty: perform, create and teach dance
-  terms: [ballet, choreography, contemporary dance, dance class, ballroom, pointe, tap dance, hip hop dance, salsa dancing, jazz dance, corps de ballet, dance company, first dance, tango, flamenco, dance lesson, istd, dance studio]
+  terms: [ballet, choreography, contemporary dance, dance class, ballroom, pointe, tap dance, hip hop dance, salsa dancing, jazz dance, corps de ballet, dance company, first dance, flamenco, dance lesson, istd, dance studio, argentine tango]
 
 - id: musician
   name: Musician
@@ -171,7 +174,8 @@
     - { industries: [music], titles: [artist] }
   industries: [music]
   duty: perform and record music
-  terms: [gig, live music, orchestra, album, recital, touring, jazz, chamber music, wedding band, session work, setlist, backing vocals, live band, dj set, concerto, guitar, choir, symphony, debut ep]
+  terms: [live music, orchestra, album, recital, touring, jazz, chamber music, wedding band, session work, setlist, backing vocals, live band, dj set, concerto, guitar, choir, debut ep, live gig, symphony orchestra]
+  buys: [musical instruments, studio time]
 
 - id: composer
   name: Composer
@@ -179,7 +183,7 @@
   near: [musician, music-producer]
   titles: [composer, songwriter, lyricist, film composer, music arranger, orchestrator, topliner, compositeur, komponist, compositore, componist]
   duty: write music for artists, stage and screen
-  terms: [film score, songwriting, soundtrack, orchestration, jingle, scoring to picture, sibelius, production music, game music, theme tune, underscore, string arrangement, lyrics, original music, topline, sonic branding, dorico, choral music]
+  terms: [film score, songwriting, soundtrack, orchestration, jingle, scoring to picture, sibelius, production music, game music, theme tune, string arrangement, lyrics, original music, sonic branding, dorico, choral music, film underscore, topline writing]
 
 - id: music-teacher
   name: Music teacher
@@ -202,7 +206,8 @@
     - { industries: [music], titles: [producer] }
   industries: [music]
   duty: shape and record artists' music
-  terms: [ableton, recording session, logic pro, demo track, sampling, beat making, fl studio, vocal production, remix, synth, cubase, produce an album, home studio, drum programming, stems, record production, vocal tuning, studio session]
+  terms: [ableton, recording session, logic pro, demo track, beat making, fl studio, vocal production, remix, synth, cubase, produce an album, home studio, drum programming, record production, vocal tuning, studio session, drum sampling, stem mixing]
+  buys: [audio plugins, sample packs, studio equipment]
 
 - id: sound-engineer
   name: Sound engineer
@@ -213,7 +218,7 @@
   at:
     - { industries: [music], titles: [engineer] }
   duty: record, mix and master sound
-  terms: [pro tools, mixing, mastering, live sound, dolby atmos, location sound, foley, dialogue editing, audio post, monitor mix, pa system, dante, wwise, podcast editing, mic placement, line array, audio restoration, re recording]
+  terms: [pro tools, live sound, dolby atmos, location sound, foley, dialogue editing, audio post, monitor mix, pa system, dante, wwise, podcast editing, mic placement, line array, audio restoration, re recording, audio mixing, audio mastering]
   buys: [microphones, audio plugins, mixing consoles]
 
 - id: music-executive
@@ -227,7 +232,7 @@
   industries: [music]
   duty: sign artists and license their music
   leads: decide which artists are signed and backed
-  terms: [record deal, royalties, sync, music catalogue, music rights, artist development, release campaign, playlisting, publishing deal, master rights, neighbouring rights, ascap, mechanical royalties, sync placement, signing artists, label services, music clearance, music distribution]
+  terms: [record deal, royalties, music catalogue, music rights, artist development, release campaign, playlisting, publishing deal, master rights, neighbouring rights, ascap, mechanical royalties, sync placement, signing artists, label services, music clearance, music distribution, sync deal]
 
 - id: concert-promoter
   name: Concert promoter
@@ -237,7 +242,7 @@
   at:
     - { industries: [music, festivals, venues], titles: [promoter, booker, programmer, programming] }
   duty: book acts and put on live shows
-  terms: [lineup, artist booking, tour routing, ticket sales, live music, headliner, advancing shows, show settlement, artist rider, club night, support slot, booking bands, on sale date, door split, festival lineup, arena tour, artist guarantee, live entertainment]
+  terms: [artist booking, tour routing, ticket sales, live music, headliner, advancing shows, show settlement, artist rider, club night, support slot, booking bands, on sale date, door split, festival lineup, arena tour, artist guarantee, live entertainment, artist lineup]
   buys: [live acts, ticketing software, staging]
 
 - id: theatre-director
@@ -250,7 +255,7 @@
   industries: [performing-arts]
   duty: stage productions and direct their casts
   leads: choose the season and the artists in it
-  terms: [rehearsal, new writing, season programming, staging, repertoire, devised theatre, directing plays, dramaturgy, table read, new play, fringe theatre, opera production, ensemble, immersive theatre, rehearsal room, play development, revival, physical theatre]
+  terms: [rehearsal, new writing, season programming, devised theatre, directing plays, dramaturgy, table read, new play, fringe theatre, opera production, immersive theatre, rehearsal room, play development, physical theatre, stage blocking, theatre repertoire, ensemble theatre, stage revival]
 
 - id: theatre-producer
   name: Theatre producer
@@ -263,6 +268,7 @@
   industries: [performing-arts]
   duty: fund, contract and tour live productions
   terms: [west end, broadway, touring production, arts council, box office, off broadway, recoupment, regional theatre, stage rights, commercial theatre, new musical, theatre investor, receiving house, subscription season, arts funding, edinburgh fringe, producing house, pantomime]
+  buys: [stage rights, set construction]
 
 - id: stage-technician
   name: Stage technician
@@ -273,7 +279,7 @@
   at:
     - { industries: [performing-arts, events, festivals], titles: [technical director, production manager, technician, technical manager] }
   duty: run the lights, staging and cues of live shows
-  terms: [stage lighting, dmx, load in, cue sheet, live streaming, grandma2, qlab, etc eos, prompt book, show calling, led wall, fly system, followspot, truss, vmix, outside broadcast, crestron, tech rehearsal]
+  terms: [stage lighting, dmx, cue sheet, live streaming, grandma2, qlab, etc eos, prompt book, show calling, led wall, fly system, followspot, truss, vmix, outside broadcast, crestron, tech rehearsal, stage load in]
   buys: [lighting equipment, staging, av equipment]
 
 - id: animator

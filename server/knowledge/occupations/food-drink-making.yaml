@@ -10,7 +10,7 @@
   industries: [wineries]
   duty: turn grapes into wine and blend it
   leads: set a winery's style and choose its suppliers
-  terms: [vinification, barrel ageing, blending, malolactic, vintage, crush pad, pinot noir, chardonnay, cabernet, natural wine, sparkling wine, lees, cuvée, appellation, wine fermentation, custom crush, oak barrel, oenology]
+  terms: [vinification, barrel ageing, malolactic, crush pad, pinot noir, chardonnay, cabernet, natural wine, sparkling wine, lees, cuvée, appellation, wine fermentation, custom crush, oak barrel, oenology, wine blending, wine vintage]
   buys: [barrels, bottles, corks, winery equipment, grapes]
 
 - id: viticulturist
@@ -71,7 +71,7 @@
     - { industries: [bakeries], titles: [owner] }
   industries: [bakeries]
   duty: bake bread, cakes and pastries
-  terms: [sourdough, dough, viennoiserie, wedding cake, baking, bread, croissant, levain, proofing, deck oven, baguette, celebration cake, fondant, buttercream, cupcake, brioche, bagel, birthday cake]
+  terms: [sourdough, viennoiserie, wedding cake, baking, bread, croissant, levain, deck oven, baguette, celebration cake, fondant, buttercream, cupcake, brioche, bagel, birthday cake, bread dough, dough proofing]
   buys: [flour, ovens, bakery ingredients, food packaging]
 
 - id: butcher
@@ -82,6 +82,7 @@
   areas: [butchery]
   duty: cut and prepare meat or fish for sale
   terms: [carcass, dry ageing, charcuterie, sausage making, filleting, whole animal, deboning, primal cut, meat counter, meat curing, abattoir, brisket, meat cutting, game meat, bacon, salami, fish counter, halal meat]
+  buys: [meat, butchery equipment]
 
 - id: artisan-food-maker
   name: Artisan food maker
@@ -89,7 +90,7 @@
   near: [food-scientist, baker]
   titles: [artisan food maker, cheesemaker, cheese maker, chocolatier, chocolate maker, confectioner, ice cream maker, food producer, miller, affineur, fromager, käser]
   duty: make speciality foods in small batches
-  terms: [small batch, cheesemaking, bean to bar, farmers market, artisan food, affinage, raw milk, chocolate tempering, gelato, preserves, hot sauce, fermented food, kombucha, stone milled, cottage food, bonbon, chutney, farmhouse cheese]
+  terms: [small batch, cheesemaking, bean to bar, farmers market, artisan food, affinage, raw milk, chocolate tempering, gelato, hot sauce, fermented food, kombucha, stone milled, cottage food, bonbon, chutney, farmhouse cheese, jam making]
   buys: [ingredients, food packaging, co packing]
 
 - id: food-scientist

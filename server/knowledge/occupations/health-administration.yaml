@@ -2,7 +2,7 @@
 - id: hospital-administrator
   name: Hospital administrator
   plural: hospital administrators
-  near: [practice-manager, medical-director, nurse-manager]
+  near: [practice-manager, medical-director, nurse-manager, clinical-manager]
   titles: [hospital administrator, healthcare administrator, health care administrator, hospital manager, hospital director, hospital executive, healthcare executive, health system executive, hospital leader, healthcare manager, health service manager, nhs manager, service line director, service line administrator, fache, directeur d'hôpital, krankenhausdirektor, klinikleiter, director de hospital, gerente de hospital]
   areas: [hospital administration, healthcare administration, hospital operations, healthcare operations, ambulatory services, ambulatory operations, patient flow, clinical services, patient care operations, cardiovascular services, cancer services, oncology services, women's services, emergency department, urgent and emergency care, planned care, outpatient operations]
   at:
@@ -20,7 +20,7 @@
   titles: [practice manager, practice administrator, clinic manager, clinic administrator, clinic director, medical office manager, dental office manager, dental practice manager, veterinary practice manager, medical practice manager, surgery manager, pcn manager, praxismanager, praxismanagerin, praktijkmanager, gp practice manager]
   areas: [practice operations, clinic operations]
   at:
-    - { industries: [clinics, veterinary], titles: [office manager, business manager, administrator, centre manager, general manager, hospital manager, managing partner, clinical operations] }
+    - { industries: [clinics, veterinary], titles: [office manager, business manager, administrator, centre manager, general manager, hospital manager, managing partner, clinical operations, regional manager, operations manager, area manager] }
   duty: run a practice's staff, bookings and billing
   leads: choose the systems and suppliers of a practice
   terms: [appointment scheduling, patient billing, no show, patient recall, front desk, practice management, qof, cqc inspection, patient scheduling, provider scheduling, patient list, emis, systmone, athenahealth, clinic workflow, provider credentialing, mgma, clinic rota, copay, appointment book]
@@ -30,8 +30,8 @@
   name: Revenue cycle specialist
   plural: revenue cycle specialists
   near: [health-information-manager, practice-manager]
-  titles: [revenue cycle specialist, medical biller, medical coder, clinical coder, medical billing specialist, certified professional coder, patient account representative, prior authorization specialist, ar caller, credentialing specialist]
-  areas: [revenue cycle, revenue cycle management, rcm, medical billing, medical coding, clinical coding, patient financial services, revenue integrity, managed care contracting, payer contracting]
+  titles: [revenue cycle specialist, medical biller, medical coder, clinical coder, medical billing specialist, certified professional coder, patient account representative, prior authorization specialist, ar caller, credentialing specialist, medical staff coordinator]
+  areas: [revenue cycle, revenue cycle management, rcm, medical billing, medical coding, clinical coding, patient financial services, revenue integrity, managed care contracting, payer contracting, provider enrollment, medical staff services]
   at:
     - { industries: [hospitals, clinics], titles: [billing, coder, coding, reimbursement, managed care] }
   industries: [healthcare]
@@ -61,7 +61,8 @@
   areas: [health information management, medical records, health records, clinical documentation]
   industries: [healthcare]
   duty: keep patient records complete and confidential
-  terms: [release of information, hipaa, chart audit, patient record, documentation improvement, ahima, chart abstraction, master patient index, deficiency tracking, cdi query, case notes, medical transcription, tumor registry, chart completion, protected health information, discharge summary, medical dictation, record request]
+  terms: [release of information, hipaa, chart audit, patient record, documentation improvement, ahima, chart abstraction, master patient index, deficiency tracking, cdi query, medical transcription, tumor registry, chart completion, protected health information, discharge summary, medical dictation, record request, patient notes]
+  buys: [transcription services, record scanning]
 
 - id: patient-services-coordinator
   name: Patient services coordinator
@@ -71,6 +72,7 @@
   areas: [patient access, patient services, patient experience, patient relations]
   at:
     - { industries: [hospitals, senior-care], titles: [admissions] }
+    - { industries: [clinics, hospitals, veterinary], titles: [front desk, receptionist, scheduler] }
   industries: [healthcare]
   duty: book, register and look after patients
   leads: shape how patients reach and experience care
@@ -88,7 +90,8 @@
   industries: [healthcare]
   duty: learn from harm and make care safer
   leads: answer for the quality and safety of care
-  terms: [incident reporting, never event, hedis, joint commission, medication error, datix, psirf, serious incident, sentinel event, cphq, duty of candour, mortality review, pressure ulcer, falls prevention, just culture, pdsa, core measures, harm review, leapfrog]
+  terms: [never event, hedis, joint commission, medication error, datix, psirf, serious incident, sentinel event, cphq, duty of candour, mortality review, pressure ulcer, falls prevention, just culture, pdsa, core measures, harm review, leapfrog, clinical incident]
+  buys: [incident reporting software]
 
 - id: public-health-specialist
   name: Public health specialist
@@ -99,7 +102,8 @@
   industries: [public-health]
   duty: prevent disease across whole populations
   leads: set health priorities and fund programmes
-  terms: [immunisation, screening programme, health inequality, social determinants, smoking cessation, maternal health, mph, vaccination campaign, health needs assessment, disease prevention, tobacco control, health literacy, health systems strengthening, health disparity, sexual health, jsna, hiv prevention, family planning, vaccine hesitancy]
+  terms: [immunisation, screening programme, health inequality, social determinants, smoking cessation, maternal health, vaccination campaign, health needs assessment, disease prevention, tobacco control, health literacy, health systems strengthening, health disparity, sexual health, jsna, hiv prevention, family planning, vaccine hesitancy, master public health]
+  buys: [vaccines, population health software]
 
 - id: epidemiologist
   name: Epidemiologist
@@ -109,7 +113,7 @@
   titles: [epidemiologist, pharmacoepidemiologist, field epidemiologist, disease modeller]
   areas: [epidemiology, disease surveillance]
   duty: trace who falls ill and why
-  terms: [outbreak, cohort study, contact tracing, disease modelling, incidence, case control, outbreak investigation, seroprevalence, disease burden, notifiable disease, pandemic, vaccine effectiveness, odds ratio, syndromic surveillance, observational study, epi info, wastewater surveillance, excess mortality]
+  terms: [outbreak, cohort study, contact tracing, disease modelling, case control, outbreak investigation, seroprevalence, disease burden, notifiable disease, pandemic, vaccine effectiveness, odds ratio, syndromic surveillance, observational study, epi info, wastewater surveillance, excess mortality, disease incidence]
 
 - id: clinical-engineer
   name: Clinical engineer
@@ -122,3 +126,15 @@
   leads: plan and approve medical equipment purchases
   terms: [medical equipment, infusion pump, electrical safety testing, device maintenance, equipment lifecycle, cbet, htm, iec 62353, biomed, medical device management, patient monitor, defibrillator testing, device recall, imaging service, aami, equipment library, ventilator repair, medical device integration]
   buys: [medical equipment, equipment servicing, asset tracking]
+
+- id: clinical-manager
+  name: Clinical services manager
+  plural: clinical services managers
+  near: [nurse-manager, hospital-administrator, medical-director, practice-manager]
+  titles: [clinical services manager, clinical manager, clinical director, clinical team leader, head of therapies, director of clinical services, clinical services director]
+  at:
+    - { industries: [healthcare], titles: [clinical lead, director of health services], areas: [telehealth, virtual care, therapies, wound care, trauma program, transplant services, allied health] }
+  industries: [healthcare]
+  duty: run a clinical department and its staff
+  terms: [clinical supervision, multidisciplinary team, care pathway, clinician productivity, service specification, caseload allocation, clinical staffing, clinical protocol, patient outcomes, skill mix, clinical standards, referral pathway, clinic capacity, plan of care, carf, clinical policy, care model, clinical team]
+  buys: [clinical software, telehealth platform, medical supplies, clinical training]

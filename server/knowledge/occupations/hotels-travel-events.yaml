@@ -23,7 +23,7 @@
     - { industries: [hotels, cruises], titles: [front office, front desk, reception, receptionist, reservations, duty manager, night manager, butler, porter] }
   industries: [hotels]
   duty: welcome guests and handle their stays
-  terms: [check in, opera pms, guest request, room allocation, guest complaint, night audit, room upsell, check out, vip arrival, guest folio, clefs d'or, service recovery, overbooking, room assignment, bell desk, guest recognition, hotel reception, late checkout]
+  terms: [opera pms, guest request, room allocation, guest complaint, night audit, room upsell, vip arrival, guest folio, clefs d'or, service recovery, overbooking, room assignment, bell desk, guest recognition, hotel reception, late checkout, guest check in, guest check out]
   buys: [guest messaging, self check in]
 
 - id: hotel-revenue-manager
@@ -37,7 +37,7 @@
   industries: [hospitality]
   duty: set room prices and choose booking channels
   leads: own pricing strategy and its systems
-  terms: [revpar, average daily rate, ota, dynamic pricing, rate parity, adr, comp set, str report, duetto, booking pace, displacement analysis, direct booking, rate strategy, channel mix, gds, room rate, length of stay, rate shopping]
+  terms: [revpar, average daily rate, dynamic pricing, rate parity, comp set, str report, duetto, booking pace, displacement analysis, direct booking, rate strategy, channel mix, room rate, length of stay, rate shopping, online travel agency, hotel adr, gds distribution]
   buys: [revenue management system, channel manager, booking engine]
 
 - id: housekeeping-manager
@@ -63,13 +63,14 @@
   industries: [events]
   duty: plan events and book venues and suppliers
   leads: own event budgets and choose the suppliers
-  terms: [event planning, venue sourcing, run of show, delegate registration, gala, trade show, offsite, cvent, corporate event, conference planning, room block, event logistics, awards ceremony, incentive travel, hybrid event, product launch event, banquet event order, exhibitor, attendee, company retreat, holiday party]
+  terms: [event planning, venue sourcing, run of show, delegate registration, trade show, offsite, cvent, corporate event, conference planning, room block, event logistics, awards ceremony, incentive travel, hybrid event, product launch event, banquet event order, company retreat, holiday party, gala dinner, exhibitor management, attendee management]
   buys: [venues, catering, audio visual, event software, speakers, entertainment, event staffing]
 
 - id: wedding-planner
   name: Wedding planner
   plural: wedding planners
   is: event-planner
+  near: [venue-manager, florist]
   titles: [wedding planner, wedding coordinator, wedding designer, wedding stylist, bridal consultant, hochzeitsplanerin]
   areas: [wedding]
   at:
@@ -88,10 +89,11 @@
   at:
     - { industries: [venues, performing-arts], titles: [house manager, front of house, ticketing] }
     - { industries: [venues], titles: [general manager, gm, manager, owner] }
+    - { industries: [sports-teams], areas: [ticketing, matchday, stadium] }
   industries: [venues]
   duty: run venues and the events that they host
   leads: decide a venue's bookings and suppliers
-  terms: [venue hire, ticketing, crowd management, premises licence, seating capacity, event day operations, concessions, private hire, matchday operations, stewarding, ingress, seat map, auditorium, dry hire, event space, venue booking, safety certificate, ticketmaster]
+  terms: [venue hire, crowd management, premises licence, seating capacity, event day operations, concessions, private hire, matchday operations, stewarding, seat map, auditorium, dry hire, event space, venue booking, safety certificate, ticketmaster, event ticketing, crowd ingress]
   buys: [ticketing software, event security, audio visual, concessions]
 
 - id: travel-agent
@@ -102,7 +104,7 @@
   at:
     - { industries: [travel], titles: [agent, consultant, advisor] }
   duty: plan and book trips for clients
-  terms: [itinerary, amadeus, sabre, honeymoon, luxury travel, flight booking, tailor made holiday, virtuoso, cruise booking, all inclusive, trip planning, fare rules, galileo gds, abta, vacation planning, bucket list trip, family holiday, round the world, disney vacation]
+  terms: [itinerary, amadeus, sabre, honeymoon, luxury travel, flight booking, tailor made holiday, cruise booking, all inclusive, trip planning, fare rules, galileo gds, abta, vacation planning, bucket list trip, family holiday, round the world, disney vacation, virtuoso agency]
   buys: [tours, hotel rooms, travel insurance]
 
 - id: tour-operator
@@ -126,7 +128,7 @@
   at:
     - { industries: [travel, attractions], titles: [guide, tour manager] }
   duty: lead visitors and explain what they see
-  terms: [guided tour, walking tour, sightseeing, local history, shore excursion, blue badge, food tour, city tour, private tour, game drive, tour commentary, day trip, ghost tour, tour group, heritage walk, wine tour, bike tour, local guide]
+  terms: [guided tour, walking tour, sightseeing, local history, shore excursion, blue badge, food tour, city tour, private tour, game drive, tour commentary, ghost tour, tour group, heritage walk, wine tour, bike tour, guided day trip, city guide]
 
 - id: tourism-officer
   name: Tourism officer
@@ -137,6 +139,7 @@
   duty: draw visitors to a place
   leads: set tourism strategy and fund its campaigns
   terms: [tourist board, visitor numbers, convention bureau, fam trip, sustainable tourism, dmo, visitor spend, place branding, overtourism, tourism strategy, bed tax, visitor centre, overnight stays, rural tourism, travel trade, cultural tourism, destination brand, business tourism]
+  buys: [visitor data, destination advertising]
 
 - id: attraction-manager
   name: Attraction manager
@@ -162,3 +165,4 @@
   industries: [casinos]
   duty: run gaming floors and look after players
   terms: [blackjack, slot machine, responsible gambling, gaming licence, high roller, baccarat, roulette, craps, casino floor, player development, title 31, casino cage, table drop, sportsbook, poker room, junket, hold percentage, game protection]
+  buys: [slot machines, casino systems]

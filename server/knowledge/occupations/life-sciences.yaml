@@ -49,6 +49,7 @@
   duty: design the studies that test new treatments
   leads: decide how a treatment is tested in patients
   terms: [protocol design, first in human, phase 1, phase 2, clinical endpoint, dose escalation, clinical development plan, medical monitoring, target product profile, trial design, dose finding, adaptive design, dsmb, pivotal trial, biomarker strategy, clinical proof, indication selection, phase 3, investigational drug]
+  buys: [cro services, biomarker testing]
 
 - id: medical-affairs
   name: Medical affairs specialist
@@ -61,6 +62,7 @@
   duty: explain a product's evidence to clinicians
   leads: set the evidence plan for medicines and devices
   terms: [key opinion leader, kol, publication planning, investigator initiated, scientific exchange, kol engagement, medical strategy, evidence generation, medical education, mlr review, abpi code, final signatory, phase 4, congress planning, unsolicited request, expanded access, medical insight, disease state education]
+  buys: [medcomms services, kol mapping]
 
 - id: pharmacovigilance
   name: Drug safety specialist
@@ -73,6 +75,7 @@
   industries: [life-sciences]
   duty: track and report the side effects of medicines
   terms: [adverse event, signal detection, meddra, psur, argus, icsr, pbrer, dsur, susar, eudravigilance, case processing, adverse drug reaction, psmf, gvp, benefit risk, medwatch, safety database, aggregate report]
+  buys: [safety database, case processing services]
 
 - id: market-access
   name: Market access specialist
@@ -85,6 +88,7 @@
   duty: prove a treatment's value to those who pay
   leads: set pricing and reimbursement strategy
   terms: [reimbursement, cost effectiveness, hta, value dossier, payer coverage, qaly, budget impact model, nice submission, amcp dossier, payer strategy, drug pricing, formulary access, markov model, amnog, cost utility, patient reported outcome, ispor, coverage determination, reimbursement code]
+  buys: [real world data, heor consulting]
 
 - id: medical-writer
   name: Medical writer
@@ -105,6 +109,7 @@
     - { industries: [life-sciences], titles: [biometrics, statistician, data manager] }
   duty: design and analyse the data of health studies
   terms: [sample size, survival analysis, cdisc, sdtm, statistical analysis plan, sas, power calculation, randomisation, estimand, interim analysis, kaplan meier, adam dataset, tlf, mixed model, medidata rave, meta analysis, cox regression, adaptive design, propensity score]
+  buys: [statistical software, electronic data capture]
 
 - id: drug-discovery-scientist
   name: Drug discovery scientist
@@ -133,6 +138,7 @@
     - { industries: [life-sciences], titles: [study director], areas: [in vivo, translational safety] }
   duty: study how drugs and chemicals act on the body
   terms: [pharmacokinetics, adme, in vivo, dose response, ind enabling, pk pd, glp tox, nonmem, pbpk, animal model, safety pharmacology, bioanalysis, drug metabolism, genotoxicity, dabt, toxicokinetics, efficacy study, noael]
+  buys: [preclinical cro, animal models]
 
 - id: bioprocess-scientist
   name: Bioprocess scientist
@@ -144,7 +150,7 @@
     - { industries: [life-sciences], titles: [process development, technical operations, drug product, drug substance, formulation] }
   duty: scale medicines up from the lab to the plant
   leads: own drug supply and choose contract makers
-  terms: [gmp, bioreactor, scale up, tech transfer, purification, fill finish, upstream processing, downstream processing, chromatography, cho cell, cell line development, viral vector, lyophilisation, drug substance, stability study, cdmo, perfusion culture, precision fermentation, aseptic filling]
+  terms: [gmp, bioreactor, purification, fill finish, upstream processing, downstream processing, chromatography, cho cell, cell line development, viral vector, lyophilisation, drug substance, stability study, cdmo, perfusion culture, precision fermentation, aseptic filling, process scale up, process transfer]
   buys: [cdmo services, bioreactors, single use systems]
 
 - id: validation-engineer
@@ -158,3 +164,15 @@
     - { industries: [life-sciences], titles: [qp, validation] }
   duty: prove that processes and equipment meet spec
   terms: [iq oq pq, gamp, 21 cfr part 11, gxp, batch release, cleaning validation, equipment qualification, annex 11, validation master plan, annex 1, alcoa, temperature mapping, cleanroom qualification, validation protocol, ppq, media fill, sterilisation validation, kneat]
+  buys: [validation software, data loggers]
+
+- id: clinical-specialist
+  name: Clinical applications specialist
+  plural: clinical applications specialists
+  near: [sales-engineer, medical-affairs, nurse-educator]
+  titles: [clinical applications specialist, clinical specialist, field clinical specialist, field clinical engineer, field application scientist]
+  at:
+    - { industries: [medical-devices, lab-supplies], titles: [application specialist, applications specialist, clinical consultant, clinical trainer] }
+  industries: [medical-devices]
+  duty: train clinicians on devices and support cases
+  terms: [case coverage, case support, in service training, device training, surgeon training, cadaver lab, proctoring, device programming, implant support, procedure support, instrument training, assay troubleshooting, wet lab, device demo, applications training, clinical evaluation, clinician onboarding, theatre support]

@@ -3,9 +3,9 @@
   name: Logistics manager
   plural: logistics managers
   near: [supply-chain, warehouse-manager, freight-forwarder]
-  titles: [logistics manager, logistician, logistics coordinator, logistics officer, transportation manager, shipping manager, shipping coordinator, distribution manager, logistiker, logistikleiter]
+  titles: [logistics manager, logistician, logistics coordinator, logistics officer, transportation manager, shipping manager, shipping coordinator, distribution manager, logistiker, logistikleiter, shipping lead, shipping supervisor]
   heads: [chief logistics officer]
-  areas: [logistics, transportation, freight, last mile, inbound logistics, outbound logistics, reverse logistics, linehaul, cold chain, logistik, logística, logistique, logistiek]
+  areas: [logistics, transportation, freight, last mile, inbound logistics, outbound logistics, reverse logistics, linehaul, cold chain, logistik, logística, logistique, logistiek, shipping and receiving]
   at:
     - { industries: [logistics], titles: [hub manager, service center manager] }
   industries: [logistics]
@@ -45,6 +45,7 @@
   areas: [fleet, fleet operations, fleet management, fleet maintenance, transport operations]
   at:
     - { industries: [trucking], titles: [owner, terminal manager, depot manager, general manager] }
+    - { industries: [schools], areas: [transportation] }
   duty: keep vehicles and drivers legal and on the road
   leads: own the fleet budget and choose its vehicles
   terms: [telematics, tachograph, driver hours, dot compliance, operator licence, fleet electrification, eld, ifta, fmcsa, fors, transport cpc, vehicle replacement, fuel economy, driver safety, samsara, geotab, company car, grey fleet, vehicle downtime]
@@ -61,6 +62,7 @@
   industries: [logistics, freight-forwarding]
   duty: book cargo space and handle shipping papers
   terms: [bill of lading, incoterms, container shipping, fcl, lcl, air waybill, nvocc, cargowise, groupage, project cargo, dangerous goods, breakbulk, export documentation, demurrage, transshipment, ship overseas, international shipping, container booking, fiata]
+  buys: [forwarding software, cargo insurance, container haulage]
 
 - id: customs-broker
   name: Customs broker
@@ -70,6 +72,7 @@
   areas: [customs clearance, customs brokerage]
   duty: clear goods through customs
   terms: [hs code, tariff, import duty, customs declaration, rules of origin, hts classification, duty drawback, isf filing, anti dumping, commodity code, eori, bonded warehouse, section 301, certificate of origin, customs valuation, inward processing, customs entry, ata carnet]
+  buys: [customs software]
 
 - id: dispatcher
   name: Dispatcher
@@ -81,6 +84,7 @@
     - { industries: [trucking, couriers], titles: [transport planner, planner] }
   duty: assign loads and routes to drivers
   terms: [load board, route optimisation, driver scheduling, proof of delivery, backhaul, load planning, check call, rate confirmation, deadhead, driver dispatch, delivery slot, run sheet, detention time, booking loads, route scheduling, mcleod, traffic office, eta update]
+  buys: [dispatch software, route optimisation]
 
 - id: driver
   name: Driver
@@ -99,7 +103,7 @@
   at:
     - { industries: [trucking], titles: [driver, owner operator] }
   duty: haul freight by road
-  terms: [cdl, hgv, long haul, hours of service, flatbed, reefer, tractor trailer, otr, dry van, hazmat endorsement, tramping, driver cpc, artic, load securement, pre trip inspection, 18 wheeler, heavy haul, hiab, curtainsider]
+  terms: [cdl, hgv, long haul, hours of service, flatbed, reefer, tractor trailer, dry van, hazmat endorsement, tramping, driver cpc, artic, load securement, pre trip inspection, 18 wheeler, heavy haul, hiab, curtainsider, otr trucking]
 
 - id: driving-instructor
   name: Driving instructor
@@ -122,3 +126,13 @@
   leads: run workshops and choose parts suppliers
   terms: [car repair, vehicle diagnostics, brakes, engine repair, bodywork, ase certified, oil change, wheel alignment, clutch, timing belt, transmission repair, obd, car servicing, collision repair, check engine, engine rebuild, head gasket, mot test]
   buys: [auto parts, diagnostic tools, garage software, tyres]
+
+- id: mover
+  name: Removals specialist
+  plural: removals specialists
+  near: [driver, logistics]
+  titles: [removals specialist, removalist, removals manager, furniture mover, house mover, moving company owner, move coordinator, déménageur]
+  areas: [removals]
+  duty: pack and move homes and offices
+  terms: [house move, office move, packing service, piano moving, man and van, moving truck, house clearance, household goods, junk removal, furniture disassembly, long distance move, moving house, moving boxes, crate hire, pre move survey, van line, white glove delivery, international removals]
+  buys: [packing materials, vans]

@@ -9,10 +9,9 @@
   at:
     - { industries: [manufacturing, food-manufacturing, pharma, electronics-manufacturing, building-materials], titles: [site manager, site director, site leader, site head, general manager, unit head] }
     - { industries: [manufacturing, food-manufacturing], titles: [betriebsleiter, directeur de site] }
-  industries: [manufacturing]
   duty: run a factory's output, people and costs
   leads: own factory budgets and approve new equipment
-  terms: [oee, throughput, downtime, shop floor, production line, capacity planning, plant p&l, factory operations, site p&l, otif, plant turnaround, conversion cost, factory expansion, multi shift, union plant, production output, plant start up, greenfield plant, run a factory]
+  terms: [oee, shop floor, production line, plant p&l, factory operations, site p&l, otif, plant turnaround, conversion cost, factory expansion, multi shift, union plant, production output, plant start up, greenfield plant, run a factory, plant throughput, machine downtime, production capacity]
   buys: [machinery, factory automation, manufacturing software, industrial robots, mes, predictive maintenance, industrial energy, compressed air, forklifts, machine monitoring, industrial cleaning]
 
 - id: production-manager
@@ -23,9 +22,10 @@
   at:
     - { industries: [manufacturing, food-drink, pharma, electronics, building-materials, medical-devices], titles: [production, shift manager, shift supervisor, shift leader, line leader, foreman, superintendent, cell leader] }
     - { industries: [manufacturing, food-manufacturing], areas: [assembly, extrusion, moulding, molding, stamping, finishing, foundry, paint shop, press shop], titles: [chef d'équipe, chef d'atelier] }
+    - { industries: [manufacturing, food-drink], titles: [packaging manager, packaging supervisor, operations supervisor] }
   duty: keep production lines staffed and on schedule
   leads: own production targets and line investment
-  terms: [production schedule, changeover, scrap rate, shift handover, line balancing, takt time, daily production, production target, line efficiency, first pass yield, tier meeting, work in progress, shift pattern, andon, oee, batch record, operator training, output per shift]
+  terms: [production schedule, scrap rate, shift handover, line balancing, takt time, daily production, production target, line efficiency, first pass yield, tier meeting, shift pattern, andon, oee, batch record, operator training, output per shift, line changeover, wip reduction]
   buys: [production equipment, shop floor software, temporary labour]
 
 - id: manufacturing-engineer
@@ -39,7 +39,7 @@
     - { industries: [automotive, aerospace, machinery, metals, plastics, electronics, semiconductors, medical-devices], titles: [process engineer] }
   duty: work out how to make products at volume
   leads: choose production methods and equipment
-  terms: [design for manufacture, dfm, cycle time, injection moulding, injection molding, fixture, pfmea, time study, line layout, jig, poka yoke, process capability, die casting, metal stamping, smt line, pilot build, production ramp, work instruction, plant layout, additive manufacturing]
+  terms: [design for manufacture, dfm, cycle time, injection moulding, injection molding, pfmea, time study, line layout, jig, poka yoke, process capability, die casting, metal stamping, smt line, pilot build, production ramp, work instruction, plant layout, additive manufacturing, fixture design]
   buys: [tooling, industrial robots, machine vision, cnc machines, 3d printers]
 
 - id: continuous-improvement
@@ -50,7 +50,8 @@
   areas: [continuous improvement, operational excellence, lean manufacturing, six sigma, lean six sigma, manufacturing excellence, mejora continua, amélioration continue, melhoria contínua]
   duty: cut waste and variation out of processes
   leads: lead improvement programmes across sites
-  terms: [kaizen, six sigma, value stream mapping, 5s, dmaic, lean manufacturing, gemba, smed, a3 problem solving, standard work, hoshin kanri, toyota production system, green belt, waste elimination, tpm, pdca, visual management, pull system, world class manufacturing]
+  terms: [kaizen, six sigma, value stream mapping, 5s, dmaic, lean manufacturing, gemba, smed, a3 problem solving, hoshin kanri, toyota production system, green belt, waste elimination, pdca, visual management, pull system, world class manufacturing, standardised work, total productive maintenance]
+  buys: [lean training, digital work instructions]
 
 - id: quality
   name: Quality manager
@@ -63,7 +64,7 @@
     - { industries: [manufacturing, food-drink, life-sciences, medical-devices, construction, energy, electronics-manufacturing, semiconductors, agriculture, consumer-goods], titles: [qa, qc, quality assurance, qa manager, qa engineer, quality assurance manager, quality assurance engineer, quality assurance specialist, qa specialist, qa lead] }
   duty: make sure that products meet their standards
   leads: own the quality system and approve suppliers
-  terms: [iso 9001, capa, nonconformance, root cause analysis, iso 13485, as9100, ppap, iatf 16949, 8d, apqp, spc, fmea, supplier audit, control plan, corrective action, document control, gauge r&r, asq, cost of quality, gmp audit, customer complaint investigation, qms audit]
+  terms: [iso 9001, capa, nonconformance, iso 13485, as9100, ppap, iatf 16949, 8d, apqp, spc, fmea, supplier audit, control plan, corrective action, document control, gauge r&r, asq, cost of quality, gmp audit, customer complaint investigation, qms audit, fishbone]
   buys: [quality management software, inspection equipment, certification services, machine vision, calibration services]
 
 - id: quality-inspector
@@ -76,18 +77,19 @@
     - { industries: [manufacturing, testing-certification, oil-gas], titles: [inspector, inspection] }
   duty: measure and test parts against their spec
   terms: [first article, cmm, ultrasonic testing, dimensional inspection, calibration, incoming inspection, micrometer, magnetic particle, dye penetrant, cswip, cwi, api 510, eddy current, aql, pre shipment inspection, pc dmis, weld inspection, final inspection]
+  buys: [gauges, measuring equipment]
 
 - id: health-safety
   name: Health and safety manager
   plural: health and safety managers
   near: [environmental-scientist, compliance]
   titles: [health and safety manager, safety officer, safety engineer, safety professional, safety advisor, safety manager, safety director, safety coordinator, safety specialist, industrial hygienist, occupational hygienist, ergonomist, process safety engineer, she advisor, she manager, sicherheitsfachkraft, rspp, veiligheidskundige, safety consultant, safety lead, safety supervisor]
-  areas: [health and safety, ehs, hse, hseq, qhse, sheq, hsse, ohs, whs, h&s, occupational safety, occupational health, environmental health and safety, health safety and environment, process safety, workplace safety, hsqe, qehs, hes, arbeitssicherheit, prevención de riesgos, segurança do trabalho]
+  areas: [health and safety, ehs, hse, hseq, qhse, sheq, hsse, ohs, whs, h&s, occupational safety, occupational health, environmental health and safety, health safety and environment, process safety, workplace safety, hsqe, qehs, hes, arbeitssicherheit, prevención de riesgos, segurança do trabalho, eh&s, environment health and safety, health safety environment, safety and environment]
   at:
     - { industries: [manufacturing, construction, energy, natural-resources, transport, food-drink], titles: [safety] }
   duty: prevent injuries and ill health at work
   leads: set safety policy and choose its suppliers
-  terms: [osha, nebosh, iso 45001, risk assessment, near miss, hazop, permit to work, iosh, coshh, riddor, job safety analysis, incident investigation, lockout tagout, confined space, safety culture, trir, lost time injury, industrial hygiene, safety audit, fall protection, cdm regulations]
+  terms: [osha, nebosh, iso 45001, near miss, hazop, permit to work, iosh, coshh, riddor, job safety analysis, incident investigation, lockout tagout, confined space, safety culture, trir, lost time injury, industrial hygiene, safety audit, fall protection, cdm regulations, workplace risk assessment]
   buys: [ppe, safety training, ehs software, gas detection, safety wearables]
 
 - id: maintenance
@@ -95,13 +97,13 @@
   plural: maintenance managers
   near: [maintenance-technician, facilities]
   titles: [maintenance manager, maintenance engineer, plant engineer, maintenance planner, maintenance supervisor, maintenance superintendent, asset integrity engineer, turnaround manager, instandhaltungsleiter]
-  areas: [maintenance, maintenance and reliability, asset integrity, asset reliability, plant engineering, instandhaltung, mantenimiento, manutenção, manutenzione, onderhoud]
+  areas: [maintenance, maintenance and reliability, asset integrity, asset reliability, plant engineering, instandhaltung, mantenimiento, manutenção, manutenzione, onderhoud, reliability and maintenance, maintenance reliability]
   at:
     - { industries: [manufacturing, energy, natural-resources, food-drink], titles: [reliability, reliability engineer] }
     - { industries: [hotels], titles: [chief engineer, director of engineering, engineering manager] }
   duty: keep plant and equipment running
   leads: own maintenance budgets and choose contractors
-  terms: [preventive maintenance, cmms, condition monitoring, vibration analysis, downtime, shutdown, predictive maintenance, mtbf, mttr, reliability centred maintenance, maximo, sap pm, planned maintenance, spare parts, work order, thermography, oil analysis, unplanned downtime, cmrp]
+  terms: [preventive maintenance, cmms, condition monitoring, vibration analysis, predictive maintenance, mtbf, mttr, reliability centred maintenance, maximo, sap pm, planned maintenance, spare parts, work order, thermography, oil analysis, unplanned downtime, cmrp, machine downtime, plant shutdown]
   buys: [cmms, spare parts, predictive maintenance, lubricants, maintenance contractors]
 
 - id: maintenance-technician
@@ -112,7 +114,7 @@
   at:
     - { industries: [manufacturing, food-drink, energy], titles: [technician, mechanic] }
   duty: service and repair machines and buildings
-  terms: [breakdown repair, hydraulics, pneumatics, bearing, conveyor, laser alignment, pump repair, motor replacement, lubrication, machine repair, reactive maintenance, fault finding, compressor, belt replacement, appliance repair, make ready, gearbox, mechanical seal]
+  terms: [breakdown repair, hydraulics, pneumatics, conveyor, laser alignment, pump repair, motor replacement, lubrication, machine repair, reactive maintenance, fault finding, compressor, belt replacement, appliance repair, make ready, gearbox, mechanical seal, bearing replacement]
 
 - id: machinist
   name: Machinist
@@ -136,12 +138,13 @@
   areas: [welding, metal fabrication]
   duty: cut, shape and join metal
   terms: [tig, mig, sheet metal, arc welding, steel fabrication, stick welding, flux core, coded welding, plasma cutting, press brake, brazing, aluminium welding, stainless welding, 6g, oxy fuel, metalwork, laser cutting, weld repair]
+  buys: [welding equipment, welding consumables, steel]
 
 - id: production-operator
   name: Production operator
   plural: production operators
   near: [production-manager]
-  titles: [production operator, machine operator, assembler, production worker, factory worker, production operative, production associate, manufacturing associate, manufacturing technician, production technician, assembly technician, line operator, packaging operator, operario, opérateur de production, operaio, produktionsmitarbeiter, productiemedewerker, maschinenbediener, operador de produção]
+  titles: [production operator, machine operator, assembler, production worker, factory worker, production operative, production associate, manufacturing associate, manufacturing technician, production technician, assembly technician, line operator, packaging operator, operario, opérateur de production, operaio, produktionsmitarbeiter, productiemedewerker, maschinenbediener, operador de produção, mold setter, mould setter, die setter, tool setter]
   at:
     - { industries: [manufacturing, food-drink, electronics, pharma], titles: [operator, operative] }
   duty: run machines and assemble products
@@ -151,7 +154,7 @@
   name: Process operator
   plural: process operators
   near: [production-operator, chemical-engineer]
-  titles: [process operator, plant operator, control room operator, process technician, refinery operator, chemical operator, power plant operator, boiler operator, reactor operator, panel operator, chemikant]
+  titles: [process operator, plant operator, control room operator, process technician, refinery operator, chemical operator, power plant operator, boiler operator, reactor operator, panel operator, chemikant, process tech]
   at:
     - { industries: [energy, chemicals], titles: [operator, shift supervisor] }
   duty: run and monitor process plant around the clock

@@ -3,7 +3,7 @@
   name: Cardiologist
   plural: cardiologists
   is: doctor
-  near: [internist, surgeon]
+  near: [internist, surgeon, cardiac-physiologist]
   titles: [cardiologist, interventional cardiologist, electrophysiologist, heart doctor, heart specialist, pediatric cardiologist, paediatric cardiologist, cardiólogo, cardióloga, cardiologue, kardiologe, cardiologista, cardioloog]
   areas: [cardiology, cardiovascular medicine, cardiac electrophysiology]
   duty: diagnose and treat heart disease
@@ -19,6 +19,7 @@
   areas: [oncology, radiation oncology, medical oncology]
   duty: diagnose cancer and plan its treatment
   terms: [cancer, chemotherapy, immunotherapy, tumour, radiotherapy, lymphoma, breast cancer, lung cancer, solid tumour, tumor board, targeted therapy, metastatic, checkpoint inhibitor, sarcoma, cancer treatment, prostate cancer, survivorship, chemo, colorectal cancer]
+  buys: [cancer diagnostics, genomic testing]
 
 - id: haematologist
   name: Haematologist
@@ -90,7 +91,7 @@
   titles: [emergency physician, emergency doctor, er doctor, er physician, emergency room physician, emergency room doctor, a&e doctor, a&e consultant, emergency medicine physician, urgent care physician, casualty medical officer, notarzt, urgentiste, ed physician, ed consultant, jefe de urgencias, urgenciólogo]
   areas: [emergency medicine]
   duty: treat sudden illness and injury
-  terms: [resuscitation, trauma care, triage, emergency department, urgent care, atls, resus, facep, frcem, major trauma, pocus, emergency room, overdose, fast track er, trauma bay, acute presentation, rapid sequence intubation, minor injury]
+  terms: [resuscitation, trauma care, emergency department, urgent care, atls, resus, facep, frcem, major trauma, pocus, emergency room, overdose, fast track er, trauma bay, acute presentation, rapid sequence intubation, minor injury, patient triage]
 
 - id: radiologist
   name: Radiologist
@@ -119,11 +120,12 @@
   name: Dermatologist
   plural: dermatologists
   is: doctor
-  near: [plastic-surgeon]
+  near: [plastic-surgeon, general-practitioner]
   titles: [dermatologist, skin doctor, mohs surgeon, cosmetic dermatologist, aesthetic doctor, aesthetic physician, dermatólogo, dermatóloga, dermatologue, hautarzt, dermatologista]
   areas: [dermatology, aesthetic medicine]
   duty: treat conditions of the skin, hair and nails
   terms: [eczema, psoriasis, acne, melanoma, skin cancer, mole check, dermoscopy, rosacea, hair loss, skin rash, dermatitis, botox, dermal filler, vitiligo, phototherapy, skin condition, mohs, patch testing]
+  buys: [aesthetic lasers, dermatoscopes]
 
 - id: ophthalmologist
   name: Ophthalmologist
@@ -134,6 +136,7 @@
   areas: [ophthalmology]
   duty: treat eye disease and operate on eyes
   terms: [cataract, glaucoma, retina, lasik, macular degeneration, eye surgery, vitrectomy, cornea, diabetic retinopathy, intravitreal, phaco, oculoplastic, strabismus, intraocular lens, refractive surgery, uveitis, keratoconus, vision loss]
+  buys: [intraocular lenses, retinal imaging]
 
 - id: gastroenterologist
   name: Gastroenterologist
@@ -155,6 +158,7 @@
   areas: [endocrinology, obesity medicine]
   duty: treat diabetes and hormone disorders
   terms: [diabetes, thyroid, insulin, obesity, glucose monitoring, glp 1, hba1c, pituitary, adrenal, hormone disorder, insulin pump, cgm, hashimoto, metabolic syndrome, hypothyroidism, pcos, osteoporosis, testosterone deficiency]
+  buys: [glucose monitors, insulin pumps]
 
 - id: pulmonologist
   name: Pulmonologist
@@ -175,6 +179,7 @@
   areas: [nephrology, renal medicine]
   duty: treat kidney disease and oversee dialysis
   terms: [dialysis, kidney disease, kidney transplant, ckd, renal failure, haemodialysis, hemodialysis, peritoneal dialysis, acute kidney injury, glomerulonephritis, esrd, proteinuria, renal biopsy, polycystic kidney, kidney failure, nephrotic, creatinine, renal replacement]
+  buys: [dialysis equipment]
 
 - id: urologist
   name: Urologist
@@ -244,7 +249,7 @@
   titles: [palliative care doctor, palliative care physician, hospice physician, palliative care consultant, hospice doctor]
   areas: [palliative medicine, palliative care]
   duty: ease the symptoms of life-limiting illness
-  terms: [end of life, hospice care, symptom control, advance care planning, pain relief, terminal illness, goals of care, syringe driver, advance directive, comfort care, serious illness, dying patient, cancer pain, life limiting, bereavement, dnacpr, supportive care, polst]
+  terms: [hospice care, symptom control, advance care planning, pain relief, terminal illness, goals of care, syringe driver, advance directive, comfort care, serious illness, dying patient, cancer pain, life limiting, bereavement, dnacpr, supportive care, polst, end of life care]
 
 - id: sports-physician
   name: Sports physician
@@ -253,5 +258,7 @@
   near: [physiotherapist, orthopaedic-surgeon]
   titles: [sports physician, sports doctor, team doctor, team physician, club doctor, sports medicine physician, physiatrist, rehabilitation physician]
   areas: [sports medicine, sport and exercise medicine, physical medicine and rehabilitation, rehabilitation medicine]
+  at:
+    - { industries: [sports-teams], titles: [head of medical] }
   duty: treat injuries and restore physical function
   terms: [concussion, sports injury, return to play, musculoskeletal medicine, tendinopathy, prp injection, running injury, overuse injury, stress fracture, pre participation, shockwave therapy, ultrasound guided injection, athlete health, pitchside, exercise medicine, spasticity, spinal cord injury, hamstring]

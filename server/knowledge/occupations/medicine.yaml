@@ -3,15 +3,16 @@
   name: Doctor
   plural: doctors
   near: [advanced-practitioner, physician-assistant]
-  titles: [doctor, physician, medical doctor, medical practitioner, attending physician, consultant physician, staff physician, resident physician, resident doctor, junior doctor, foundation doctor, specialty doctor, specialty registrar, specialist registrar, medical registrar, medical resident, chief resident, clinical fellow, house officer, medical officer, locum doctor, locum consultant, hospital consultant, nhs consultant, osteopathic physician, mbbs, mbchb, medic, arzt, facharzt, oberarzt, médecin, médico, ärztin, oberärztin, fachärztin, assistenzarzt, assistenzärztin, médica, medico chirurgo, dirigente medico, praticien hospitalier, medisch specialist, basisarts, pgy, pgy1, pgy2, pgy3, medical intern, clinician, occupational physician]
+  titles: [doctor, physician, medical doctor, medical practitioner, attending physician, consultant physician, staff physician, resident physician, resident doctor, junior doctor, foundation doctor, specialty doctor, specialty registrar, specialist registrar, medical registrar, medical resident, chief resident, clinical fellow, house officer, medical officer, locum doctor, locum consultant, hospital consultant, nhs consultant, osteopathic physician, mbbs, mbchb, medic, arzt, facharzt, oberarzt, médecin, médico, ärztin, oberärztin, fachärztin, assistenzarzt, assistenzärztin, médica, medico chirurgo, dirigente medico, praticien hospitalier, medisch specialist, basisarts, pgy, pgy1, pgy2, pgy3, medical intern, occupational physician]
   areas: [medicine]
   at:
     - { industries: [hospitals], titles: [consultant, registrar, resident, fellow, attending, md, sho, locum, associate specialist, fy1, fy2] }
     - { industries: [primary-care], titles: [md, locum] }
+    - { industries: [healthcare], titles: [clinician] }
   industries: [healthcare]
   duty: diagnose illness and treat patients
   leads: set clinical standards and lead other doctors
-  terms: [diagnosis, patient care, prescribing, ward round, residency, board certified, clinical practice, medical school, gmc, usmle, treating patients, medical opinion, outpatient clinic, differential diagnosis, clinical medicine, medical licence, see patients, grand rounds, medical degree, bedside manner]
+  terms: [patient care, prescribing, ward round, board certified, clinical practice, medical school, gmc, usmle, treating patients, medical opinion, outpatient clinic, differential diagnosis, clinical medicine, medical licence, grand rounds, medical degree, bedside manner, medical diagnosis, medical residency, clinic list]
   buys: [medical devices, ai scribe]
 
 - id: medical-director
@@ -27,7 +28,7 @@
     - { industries: [hospitals, clinics], titles: [clinical director, clinical lead] }
   duty: lead doctors and answer for clinical standards
   leads: decide which treatments and tools clinicians adopt
-  terms: [clinical governance, medical staff, care pathway, peer review, clinical leadership, physician engagement, physician credentialing, clinical strategy, revalidation, medical executive committee, clinical variation, physician burnout, value based care, clinical protocol, job planning, physician recruitment, responsible officer, clinical outcomes, caldicott]
+  terms: [clinical governance, medical staff, care pathway, clinical leadership, physician engagement, physician credentialing, clinical strategy, revalidation, medical executive committee, clinical variation, physician burnout, value based care, clinical protocol, job planning, physician recruitment, responsible officer, clinical outcomes, caldicott, peer reviewed]
   buys: [clinical decision support, clinical software, ai scribe]
 
 - id: general-practitioner
@@ -41,7 +42,8 @@
     - { industries: [primary-care], titles: [partner, pcp, registrar] }
   industries: [primary-care]
   duty: see patients first and refer them to specialists
-  terms: [primary care, chronic disease, preventive care, referral, health check, mrcgp, annual physical, minor ailment, qof, repeat prescription, direct primary care, concierge medicine, patient panel, wellness visit, out of hours, continuity of care, fracgp, sick note, hypertension]
+  terms: [primary care, chronic disease, preventive care, health check, mrcgp, annual physical, minor ailment, qof, repeat prescription, direct primary care, concierge medicine, patient panel, wellness visit, out of hours, continuity of care, fracgp, sick note, hypertension, specialist referral]
+  buys: [ai scribe, point of care tests, online consultation]
 
 - id: internist
   name: Internist

@@ -9,6 +9,7 @@
   industries: [mental-health]
   duty: diagnose mental illness and prescribe for it
   terms: [psychopharmacology, bipolar, schizophrenia, depression, adhd, psychosis, antidepressant, antipsychotic, medication management, ssri, lithium therapy, mrcpsych, mood disorder, severe mental illness, telepsychiatry, electroconvulsive, ketamine therapy, personality disorder, psychiatric evaluation]
+  buys: [teletherapy platform]
 
 - id: psychologist
   name: Psychologist
@@ -19,6 +20,7 @@
   industries: [mental-health]
   duty: assess and treat how people think and feel
   terms: [psychological assessment, cbt, autism assessment, cognitive testing, anxiety, trauma, psychometric testing, neuropsychological, wisc, adhd assessment, dclinpsy, ptsd, ocd, dbt, schema therapy, psychoeducational, case formulation, phobia, ados]
+  buys: [psychological tests, therapy notes software]
 
 - id: therapist
   name: Therapist
@@ -51,7 +53,8 @@
   titles: [behaviour analyst, bcba, board certified behavior analyst, behavior technician, rbt, aba therapist, behaviour support practitioner, behavior therapist]
   areas: [applied behavior analysis]
   duty: teach new skills through behavioural therapy
-  terms: [aba, autism, positive behaviour support, functional assessment, early intervention, discrete trial, vb mapp, behavior intervention plan, challenging behaviour, functional behavior assessment, verbal behavior, ablls, token economy, natural environment teaching, bacb, social skills group, parent training, pecs]
+  terms: [aba, autism, positive behaviour support, functional assessment, discrete trial, vb mapp, behavior intervention plan, challenging behaviour, functional behavior assessment, verbal behavior, ablls, token economy, natural environment teaching, bacb, social skills group, parent training, pecs, early intervention services]
+  buys: [aba software]
 
 - id: social-worker
   name: Social worker
@@ -61,7 +64,7 @@
   areas: [social work, social services, children's services, adult social care, child protection, safeguarding, child welfare, human services, family services]
   duty: protect and support vulnerable people
   leads: run social services and commission care
-  terms: [safeguarding, foster care, adoption, care assessment, looked after children, domestic abuse, child in need, care leaver, family reunification, kinship care, mental capacity, care act, psychosocial assessment, vulnerable adult, child abuse, fostering, permanency planning, home study, early help]
+  terms: [safeguarding, foster care, care assessment, looked after children, domestic abuse, child in need, care leaver, family reunification, kinship care, mental capacity, care act, psychosocial assessment, vulnerable adult, child abuse, fostering, permanency planning, home study, early help, child adoption]
   buys: [social care software, care placements]
 
 - id: case-manager
@@ -71,7 +74,7 @@
   titles: [case manager, caseworker, case worker, care coordinator, care navigator, patient navigator, discharge planner, discharge coordinator, nurse case manager, support coordinator, social prescriber, patient advocate]
   areas: [case management, care coordination, utilization management, utilization review]
   duty: arrange the services that each client needs
-  terms: [discharge planning, care transition, needs assessment, caseload, ndis, interqual, care navigation, medical necessity, concurrent review, post acute placement, social prescribing, wraparound, service coordination, medicaid waiver, community resources, transitions of care, continuing healthcare, support plan]
+  terms: [discharge planning, care transition, needs assessment, caseload, ndis, interqual, care navigation, medical necessity, concurrent review, post acute placement, social prescribing, service coordination, medicaid waiver, community resources, transitions of care, continuing healthcare, support plan, wraparound services]
 
 - id: youth-worker
   name: Youth worker
@@ -80,13 +83,15 @@
   titles: [youth worker, youth leader, youth mentor, youth development worker, youth counselor, community worker, outreach worker, camp counselor, camp director]
   areas: [youth work, youth services, youth development, youth programs]
   duty: support young people and their communities
-  terms: [at risk youth, youth club, after school, street outreach, summer camp, young people, teenager, detached work, neet, youth mentoring, youth voice, gang prevention, duke of edinburgh, youth centre, holiday club, disadvantaged youth, youth engagement, teen program]
+  terms: [at risk youth, youth club, after school, street outreach, summer camp, teenager, detached work, neet, youth mentoring, youth voice, gang prevention, duke of edinburgh, youth centre, holiday club, disadvantaged youth, youth engagement, teen program, work with teenagers]
 
 - id: care-worker
   name: Care worker
   plural: care workers
   near: [healthcare-assistant]
   titles: [care worker, carer, caregiver, care giver, care assistant, home health aide, home care aide, personal care aide, personal care assistant, personal support worker, support worker, direct support professional, disability support worker, aged care worker, live in carer, domiciliary carer, aide soignante, altenpfleger, altenpflegerin, auxiliaire de vie, cuidadora, badante, verzorgende]
+  at:
+    - { industries: [senior-care], titles: [med tech, medication aide, medication technician, resident assistant] }
   duty: help older and disabled people with daily life
   terms: [personal care, dementia care, respite, companionship, moving and handling, domiciliary care, live in care, hoisting, care certificate, medication prompt, elderly parent, home help, supported living, bathing and dressing, learning disability, care visit, waking night, daily living]
 
@@ -102,7 +107,7 @@
   industries: [senior-care]
   duty: run care services and answer for their quality
   leads: set care budgets and choose suppliers
-  terms: [cqc, elder care, residential care, care inspection, skilled nursing, assisted living, care home, state survey, resident occupancy, care rota, dols, pdpm, mds assessment, nursing home, long term care, safeguarding referral, resident admission, care package, move ins]
+  terms: [cqc, elder care, residential care, care inspection, skilled nursing, assisted living, care home, state survey, resident occupancy, care rota, dols, pdpm, mds assessment, nursing home, long term care, safeguarding referral, resident admission, care package, resident move in]
   buys: [care planning software, fall detection, care staffing, emar, care equipment, nurse call system, incontinence products, food supplies, laundry services]
 
 - id: activities-coordinator

@@ -3,7 +3,7 @@
   name: Nurse
   plural: nurses
   near: [healthcare-assistant, midwife]
-  titles: [nurse, registered nurse, rn, rgn, staff nurse, charge nurse, enrolled nurse, licensed practical nurse, licensed vocational nurse, lpn, lvn, bsn, travel nurse, practice nurse, clinical nurse, nurse specialist, clinical nurse specialist, nurse consultant, nursing officer, nursing associate, pediatric nurse, paediatric nurse, oncology nurse, dialysis nurse, research nurse, nurse navigator, infirmier, infirmière, enfermera, krankenschwester, pflegefachkraft, verpleegkundige, enfermero, infermiera, infermiere, enfermeira, enfermeiro, krankenpfleger, krankenpflegerin, gesundheits und krankenpfleger, rpn, mds coordinator]
+  titles: [nurse, registered nurse, rn, rgn, staff nurse, charge nurse, enrolled nurse, licensed practical nurse, licensed vocational nurse, lpn, lvn, bsn, travel nurse, practice nurse, clinical nurse, nurse specialist, clinical nurse specialist, nurse consultant, nursing officer, nursing associate, pediatric nurse, paediatric nurse, oncology nurse, dialysis nurse, research nurse, nurse navigator, infirmier, infirmière, enfermera, krankenschwester, pflegefachkraft, verpleegkundige, enfermero, infermiera, infermiere, enfermeira, enfermeiro, krankenpfleger, krankenpflegerin, gesundheits und krankenpfleger, rpn, mds coordinator, wound care specialist, stroke coordinator, transplant coordinator, rnfa, nursing staff]
   areas: [nursing]
   at:
     - { industries: [hospitals], titles: [sister, cns] }
@@ -17,14 +17,16 @@
   plural: nurse managers
   is: nurse
   near: [hospital-administrator]
-  titles: [nurse manager, nurse leader, nurse executive, nursing manager, nurse unit manager, nursing supervisor, nurse supervisor, ward manager, ward sister, nursing sister, matron, nursing superintendent, head nurse, clinical nurse manager, assistant director of nursing, adon, nursing director, pflegedienstleitung, pflegedienstleiter, stationsleitung, pflegedirektor, cadre de santé, supervisora de enfermería, jefa de enfermería, caposala, nurse director, cath lab manager]
+  titles: [nurse manager, nurse leader, nurse executive, nursing manager, nurse unit manager, nursing supervisor, nurse supervisor, ward manager, ward sister, nursing sister, matron, nursing superintendent, head nurse, clinical nurse manager, assistant director of nursing, adon, nursing director, pflegedienstleitung, pflegedienstleiter, stationsleitung, pflegedirektor, cadre de santé, supervisora de enfermería, jefa de enfermería, caposala, nurse director, cath lab manager, icu manager, nicu manager, ed manager, nurse in charge]
   heads: [chief nursing officer, cno, chief nurse, director of nursing, head of nursing, vp nursing, vp of nursing, chief nursing executive]
   areas: [patient care, nursing operations, nursing services]
   at:
     - { industries: [hospitals, senior-care], titles: [don, unit manager, house supervisor, patient care services] }
+    - { industries: [hospitals], areas: [critical care, intensive care, med surg, inpatient services] }
+    - { industries: [senior-care], titles: [wellness director, director of wellness, health and wellness director, resident care director, clinical lead] }
   duty: run nursing teams, rotas and care standards
   leads: own the nursing budget and staffing levels
-  terms: [nurse staffing, safe staffing, magnet, nurse retention, ward management, rostering, nursing workforce, nurse patient ratio, shared governance, nursing practice, agency spend, nurse sensitive, skill mix, ndnqi, nea bc, float pool, ward accreditation, nurse staffing budget, patient acuity]
+  terms: [nurse staffing, safe staffing, nurse retention, ward management, rostering, nursing workforce, nurse patient ratio, shared governance, nursing practice, agency spend, nurse sensitive, skill mix, ndnqi, nea bc, float pool, ward accreditation, nurse staffing budget, patient acuity, magnet designation]
   buys: [nurse scheduling, nurse call system, agency nurses, patient monitoring, wound care products, clinical supplies, scrubs]
 
 - id: advanced-practitioner
@@ -32,10 +34,11 @@
   plural: nurse practitioners
   is: nurse
   near: [physician-assistant, doctor, general-practitioner]
-  titles: [nurse practitioner, np, aprn, fnp, arnp, family nurse practitioner, advanced nurse practitioner, advanced practice nurse, advanced practice provider, advanced clinical practitioner, nurse prescriber, nurse anesthetist, crna, dnp]
+  titles: [nurse practitioner, np, aprn, fnp, arnp, family nurse practitioner, advanced nurse practitioner, advanced practice nurse, advanced practice provider, advanced clinical practitioner, nurse prescriber, nurse anesthetist, crna, dnp, acnp, agnp, whnp, cpnp]
   areas: [advanced practice]
   duty: assess patients, diagnose and prescribe
   terms: [independent prescribing, advanced assessment, minor illness, chronic disease, scope of practice, prescriptive authority, non medical prescribing, aanp, patient panel, collaborative practice, agacnp, same day appointment, walk in clinic, wellness visit, v300, acute visit, nurse led clinic, diagnose and treat]
+  buys: [clinical decision support, ai scribe]
 
 - id: physician-assistant
   name: Physician assistant
@@ -53,7 +56,7 @@
   near: [intensivist]
   titles: [critical care nurse, icu nurse, icu rn, intensive care nurse, nicu nurse, neonatal nurse, picu nurse, emergency nurse, er nurse, emergency room nurse, a&e nurse, trauma nurse, flight nurse, triage nurse, ccrn, ed nurse, ed rn, er rn, itu nurse, nicu rn]
   duty: nurse critically ill and injured patients
-  terms: [critical care, ventilator, acls, resuscitation, triage, icu, arterial line, crrt, code blue, rapid response team, tncc, titrating drips, high acuity, haemodynamic, ecmo, nicu, step down unit, intubated patient]
+  terms: [critical care, ventilator, acls, resuscitation, icu, arterial line, crrt, code blue, rapid response team, tncc, titrating drips, high acuity, haemodynamic, ecmo, nicu, step down unit, intubated patient, patient triage]
 
 - id: theatre-nurse
   name: Theatre nurse
@@ -86,7 +89,7 @@
   titles: [mental health nurse, psychiatric nurse, rmn, pmhnp, psychiatric nurse practitioner, community psychiatric nurse, learning disability nurse]
   industries: [mental-health]
   duty: nurse people through mental illness and crisis
-  terms: [crisis intervention, de escalation, psychiatric care, mental health act, recovery plan, camhs, depot injection, crisis team, suicide prevention, self harm, inpatient psych, forensic mental health, clozapine, therapeutic observation, assertive outreach, restrictive practice, milieu, severe mental illness]
+  terms: [crisis intervention, de escalation, psychiatric care, mental health act, recovery plan, camhs, depot injection, crisis team, suicide prevention, self harm, inpatient psych, forensic mental health, clozapine, therapeutic observation, assertive outreach, restrictive practice, severe mental illness, milieu therapy]
 
 - id: nurse-educator
   name: Nurse educator
@@ -115,7 +118,7 @@
   near: [midwife]
   titles: [doula, lactation consultant, ibclc, childbirth educator, antenatal teacher, breastfeeding counsellor, maternity nurse, infant sleep consultant, baby sleep consultant]
   duty: support parents around birth and feeding
-  terms: [breastfeeding, birth plan, postpartum, hypnobirthing, newborn care, birth support, latch, tongue tie, fourth trimester, lamaze, antenatal class, milk supply, infant sleep, new mother, birth partner, lactation, babywearing, labour support]
+  terms: [breastfeeding, birth plan, postpartum, hypnobirthing, newborn care, birth support, tongue tie, fourth trimester, lamaze, antenatal class, milk supply, infant sleep, new mother, birth partner, lactation, babywearing, labour support, baby latch]
 
 - id: healthcare-assistant
   name: Healthcare assistant

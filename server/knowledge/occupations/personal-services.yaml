@@ -8,7 +8,7 @@
     - { industries: [salons-spas], titles: [stylist, colourist, style director, creative director] }
   industries: [salons-spas]
   duty: cut, colour and style hair
-  terms: [haircut, balayage, hair extensions, blow dry, barbering, hair colour, highlights, keratin, skin fade, beard trim, bridal hair, blowout, curly hair, updo, perm, colour correction, hot towel shave, locs]
+  terms: [haircut, balayage, hair extensions, blow dry, barbering, hair colour, keratin, skin fade, beard trim, bridal hair, blowout, curly hair, updo, colour correction, hot towel shave, locs, foil highlights, hair perm]
   buys: [hair products, salon tools]
 
 - id: beauty-therapist
@@ -20,7 +20,7 @@
     - { industries: [salons-spas], titles: [therapist, technician] }
   industries: [salons-spas]
   duty: give skin, nail and beauty treatments
-  terms: [facial, waxing, manicure, microneedling, lash extensions, chemical peel, dermaplaning, gel nails, pedicure, microblading, brow lamination, laser hair removal, hydrafacial, spray tan, lash lift, threading, acrylic nails, skin consultation]
+  terms: [waxing, manicure, microneedling, lash extensions, chemical peel, dermaplaning, gel nails, pedicure, microblading, brow lamination, laser hair removal, hydrafacial, spray tan, lash lift, acrylic nails, skin consultation, facial treatment, eyebrow threading]
   buys: [skincare products, beauty equipment]
 
 - id: makeup-artist
@@ -37,8 +37,10 @@
   plural: massage therapists
   near: [complementary-therapist, physiotherapist]
   titles: [massage therapist, masseur, masseuse, lmt, spa therapist, sports massage therapist, myotherapist, bodyworker, masajista]
+  industries: [salons-spas]
   duty: ease pain and tension through massage
   terms: [deep tissue, sports massage, remedial massage, aromatherapy, trigger point, swedish massage, myofascial release, hot stone, lymphatic drainage, thai massage, prenatal massage, chair massage, muscle tension, soft tissue, craniosacral, bodywork therapy, relaxation massage, shiatsu]
+  buys: [massage tables, massage oils]
 
 - id: salon-manager
   name: Salon manager
@@ -61,6 +63,7 @@
   titles: [tattoo artist, tattooist, tattooer, body piercer, piercer, tatuador, tatoueur, tätowierer]
   duty: design and apply tattoos and piercings
   terms: [tattoo, piercing, flash design, fine line, blackwork, tattooing, cover up, black and grey, irezumi, neo traditional, dotwork, sleeve tattoo, stick and poke, body jewellery, tattoo design, ear piercing, guest spot, tattoo removal]
+  buys: [tattoo supplies]
 
 - id: nanny
   name: Nanny
@@ -122,7 +125,7 @@
     - { industries: [landscaping], titles: [owner, foreman, crew leader] }
   industries: [landscaping]
   duty: plant and maintain gardens and grounds
-  terms: [lawn, hedge, planting, garden maintenance, patio, mowing, mulching, hedge trimming, turfing, garden clearance, flower bed, yard work, sprinkler system, herbaceous border, kitchen garden, leaf removal, artificial grass, weeding]
+  terms: [lawn, planting, garden maintenance, patio, mowing, mulching, hedge trimming, turfing, garden clearance, flower bed, yard work, sprinkler system, herbaceous border, kitchen garden, leaf removal, artificial grass, weeding, hedge cutting]
   buys: [plants, mowers, landscaping materials]
 
 - id: pest-controller
@@ -136,10 +139,12 @@
   industries: [pest-control]
   duty: find and remove pests
   terms: [rodent, termite, bed bug, fumigation, infestation, cockroach, wasp nest, rat problem, mice, bait station, bird proofing, mosquito control, wildlife removal, bpca, pesticide applicator, woodworm, pest proofing, integrated pest management]
+  buys: [pesticides, job management software]
 
 - id: funeral-director
   name: Funeral director
   plural: funeral directors
+  near: [celebrant]
   titles: [funeral director, undertaker, mortician, embalmer, funeral arranger, funeral celebrant, crematorium manager, cemetery manager, funeral home owner, bestatter, uitvaartverzorger, conseiller funéraire]
   areas: [funeral services]
   at:
@@ -148,3 +153,11 @@
   duty: arrange funerals and care for the dead
   terms: [cremation, burial, funeral plan, embalming, memorial service, pre need, casket, hearse, direct cremation, bereaved families, eulogy, green burial, death certificate, chapel of rest, headstone, ashes, obituary, funeral arrangement]
   buys: [coffins, urns, funeral software, flowers]
+
+- id: celebrant
+  name: Celebrant
+  plural: celebrants
+  near: [clergy, wedding-planner]
+  titles: [celebrant, wedding officiant, officiant, marriage celebrant, wedding celebrant, humanist celebrant, toastmaster]
+  duty: write and lead wedding and funeral ceremonies
+  terms: [wedding vows, vow renewal, naming ceremony, handfasting, officiate weddings, ceremony script, humanist ceremony, celebration of life, marriage licence, civil ceremony, eulogy, elopement, unity ceremony, interfaith ceremony, commitment ceremony, wedding ceremony, non religious funeral, order of service]

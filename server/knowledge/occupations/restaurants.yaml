@@ -3,11 +3,12 @@
   name: Chef
   plural: chefs
   near: [cook, restaurant-manager]
-  titles: [chef, sous chef, chef de partie, commis chef, chef owner, chef patron, private chef, personal chef, development chef, research chef, corporate chef, banquet chef, sushi chef, kitchen manager, küchenchef, chef cuisinier, jefe de cocina, chefe de cozinha, chef ejecutivo, chef kok, küchenleiter, second de cuisine, capo cuoco, executive sous]
+  titles: [chef, sous chef, chef de partie, commis chef, chef owner, chef patron, private chef, personal chef, development chef, research chef, corporate chef, banquet chef, sushi chef, kitchen manager, küchenchef, chef cuisinier, jefe de cocina, chefe de cozinha, chef ejecutivo, chef kok, küchenleiter, second de cuisine, capo cuoco, executive sous, boh manager, back of house manager]
   heads: [executive chef, head chef, chef de cuisine, culinary director]
   areas: [culinary]
   at:
     - { industries: [restaurants, hotels, catering], titles: [cdp, kitchen, commis] }
+    - { industries: [hotels, restaurants], titles: [executive sous] }
   industries: [restaurants]
   duty: plan menus and run kitchens
   leads: write the menu and choose food suppliers
@@ -40,7 +41,7 @@
   titles: [restaurant manager, restaurant general manager, cafe manager, coffee shop manager, maitre d, dining room manager, restaurant supervisor, restaurant director, gerente de restaurante, directeur de restaurant, restaurantleiter, jefe de sala, maître d'hôtel, responsabile di sala]
   areas: [restaurant operations]
   at:
-    - { industries: [restaurants], titles: [general manager, gm, manager, assistant manager, assistant general manager, agm, floor manager, shift manager, store manager, front of house, foh, area manager, district manager, area coach] }
+    - { industries: [restaurants], titles: [general manager, gm, manager, assistant manager, assistant general manager, agm, floor manager, shift manager, store manager, front of house, foh, area manager, district manager, area coach, shift lead, shift leader, shift supervisor] }
   industries: [restaurants]
   duty: run a restaurant's service, staff and takings
   leads: run restaurants and choose their suppliers
@@ -58,7 +59,7 @@
   industries: [restaurants]
   duty: own places to eat or drink and set their course
   leads: choose the sites, menus and suppliers
-  terms: [restaurant opening, restaurant concept, liquor licence, food cost, restaurant lease, restaurant group, independent restaurant, second location, ghost kitchen, food truck, bistro, gastropub, prime cost, pizzeria, open a restaurant, multi unit, delivery commission, neighbourhood restaurant]
+  terms: [restaurant opening, restaurant concept, liquor licence, food cost, restaurant lease, restaurant group, independent restaurant, ghost kitchen, food truck, bistro, gastropub, prime cost, pizzeria, open a restaurant, delivery commission, neighbourhood restaurant, restaurant expansion, multi unit restaurant]
   buys: [point of sale, ingredients, wine, beer, coffee, kitchen equipment, reservation system]
 
 - id: food-beverage-manager
@@ -73,7 +74,7 @@
   industries: [hotels]
   duty: run a venue's restaurants, bars and banquets
   leads: own food and drink budgets and pick suppliers
-  terms: [banqueting, room service, beverage cost, menu pricing, outlet revenue, f&b outlets, in room dining, minibar, menu engineering, banquet event order, breakfast service, outlet concept, f&b revenue, stewarding, capture rate, all day dining, pool bar, cost of sales]
+  terms: [banqueting, room service, beverage cost, menu pricing, outlet revenue, f&b outlets, in room dining, minibar, menu engineering, banquet event order, breakfast service, outlet concept, f&b revenue, stewarding, capture rate, all day dining, pool bar, beverage margin]
   buys: [wine, spirits, coffee, food supplies, tableware, point of sale]
 
 - id: catering-manager
@@ -81,9 +82,10 @@
   plural: catering managers
   near: [food-beverage-manager, chef]
   titles: [catering manager, caterer, canteen manager, cafeteria manager, chef manager, dietary manager, school nutrition director, traiteur]
-  areas: [catering, food service, foodservice, dining services, school nutrition]
+  areas: [catering, food service, foodservice, dining services, school nutrition, child nutrition, food and nutrition, food and nutrition services]
   at:
     - { industries: [catering], titles: [owner, general manager, unit manager] }
+    - { industries: [senior-care, education], areas: [dining] }
   industries: [catering]
   duty: feed large groups on time and on budget
   leads: own catering budgets and supplier contracts
@@ -94,7 +96,7 @@
   name: Bar manager
   plural: bar managers
   near: [bartender, sommelier]
-  titles: [bar manager, beverage director, beverage manager, bar director, pub manager, taproom manager, nightclub manager, head of bars]
+  titles: [bar manager, beverage director, beverage manager, bar director, pub manager, taproom manager, nightclub manager, head of bars, tasting room manager, cellar door manager]
   at:
     - { industries: [bars], titles: [general manager, gm, manager] }
     - { industries: [restaurants, hotels], titles: [beverage] }
@@ -111,7 +113,7 @@
   titles: [sommelier, head sommelier, master sommelier, wine director, wine steward, master of wine, wine educator, wine consultant, head of wine, cicerone, sommelière, sumiller]
   duty: choose wine lists and guide guests through them
   leads: decide which wines are listed
-  terms: [wine list, wine pairing, wset, wine tasting, fine wine, by the glass, blind tasting, wine cellar, burgundy, bordeaux, wine program, decanting, natural wine, champagne, sake, en primeur, wine service, wine buying]
+  terms: [wine list, wine pairing, wset, wine tasting, fine wine, by the glass, blind tasting, wine cellar, burgundy, bordeaux, wine program, decanting, natural wine, champagne, en primeur, wine service, wine buying, sake pairing]
   buys: [wine, glassware]
 
 - id: bartender
@@ -120,7 +122,7 @@
   near: [bar-manager]
   titles: [bartender, mixologist, barman, barmaid, barback, bar staff, head bartender, barkeeper, coctelero]
   duty: mix and serve drinks
-  terms: [cocktail, mixology, bar service, drinks recipe, speed rail, craft cocktail, classic cocktail, flair, mocktail, free pour, garnish, mobile bar, speakeasy, pulling pints, bitters, cocktail class, bartending, signature drink]
+  terms: [cocktail, mixology, bar service, drinks recipe, speed rail, craft cocktail, classic cocktail, mocktail, free pour, garnish, mobile bar, speakeasy, pulling pints, bitters, cocktail class, bartending, signature drink, flair bartending]
 
 - id: barista
   name: Barista
@@ -139,4 +141,4 @@
   at:
     - { industries: [restaurants, hotels, catering], titles: [server, host, hostess, captain, steward, crew member, team member] }
   duty: serve guests at their tables
-  terms: [table service, silver service, order taking, guest service, menu knowledge, waiting tables, tableside, side work, tray service, daily specials, bussing, plate carrying, serving guests, table setting, wine service, taking orders, dining room, running food]
+  terms: [table service, silver service, order taking, guest service, menu knowledge, waiting tables, tableside, side work, tray service, daily specials, bussing, plate carrying, serving guests, table setting, wine service, dining room, running food, taking food orders]

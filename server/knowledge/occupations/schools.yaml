@@ -9,7 +9,7 @@
     - { industries: [schools], titles: [instructor, faculty, professor, ect, nqt, profesor, profesora, professora, professeur, maestro, docent] }
   industries: [schools]
   duty: plan lessons and teach pupils
-  terms: [lesson planning, classroom management, marking, pedagogy, pgce, qts, differentiated instruction, parents evening, behaviour management, student assessment, classroom teaching, report card, lesson plan, pupil progress, teaching licence, form tutor, homeroom, project based learning, parent teacher conference]
+  terms: [lesson planning, classroom management, pedagogy, pgce, qts, differentiated instruction, parents evening, behaviour management, student assessment, classroom teaching, report card, lesson plan, pupil progress, teaching licence, form tutor, homeroom, project based learning, parent teacher conference, marking homework]
   buys: [classroom resources, teaching materials]
 
 - id: primary-teacher
@@ -17,7 +17,7 @@
   plural: primary teachers
   is: teacher
   near: [early-years-educator]
-  titles: [primary teacher, primary school teacher, elementary teacher, elementary school teacher, kindergarten teacher, reception teacher, grade teacher, ks1 teacher, ks2 teacher, reading specialist, literacy specialist, reading teacher, grundschullehrerin, grundschullehrer, professeur des écoles, institutrice, maestra de primaria]
+  titles: [primary teacher, primary school teacher, elementary teacher, elementary school teacher, kindergarten teacher, reception teacher, grade teacher, ks1 teacher, ks2 teacher, reading specialist, literacy specialist, reading teacher, grundschullehrerin, grundschullehrer, professeur des écoles, institutrice, maestra de primaria, reading interventionist, literacy interventionist]
   at:
     - { industries: [schools], titles: [prt, phase leader] }
   industries: [schools]
@@ -28,9 +28,10 @@
   name: Secondary teacher
   plural: secondary teachers
   is: teacher
+  near: [tutor, curriculum-specialist]
   titles: [secondary teacher, secondary school teacher, high school teacher, middle school teacher, maths teacher, mathematics teacher, science teacher, english teacher, history teacher, physics teacher, chemistry teacher, biology teacher, geography teacher, computer science teacher, social studies teacher, art teacher, drama teacher, pe teacher, physical education teacher, stem teacher, economics teacher, post graduate teacher, trained graduate teacher, gymnasiallehrer, studienrat, profesor de secundaria, business studies teacher, ela teacher]
   at:
-    - { industries: [schools], titles: [head of department, department head, department chair, head of year, head of sixth form, subject leader, hod, tgt, pgt, science, maths, mathematics, english, humanities, history, physics, chemistry, biology, computing], areas: [mfl, geography, physical education, social studies, drama, modern languages] }
+    - { industries: [schools], titles: [head of department, department head, department chair, head of year, head of sixth form, subject leader, hod, tgt, pgt, science, maths, mathematics, english, humanities, history, physics, chemistry, biology, computing], areas: [mfl, geography, physical education, social studies, drama, modern languages, stem, math] }
   industries: [schools]
   duty: teach a subject and prepare teenagers for exams
   terms: [gcse, advanced placement, international baccalaureate, exam preparation, cbse, scheme of work, ks3, ks4, igcse, sixth form, exam board, algebra, ap calculus, revision session, ib diploma, coursework, aqa, edexcel, mock exam]
@@ -46,7 +47,7 @@
     - { industries: [schools], titles: [inclusion, sen, send, student services] }
   duty: teach pupils who need extra support
   leads: run special needs provision and buy its tools
-  terms: [iep, ehcp, dyslexia, autism, inclusive education, differentiation, 504 plan, resource room, learning disability, dyscalculia, orton gillingham, makaton, semh, mtss, self contained classroom, speech and language needs, neurodivergent child, annual review meeting, provision map]
+  terms: [iep, ehcp, dyslexia, autism, inclusive education, 504 plan, resource room, learning disability, dyscalculia, orton gillingham, makaton, semh, mtss, self contained classroom, speech and language needs, neurodivergent child, annual review meeting, provision map, differentiated learning]
   buys: [assistive technology, intervention programmes]
 
 - id: teaching-assistant
@@ -104,14 +105,14 @@
   name: Curriculum specialist
   plural: curriculum specialists
   near: [teacher, learning-development]
-  titles: [curriculum specialist, curriculum developer, curriculum designer, curriculum writer, instructional coach, instructional coordinator, literacy coach, teacher trainer, teacher educator, education consultant, educational consultant, school inspector, academic coordinator, education specialist]
+  titles: [curriculum specialist, curriculum developer, curriculum designer, curriculum writer, instructional coach, instructional coordinator, literacy coach, teacher trainer, teacher educator, education consultant, educational consultant, school inspector, academic coordinator, education specialist, math coach, numeracy coach]
   heads: [chief academic officer]
   areas: [curriculum, curriculum and instruction, teaching and learning, school improvement]
   at:
-    - { industries: [schools], titles: [assessment, instruction, academics] }
+    - { industries: [schools], titles: [assessment, instruction, academics], areas: [federal programs] }
   duty: decide what is taught and coach teachers
   leads: choose curricula and teaching materials
-  terms: [curriculum design, learning standards, formative assessment, common core, teacher development, scope and sequence, curriculum mapping, ngss, instructional coaching, unit plan, backward design, standards alignment, textbook adoption, professional learning community, rubric, universal design learning, teacher cpd, pacing guide]
+  terms: [curriculum design, learning standards, formative assessment, common core, teacher development, scope and sequence, curriculum mapping, ngss, instructional coaching, unit plan, backward design, standards alignment, textbook adoption, professional learning community, universal design learning, teacher cpd, pacing guide, grading rubric]
   buys: [curriculum, textbooks, assessment platform, edtech]
 
 - id: learning-technologist
@@ -122,6 +123,7 @@
   areas: [instructional technology, educational technology, learning technology, academic technology]
   at:
     - { industries: [schools, universities], titles: [digital learning, online learning, e learning] }
+    - { industries: [schools], titles: [technology coach, digital lead] }
   duty: help teachers use technology in their courses
   leads: choose the platforms used for teaching
   terms: [moodle, canvas lms, google classroom, blended learning, virtual learning environment, vle, blackboard learn, brightspace, lecture capture, chromebook, turnitin, lti, flipped classroom, digital pedagogy, h5p, iste, interactive whiteboard, panopto]
@@ -137,6 +139,7 @@
   industries: [schools]
   duty: guide pupils through problems and choices
   terms: [college application, student wellbeing, social emotional learning, bullying, ucas, naviance, common app, pastoral support, college readiness, personal statement, school refusal, asca, course selection, exam stress, restorative practice, fafsa, peer mediation, college essay]
+  buys: [college planning software, wellbeing programmes]
 
 - id: early-years-educator
   name: Early years educator
@@ -149,6 +152,7 @@
   industries: [childcare]
   duty: care for and teach children under five
   terms: [eyfs, child development, play based learning, montessori, school readiness, reggio emilia, forest school, toddler, circle time, key person, learning journal, messy play, kindergarten readiness, potty training, sensory play, emergent curriculum, head start program, preschooler]
+  buys: [learning toys]
 
 - id: childcare-manager
   name: Childcare manager
@@ -180,6 +184,7 @@
   titles: [language teacher, esl teacher, efl teacher, esol teacher, tefl teacher, eal teacher, english language teacher, esl instructor, language instructor, language tutor, spanish teacher, french teacher, german teacher, mandarin teacher, director of studies, profesor de inglés, profesora de inglés, profesora de español, italian teacher, japanese teacher, arabic teacher]
   duty: teach people to speak another language
   terms: [ielts, toefl, celta, tesol, language learning, cefr, business english, tefl, conversation class, pronunciation, cambridge exam, english learner, learn spanish, learn french, learn english, dele, delf, second language]
+  buys: [language learning apps]
 
 - id: vocational-instructor
   name: Vocational instructor

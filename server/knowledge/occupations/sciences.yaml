@@ -11,7 +11,7 @@
     - { industries: [life-sciences], titles: [research, cso, science, group leader] }
   duty: design studies and publish what they find
   leads: set research priorities and direct the funding
-  terms: [peer review, experiment, grant proposal, scientific paper, research method, scientific publication, laboratory research, postdoctoral, preprint, experimental design, research grant, literature review, first author, conference paper, research project, bench science, scientific study, published research]
+  terms: [grant proposal, scientific paper, research method, scientific publication, laboratory research, postdoctoral, preprint, experimental design, research grant, literature review, first author, conference paper, research project, bench science, scientific study, published research, peer reviewed, lab experiment]
   buys: [lab equipment, reagents, scientific software]
 
 - id: biologist
@@ -34,6 +34,7 @@
   areas: [microbiology, virology]
   duty: study bacteria, viruses and fungi
   terms: [microbiome, pathogen, antimicrobial, sterility testing, bacterial culture, bioburden, endotoxin, bacteria, bacteriophage, biofilm, 16s, listeria, microbial, fungi, probiotic, gram stain, antibiotic resistance, challenge testing]
+  buys: [culture media, lab instruments]
 
 - id: geneticist
   name: Geneticist
@@ -44,6 +45,7 @@
   areas: [genetics, genomics]
   duty: study genes and how traits are inherited
   terms: [dna sequencing, genome, gene editing, gwas, rare disease, whole genome, exome, genotyping, epigenetics, polygenic, karyotype, population genetics, variant interpretation, gene therapy, snp, mendelian, heritability, chromosome]
+  buys: [sequencing services, reagents]
 
 - id: bioinformatician
   name: Bioinformatician
@@ -54,6 +56,7 @@
   areas: [bioinformatics, computational biology]
   duty: analyse genetic and biological data with code
   terms: [rna seq, ngs, single cell, proteomics, nextflow, variant calling, bioconductor, snakemake, multi omics, metagenomics, genome assembly, alphafold, seurat, gatk, transcriptomics, sequence alignment, differential expression, phylogenetics]
+  buys: [cloud compute, bioinformatics software]
 
 - id: neuroscientist
   name: Neuroscientist
@@ -73,7 +76,7 @@
   titles: [chemist, analytical chemist, organic chemist, synthetic chemist, process chemist, formulation chemist, cosmetic chemist, cosmetic scientist, polymer chemist, electrochemist, formulator, perfumer, qc chemist, chemiker, chemikerin, chimiste, químico, chimico]
   areas: [chemistry, analytical chemistry]
   duty: make, test and analyse substances
-  terms: [hplc, mass spectrometry, synthesis, formulation, spectroscopy, catalysis, nmr, gc ms, lc ms, ftir, organic synthesis, wet chemistry, method development, chromatography, surfactant, emulsion, electrochemistry, cosmetic formulation, chemical analysis]
+  terms: [hplc, mass spectrometry, formulation, spectroscopy, catalysis, nmr, gc ms, lc ms, ftir, organic synthesis, wet chemistry, method development, chromatography, surfactant, emulsion, electrochemistry, cosmetic formulation, chemical analysis, chemical synthesis]
   buys: [analytical instruments, lab chemicals]
 
 - id: physicist
@@ -84,7 +87,7 @@
   titles: [physicist, astrophysicist, astronomer, quantum physicist, quantum scientist, particle physicist, cosmologist, planetary scientist, space scientist, plasma physicist, physiker, physicien, físico]
   areas: [physics, astronomy, astrophysics]
   duty: study matter, energy and the universe
-  terms: [quantum, particle physics, superconductor, condensed matter, telescope, fusion, qubit, quantum computing, cryogenics, dark matter, cern, exoplanet, gravitational wave, plasma physics, particle accelerator, tokamak, synchrotron, black hole, atomic physics]
+  terms: [quantum, particle physics, superconductor, condensed matter, telescope, qubit, quantum computing, cryogenics, dark matter, cern, exoplanet, gravitational wave, plasma physics, particle accelerator, tokamak, synchrotron, black hole, atomic physics, nuclear fusion]
 
 - id: materials-scientist
   name: Materials scientist
@@ -94,7 +97,8 @@
   titles: [materials scientist, materials engineer, metallurgist, metallurgical engineer, polymer scientist, polymer engineer, composites engineer, corrosion engineer, ceramic engineer, nanotechnologist]
   areas: [materials science, metallurgy, materials engineering, advanced materials]
   duty: develop and test metals, polymers and ceramics
-  terms: [alloy, composite, polymer, coating, corrosion, failure analysis, xrd, electron microscopy, heat treatment, thin film, graphene, nanomaterial, tensile testing, microstructure, carbon fibre, rheology, metallography, sintering, materials characterisation, biomaterial]
+  terms: [alloy, polymer, coating, corrosion, failure analysis, xrd, electron microscopy, heat treatment, thin film, graphene, nanomaterial, tensile testing, microstructure, carbon fibre, rheology, metallography, sintering, materials characterisation, biomaterial, composite material]
+  buys: [materials testing, analytical instruments]
 
 - id: statistician
   name: Statistician
@@ -103,7 +107,7 @@
   titles: [statistician, mathematician, applied mathematician, psychometrician, survey methodologist, demographer]
   areas: [statistics, applied mathematics]
   duty: build mathematical models and test evidence
-  terms: [bayesian, regression, sampling, experimental design, probability, anova, time series, monte carlo, survey weighting, stata, spss, hypothesis testing, item response theory, stochastic, statistical modelling, multilevel model, statistical analysis, causal inference]
+  terms: [bayesian, experimental design, anova, time series, monte carlo, survey weighting, stata, spss, hypothesis testing, item response theory, stochastic, statistical modelling, multilevel model, statistical analysis, causal inference, regression analysis, survey sampling, probability theory]
 
 - id: geologist
   name: Geologist
@@ -117,6 +121,7 @@
   duty: map what lies underground and assess it
   leads: decide where to explore and drill
   terms: [mineral exploration, seismic, drill core, resource estimation, jorc, stratigraphy, core logging, ni 43 101, geological mapping, sedimentology, orebody, seismic interpretation, leapfrog geo, mineralogy, grade control, basin analysis, well log, earthquake, drill program]
+  buys: [drilling services, assay services, geological software]
 
 - id: climate-scientist
   name: Climate scientist
@@ -149,6 +154,7 @@
     - { industries: [conservation], titles: [conservation] }
   duty: survey wildlife and protect habitats
   terms: [habitat restoration, biodiversity net gain, protected species, rewilding, wildlife survey, bat survey, great crested newt, habitat survey, ecological appraisal, wetland delineation, endangered species, invasive species, edna, camera trap, bird survey, cieem, pollinator, coral reef, peatland]
+  buys: [survey equipment, edna testing]
 
 - id: social-scientist
   name: Social scientist
@@ -158,7 +164,7 @@
   titles: [social scientist, sociologist, anthropologist, political scientist, social researcher, behavioural scientist, criminologist, geographer, ethnographer, education researcher]
   areas: [social research, behavioural science, sociology, anthropology, political science]
   duty: study how people and societies behave
-  terms: [qualitative research, ethnography, survey design, fieldwork, behaviour change, mixed methods, nvivo, participant observation, thematic analysis, nudge, social inequality, public attitudes, participatory research, grounded theory, social policy, longitudinal study, discourse analysis, social mobility]
+  terms: [qualitative research, ethnography, survey design, fieldwork, behaviour change, mixed methods, nvivo, participant observation, thematic analysis, social inequality, public attitudes, participatory research, grounded theory, social policy, longitudinal study, discourse analysis, social mobility, nudge theory]
 
 - id: historian
   name: Historian
@@ -177,7 +183,7 @@
   titles: [archaeologist, archeologist, heritage consultant, egyptologist]
   areas: [archaeology, cultural heritage, cultural resources]
   duty: excavate and record historic sites
-  terms: [archaeological dig, artefact, heritage assessment, watching brief, ancient site, trial trenching, section 106 review, radiocarbon, prehistoric, bronze age, osteology, post excavation, scheduled monument, heritage statement, shovel test, lithic, cifa, listed building]
+  terms: [archaeological dig, heritage assessment, watching brief, ancient site, trial trenching, section 106 review, radiocarbon, prehistoric, bronze age, osteology, post excavation, scheduled monument, heritage statement, shovel test, lithic, cifa, listed building, archaeological finds]
 
 - id: lab-technician
   name: Lab technician

@@ -28,6 +28,7 @@
     - { industries: [shipping, cruises], titles: [chief engineer, second engineer, third engineer, fourth engineer, engineer, eto] }
   duty: run and repair ships' engines and systems
   terms: [engine room, marine diesel, ship propulsion, dry dock, ballast water, main engine, auxiliary engine, fuel purifier, bunkering, two stroke, stern tube, outboard, shipboard machinery, boat engine, bow thruster, exhaust scrubber, oily water separator, shaft alignment]
+  buys: [ship spares, marine lubricants]
 
 - id: ship-manager
   name: Ship manager
@@ -76,7 +77,7 @@
   titles: [dockworker, docker, stevedore, longshoreman, wharfie, lasher, dock worker]
   industries: [ports]
   duty: load and unload ships
-  terms: [cargo handling, lashing, straddle carrier, quayside, breakbulk, container handling, reach stacker, ship loading, twistlock, gantry crane, longshore, tally clerk, hatch, terminal tractor, ship unloading, wharf, mooring gang, container stuffing]
+  terms: [cargo handling, lashing, straddle carrier, quayside, breakbulk, container handling, reach stacker, ship loading, twistlock, gantry crane, longshore, tally clerk, terminal tractor, ship unloading, wharf, mooring gang, container stuffing, cargo hatch]
 
 - id: pilot
   name: Airline pilot
@@ -89,7 +90,7 @@
     - { industries: [military, aerospace], titles: [pilot] }
   industries: [airlines]
   duty: fly aircraft and answer for those on board
-  terms: [atpl, type rating, flight hours, instrument rating, flight training, cockpit, a320, b737, ifr, multi engine, part 121, part 135, flight deck, line training, cfii, ppl, learn to fly, business jet, crew resource management]
+  terms: [atpl, type rating, flight hours, instrument rating, flight training, a320, b737, ifr, multi engine, part 121, part 135, flight deck, line training, cfii, learn to fly, business jet, crew resource management, cockpit procedures, ppl licence]
 
 - id: drone-pilot
   name: Drone pilot
@@ -99,16 +100,17 @@
   areas: [drone operations]
   duty: fly drones to film, map and inspect
   terms: [part 107, bvlos, aerial survey, photogrammetry, drone inspection, dji, pix4d, dronedeploy, orthomosaic, aerial photography, fpv, drone mapping, drone footage, gvc, multirotor, drone spraying, thermal inspection, aerial filming]
+  buys: [drones, photogrammetry software]
 
 - id: flight-attendant
   name: Flight attendant
   plural: flight attendants
-  near: [pilot]
+  near: [pilot, airport-manager]
   titles: [flight attendant, cabin crew, air hostess, stewardess, purser, air steward, cabin manager, flugbegleiter, flugbegleiterin, azafata, hôtesse de l'air, assistente di volo, comissária de bordo]
   areas: [inflight services, cabin services]
   industries: [airlines]
   duty: keep passengers safe and served in flight
-  terms: [cabin safety, inflight service, emergency procedures, galley, passenger care, safety demonstration, long haul flight, first class cabin, layover, cabin evacuation, jumpseat, onboard service, vip cabin, boarding passengers, crew briefing, duty free, wide body]
+  terms: [cabin safety, inflight service, emergency procedures, galley, passenger care, safety demonstration, long haul flight, first class cabin, layover, cabin evacuation, jumpseat, onboard service, vip cabin, boarding passengers, crew briefing, duty free, wide body, cabin announcements, meal service]
 
 - id: air-traffic-controller
   name: Air traffic controller
@@ -117,7 +119,7 @@
   titles: [air traffic controller, atco, tower controller, flight dispatcher, aircraft dispatcher, fluglotse, contrôleur aérien, controlador aéreo]
   areas: [air traffic control, air traffic management, air traffic services]
   duty: guide flights safely from gate to gate
-  terms: [airspace, radar control, flight plan, aircraft separation, notam, tracon, approach control, en route, atc, vectoring, ads b, flow management, runway incursion, eurocontrol, control tower, flight following, aerodrome control, flight clearance]
+  terms: [airspace, radar control, flight plan, aircraft separation, notam, tracon, approach control, atc, vectoring, ads b, flow management, runway incursion, eurocontrol, control tower, flight following, aerodrome control, flight clearance, en route control]
 
 - id: aircraft-mechanic
   name: Aircraft mechanic
@@ -143,7 +145,7 @@
   industries: [aviation]
   duty: keep flights, crews and terminals on schedule
   leads: run airport or airline operations and contracts
-  terms: [aircraft turnaround, baggage handling, airside, on time performance, slot allocation, part 139, airfield, apron, pushback, de icing, crew rostering, irrops, route development, passenger flow, fbo, load control, isago, runway]
+  terms: [aircraft turnaround, baggage handling, airside, on time performance, slot allocation, part 139, airfield, de icing, crew rostering, irrops, route development, passenger flow, fbo, load control, isago, apron control, aircraft pushback, runway safety]
   buys: [ground support equipment, ground handling services, crew scheduling software]
 
 - id: train-driver
@@ -154,7 +156,7 @@
   at:
     - { industries: [rail], titles: [driver, conductor, guard, train manager, dispatcher] }
   duty: run trains safely and to the timetable
-  terms: [route knowledge, locomotive, railway rule book, shunting, signal aspect, freight train, passenger train, rail yard, signal box, train handling, positive train control, driver only operation, air brake test, traction knowledge, commuter train, railcar, light rail, mainline]
+  terms: [route knowledge, locomotive, railway rule book, shunting, signal aspect, freight train, passenger train, rail yard, signal box, train handling, positive train control, driver only operation, air brake test, traction knowledge, commuter train, railcar, light rail, mainline railway]
 
 - id: railway-engineer
   name: Railway engineer
@@ -166,6 +168,7 @@
   industries: [rail]
   duty: design and maintain track, signals and trains
   terms: [etcs, cbtc, track renewal, overhead line, interlocking, ertms, catenary, track geometry, level crossing, rail electrification, bogie, en 50126, track circuit, irse, arema, switches and crossings, high speed rail, track ballast]
+  buys: [signalling equipment, track monitoring]
 
 - id: transit-manager
   name: Transit manager
@@ -178,5 +181,5 @@
   industries: [public-transit]
   duty: keep buses and trains running to time
   leads: run passenger services and let their contracts
-  terms: [timetable, ridership, fare collection, service disruption, headway, paratransit, bus network, gtfs, run cutting, bus route, rail replacement, farebox, microtransit, train punctuality, zero emission bus, delay minutes, light rail, bus franchising]
+  terms: [timetable, ridership, fare collection, service disruption, paratransit, bus network, gtfs, run cutting, bus route, rail replacement, farebox, microtransit, train punctuality, zero emission bus, delay minutes, light rail, bus franchising, bus headway]
   buys: [buses, ticketing systems, passenger information systems]

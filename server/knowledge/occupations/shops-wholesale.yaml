@@ -3,13 +3,13 @@
   name: Store manager
   plural: store managers
   near: [shop-owner, retail-area-manager]
-  titles: [store manager, shop manager, retail manager, store director, store leader, boutique manager, showroom manager, assistant store manager, store supervisor, supermarket manager, retail supervisor, filialleiter, filialleiterin, marktleiter, directeur de magasin, responsable de magasin, responsable de boutique, gerente de tienda, encargado de tienda, jefe de tienda, gerente de loja, filiaalmanager, winkelmanager]
+  titles: [store manager, shop manager, retail manager, store director, store leader, boutique manager, showroom manager, assistant store manager, store supervisor, supermarket manager, retail supervisor, filialleiter, filialleiterin, marktleiter, directeur de magasin, responsable de magasin, responsable de boutique, gerente de tienda, encargado de tienda, jefe de tienda, gerente de loja, filiaalmanager, winkelmanager, chef de rayon, chef de magasin]
   at:
     - { industries: [retail, fashion, luxury, jewellery], titles: [branch manager, department manager, floor manager, assistant manager] }
     - { industries: [grocery, department-stores, specialty-retail, bookshops, convenience-stores], titles: [general manager, manager, duty manager] }
   industries: [retail]
   duty: run a shop's staff, stock and sales
-  terms: [shop floor, footfall, stocktake, shrinkage, staff rota, store p&l, units per transaction, store team, flagship store, floor set, mystery shop, store sales, key holding, click and collect, store kpi, high volume store, stockroom, opening and closing]
+  terms: [shop floor, footfall, stocktake, shrinkage, staff rota, store p&l, units per transaction, store team, flagship store, floor set, mystery shop, store sales, key holding, click and collect, store kpi, stockroom, store turnover, store keyholder]
   buys: [store supplies, staff scheduling]
 
 - id: retail-area-manager
@@ -37,7 +37,7 @@
   industries: [retail]
   duty: run their own shops and choose the stock
   leads: decide what their shops stock
-  terms: [independent retail, high street, wholesale order, sale or return, shop lease, gift shop, brick and mortar, independent shop, corner shop, pop up shop, faire, main street, concept store, delicatessen, shopfront, local makers, stocking brands, shop local]
+  terms: [independent retail, high street, wholesale order, sale or return, shop lease, gift shop, brick and mortar, independent shop, corner shop, pop up shop, faire, concept store, delicatessen, shopfront, local makers, stocking brands, shop local, main street shop]
   buys: [wholesale products, point of sale, card payments, shop fittings, gifts, greeting cards, carrier bags]
 
 - id: shop-assistant
@@ -49,7 +49,7 @@
     - { industries: [grocery, department-stores, specialty-retail, convenience-stores, fashion, luxury], titles: [sales associate, sales assistant, sales advisor, client advisor, customer assistant, team member] }
   industries: [retail]
   duty: serve shoppers and keep shelves stocked
-  terms: [cash handling, till, replenishment, clienteling, fitting room, shelf stacking, facing up, serving customers, refunds and exchanges, cash register, restocking, loyalty sign up, price tagging, shop floor, stockroom, self checkout, beauty counter, gift wrapping]
+  terms: [cash handling, replenishment, clienteling, fitting room, shelf stacking, facing up, refunds and exchanges, cash register, restocking, loyalty sign up, price tagging, shop floor, stockroom, self checkout, beauty counter, gift wrapping, till work, till service]
 
 - id: bookseller
   name: Bookseller
@@ -107,7 +107,7 @@
   industries: [wholesale, food-distribution, drinks-distribution]
   duty: buy goods in bulk and supply them to the trade
   leads: decide which brands to carry
-  terms: [distribution agreement, trade account, route to market, exclusive territory, wholesale pricing, importing, exclusive distribution, line card, dealer network, sell through, cash and carry, minimum order, trade customers, depletions, brand portfolio, landed cost, three tier, container load, wholesale account]
+  terms: [distribution agreement, trade account, route to market, exclusive territory, wholesale pricing, exclusive distribution, line card, dealer network, sell through, cash and carry, minimum order, trade customers, depletions, brand portfolio, landed cost, three tier, container load, wholesale account, importing goods]
   buys: [wholesale products, freight, warehousing, inventory software]
 
 - id: florist

@@ -7,7 +7,7 @@
   at:
     - { industries: [sports-teams], titles: [player, captain, goalkeeper, midfielder, quarterback] }
   duty: train and compete at a high level
-  terms: [elite sport, championship, olympics, training camp, personal best, national team, world championship, medallist, pro contract, ironman, marathon, world cup, division 1, international caps, team gb, world record, podium, professional sport]
+  terms: [elite sport, championship, olympics, training camp, national team, world championship, medallist, pro contract, ironman, world cup, division 1, international caps, team gb, world record, professional sport, race results, elite marathon, podium finish]
 
 - id: sports-coach
   name: Sports coach
@@ -18,21 +18,21 @@
     - { industries: [sport, schools, universities], titles: [coach] }
     - { industries: [sports-teams], titles: [first team manager, coaching, offensive coordinator, defensive coordinator] }
   duty: train athletes and pick their tactics
-  terms: [player development, match tactics, coaching licence, youth sport, training session, uefa licence, game plan, academy coaching, set piece, grassroots sport, varsity, practice plan, golf lesson, tennis lesson, swimming lesson, game film, athlete development, team selection]
+  terms: [player development, match tactics, coaching licence, youth sport, uefa licence, game plan, academy coaching, set piece, grassroots sport, varsity, practice plan, golf lesson, tennis lesson, swimming lesson, game film, athlete development, team selection, team training drills]
   buys: [training equipment, video analysis]
 
 - id: sporting-director
   name: Sporting director
   plural: sporting directors
   near: [sports-coach, venue-manager]
-  titles: [sporting director, athletic director, director of athletics, director of football, director of rugby, director of cricket, director of sport, head of sport, academy director, sports administrator, sports development officer, league commissioner, sportdirektor, director deportivo, directeur sportif, direttore sportivo]
+  titles: [sporting director, athletic director, director of athletics, director of football, director of rugby, director of cricket, director of sport, head of sport, academy director, sports administrator, sports development officer, league commissioner, sportdirektor, director deportivo, directeur sportif, direttore sportivo, athletic coordinator]
   areas: [football operations, basketball operations, baseball operations, athletics, sports development]
   at:
     - { industries: [sports-teams], titles: [general manager, gm, technical director, academy manager, team manager, club secretary, team principal] }
   industries: [sports-teams]
   duty: run sports programmes and hire their coaches
   leads: own the sporting budget and its signings
-  terms: [player transfer, salary cap, ncaa, youth academy, squad planning, roster construction, transfer window, player contract, athletic department, title ix, nil, financial fair play, player pathway, coach hiring, student athlete, front office sport, club licensing, sport governance]
+  terms: [player transfer, salary cap, ncaa, youth academy, squad planning, roster construction, transfer window, player contract, athletic department, title ix, financial fair play, player pathway, coach hiring, student athlete, front office sport, club licensing, sport governance, nil compliance]
   buys: [sports equipment, team kit, performance analytics, team travel]
 
 - id: sports-scout
@@ -56,7 +56,7 @@
     - { industries: [sports-teams], titles: [performance, performance analyst, video analyst, high performance, performance director] }
   duty: measure and improve athletes' performance
   leads: run performance teams and choose their tools
-  terms: [load monitoring, vo2 max, gps tracking, periodisation, biomechanics, force plate, cscs certified, lactate threshold, catapult, heart rate variability, plyometrics, speed and agility, olympic lifting, performance testing, training load, hudl, athletic performance, body composition]
+  terms: [load monitoring, vo2 max, gps tracking, periodisation, biomechanics, force plate, cscs certified, lactate threshold, heart rate variability, plyometrics, speed and agility, olympic lifting, performance testing, training load, hudl, athletic performance, body composition, catapult gps]
   buys: [athlete monitoring, wearables, recovery equipment, sports nutrition]
 
 - id: athletic-trainer
@@ -67,6 +67,7 @@
   areas: [athletic training]
   duty: prevent and treat athletes' injuries
   terms: [taping, injury prevention, return to play, pitchside care, concussion protocol, sideline coverage, strapping, ankle sprain, boc certified, injury evaluation, training room, sports rehab, heat illness, therapeutic modalities, game coverage, kinesio tape, sports massage, nata]
+  buys: [sports tape, recovery equipment]
 
 - id: referee
   name: Referee
@@ -75,7 +76,7 @@
   titles: [referee, umpire, match official, sports official, árbitro, arbitre, schiedsrichter, scheidsrechter]
   areas: [officiating, refereeing]
   duty: enforce the rules of a game
-  terms: [laws of the game, video review, match report, foul, fair play, offside, red card, var review, umpiring, officiate, match control, line judge, rules interpretation, assistant referee, penalty call, referee assessment, fourth official, game officiating]
+  terms: [laws of the game, video review, match report, fair play, red card, var review, umpiring, officiate, match control, line judge, rules interpretation, assistant referee, penalty call, referee assessment, fourth official, game officiating, foul call, offside rule]
 
 - id: personal-trainer
   name: Personal trainer
@@ -86,7 +87,8 @@
     - { industries: [fitness], titles: [trainer, coach, instructor, pt] }
   industries: [fitness]
   duty: coach people to get fitter and stronger
-  terms: [workout plan, weight loss, strength training, hiit, fitness class, nasm, fat loss, bootcamp, kettlebell, personal training, get fit, bodybuilding, functional fitness, muscle gain, weightlifting, body transformation, les mills, crossfit, calisthenics]
+  terms: [workout plan, weight loss, strength training, hiit, fitness class, nasm, fat loss, kettlebell, personal training, bodybuilding, functional fitness, muscle gain, weightlifting, body transformation, les mills, crossfit, calisthenics, fitness bootcamp, fitness goals]
+  buys: [coaching app, fitness equipment]
 
 - id: yoga-teacher
   name: Yoga teacher
@@ -95,7 +97,8 @@
   titles: [yoga teacher, yoga instructor, pilates instructor, pilates teacher, meditation teacher, mindfulness teacher, barre instructor, yoga therapist, breathwork facilitator, yogalehrerin, profesora de yoga, professeur de yoga]
   industries: [fitness]
   duty: teach yoga, Pilates or meditation
-  terms: [vinyasa, reformer, mindfulness, yoga retreat, breathwork, yoga, pilates, hatha, ashtanga, yin yoga, ryt, pranayama, meditation, prenatal yoga, mbsr, restorative yoga, asana, barre]
+  terms: [vinyasa, reformer, mindfulness, yoga retreat, breathwork, yoga, pilates, hatha, ashtanga, yin yoga, ryt, pranayama, meditation, prenatal yoga, mbsr, restorative yoga, barre, asana practice]
+  buys: [yoga mats, class booking software]
 
 - id: gym-manager
   name: Gym manager
@@ -124,9 +127,9 @@
   name: Greenkeeper
   plural: greenkeepers
   near: [gardener]
-  titles: [greenkeeper, greenskeeper, head greenkeeper, golf course superintendent, groundsman, head groundsman, turf manager, sports turf manager]
+  titles: [greenkeeper, greenskeeper, head greenkeeper, golf course superintendent, groundsman, head groundsman, turf manager, sports turf manager, groundsperson, head groundsperson]
   at:
     - { industries: [golf], titles: [superintendent, course manager, assistant superintendent] }
   duty: keep courses and pitches fit for play
-  terms: [turf, putting green, aeration, pitch maintenance, mowing, fairway, topdressing, overseeding, green speed, bentgrass, turf disease, bunker, gcsaa, bigga, line marking, playing surface, scarifying, course conditioning]
+  terms: [turf, putting green, aeration, pitch maintenance, mowing, fairway, topdressing, overseeding, green speed, bentgrass, turf disease, gcsaa, bigga, line marking, playing surface, scarifying, course conditioning, bunker renovation]
   buys: [turf equipment, irrigation, grass seed, fertiliser]

@@ -19,8 +19,10 @@
   near: [sports-physician, physiotherapist]
   titles: [orthopaedic surgeon, orthopedic surgeon, orthopedist, orthopaedist, orthopod, spine surgeon, spinal surgeon, hand surgeon, knee surgeon, hip surgeon, shoulder surgeon, foot and ankle surgeon, traumatólogo, orthopäde, ortopedista, chirurgien orthopédiste]
   areas: [orthopaedics, orthopedics, orthopedic surgery, orthopaedic surgery]
+  at:
+    - { industries: [hospitals], areas: [ortho, trauma and orthopaedics] }
   duty: repair bones, joints and ligaments
-  terms: [joint replacement, knee replacement, hip replacement, arthroscopy, fracture, acl, arthroplasty, rotator cuff, meniscus, broken bone, fracture fixation, carpal tunnel, spinal fusion, osteoarthritis, ligament reconstruction, scoliosis, torn ligament, osteotomy, knee surgery]
+  terms: [joint replacement, knee replacement, hip replacement, arthroscopy, fracture, arthroplasty, rotator cuff, meniscus, broken bone, fracture fixation, carpal tunnel, spinal fusion, osteoarthritis, ligament reconstruction, scoliosis, torn ligament, osteotomy, knee surgery, acl reconstruction]
   buys: [orthopaedic implants, orthopedic implants]
 
 - id: neurosurgeon
@@ -32,6 +34,7 @@
   areas: [neurosurgery]
   duty: operate on the brain, spine and nerves
   terms: [craniotomy, brain tumour, spinal fusion, aneurysm, deep brain stimulation, brain surgery, skull base, glioma, hydrocephalus, laminectomy, discectomy, gamma knife, head injury, neuronavigation, subdural, epilepsy surgery, chiari, spine surgery]
+  buys: [spinal implants, surgical navigation]
 
 - id: plastic-surgeon
   name: Plastic surgeon
@@ -42,3 +45,4 @@
   areas: [plastic surgery, cosmetic surgery]
   duty: rebuild and reshape the face and body
   terms: [rhinoplasty, breast reconstruction, skin graft, microsurgery, facelift, liposuction, breast augmentation, tummy tuck, nose job, blepharoplasty, burn surgery, free flap, scar revision, body contouring, cleft lip, breast reduction, fat grafting, hair transplant]
+  buys: [breast implants, aesthetic lasers]

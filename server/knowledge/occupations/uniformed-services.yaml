@@ -2,7 +2,7 @@
 - id: military-officer
   name: Military officer
   plural: military officers
-  near: [soldier]
+  near: [soldier, intelligence-officer]
   titles: [military officer, army officer, naval officer, navy officer, air force officer, marine officer, commissioned officer, colonel, lieutenant colonel, lt col, brigadier, brigadier general, major general, lieutenant general, admiral, wing commander, squadron leader, group captain, flight lieutenant, air commodore, lieutenant commander, commanding officer, platoon leader, platoon commander, company commander, battalion commander, surface warfare officer, defence attache, offizier, officier, army captain, army major, navy commander]
   at:
     - { industries: [military], titles: [captain, major, lieutenant, commander, general, officer, executive officer, xo, ensign, commodore, staff officer, operations officer] }
@@ -10,6 +10,7 @@
   duty: command units and plan operations
   leads: command large units and set their requirements
   terms: [military command, operational planning, nato, joint operations, military doctrine, platoon, battalion, brigade, staff college, sandhurst, west point, combat deployment, mission planning, troop leadership, force readiness, rotc, peacekeeping, warship]
+  buys: [defence equipment, military training systems]
 
 - id: soldier
   name: Soldier
@@ -20,7 +21,7 @@
     - { industries: [military], titles: [sergeant, private, specialist, marine, sailor, gunner, operator, crew chief] }
   industries: [military]
   duty: serve in the ranks of the armed forces
-  terms: [infantry, active duty, military service, combat, basic training, enlisted, squad leader, combat tour, marksmanship, special forces, national guard, artillery, boot camp, gi bill, airborne, military transition, armed forces, army reserve]
+  terms: [infantry, active duty, military service, basic training, squad leader, combat tour, marksmanship, special forces, national guard, artillery, gi bill, military transition, armed forces, army reserve, combat operations, enlisted service, recruit training, airborne infantry]
 
 - id: intelligence-officer
   name: Intelligence officer
@@ -43,7 +44,7 @@
     - { industries: [police], titles: [officer, sergeant, inspector, lieutenant, deputy, trooper, corporal, pc] }
   industries: [police]
   duty: patrol, answer calls and enforce the law
-  terms: [patrol, community policing, arrest, public order, crime prevention, traffic stop, response policing, neighbourhood policing, swat, k9, field training officer, stop and search, dui enforcement, roads policing, incident response unit, police academy, domestic call, firearms unit]
+  terms: [patrol, community policing, public order, crime prevention, traffic stop, response policing, neighbourhood policing, swat, k9, field training officer, stop and search, dui enforcement, roads policing, incident response unit, police academy, domestic call, firearms unit, making arrests]
 
 - id: police-chief
   name: Police chief
@@ -69,7 +70,7 @@
   at:
     - { industries: [police], titles: [investigator, investigations, dci, agent] }
   duty: investigate cases and gather evidence
-  terms: [homicide, surveillance, witness interview, organised crime, missing person, cold case, major crime, undercover, narcotics, search warrant, skip tracing, background investigation, informant, suspect interview, cid, covert, asset tracing, infidelity]
+  terms: [homicide, witness interview, organised crime, missing person, cold case, major crime, undercover, narcotics, search warrant, skip tracing, background investigation, informant, suspect interview, cid, asset tracing, infidelity, covert surveillance, covert policing]
 
 - id: firefighter
   name: Firefighter
@@ -80,7 +81,7 @@
     - { industries: [fire-rescue], titles: [captain, lieutenant, engineer, watch manager, crew manager, driver] }
   industries: [fire-rescue]
   duty: fight fires and rescue people
-  terms: [fire suppression, breathing apparatus, hazmat, wildfire, technical rescue, structure fire, extrication, ladder truck, engine company, scba, swift water, search and rescue, pump operator, home fire safety, hotshot, fireground, rope rescue, fire academy]
+  terms: [fire suppression, breathing apparatus, hazmat, wildfire, technical rescue, structure fire, extrication, ladder truck, engine company, scba, swift water, search and rescue, pump operator, home fire safety, fireground, rope rescue, fire academy, hotshot crew]
 
 - id: fire-chief
   name: Fire chief
@@ -119,7 +120,7 @@
     - { industries: [prisons], titles: [officer, warden, governor, superintendent, custodial manager, deputy warden] }
   industries: [prisons]
   duty: keep prisons secure and prisoners safe
-  terms: [custody, inmate, prison regime, contraband, cell search, prisoner, prison wing, lockdown, segregation unit, inmate transport, control and restraint, jail, prea, offender supervision, incarcerated, remand, cell block, prison security]
+  terms: [inmate, prison regime, contraband, cell search, prisoner, prison wing, segregation unit, inmate transport, control and restraint, jail, prea, offender supervision, incarcerated, remand, cell block, prison security, custody suite, cell extraction]
 
 - id: probation-officer
   name: Probation officer
@@ -159,8 +160,7 @@
   areas: [physical security, corporate security, protective services, executive protection, campus safety, protective security, aviation security]
   at:
     - { industries: [security-services, hospitality, real-estate, museums, mining, ports, airports], titles: [security, security manager, security director, director of security, head of security] }
-  industries: [security-services]
   duty: protect sites, staff and visitors
   leads: own site security and choose its contractors
-  terms: [access control, cctv, guard force, travel security, security survey, asis, cpted, gsoc, workplace violence, perimeter security, video surveillance, badge access, active shooter, protective intelligence, guard contract, visitor management, intrusion alarm, hostile vehicle]
+  terms: [cctv, guard force, travel security, security survey, asis, cpted, gsoc, workplace violence, perimeter security, video surveillance, badge access, active shooter, protective intelligence, guard contract, visitor management, intrusion alarm, hostile vehicle, door access control]
   buys: [guarding services, cctv, access control, alarm monitoring]

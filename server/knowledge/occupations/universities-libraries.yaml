@@ -3,13 +3,15 @@
   name: Professor
   plural: professors
   near: [researcher]
-  titles: [professor, lecturer, academic, associate professor, assistant professor, adjunct professor, visiting professor, research professor, professor emeritus, emeritus professor, professor of practice, faculty member, adjunct faculty, university teacher, teaching fellow, prof, professeur, hoogleraar, privatdozent, maître de conférences, catedrático, catedrática, profesor titular, profesor universitario, professore ordinario, professore associato, professorin, juniorprofessor, dozent, dozentin, universitair docent, enseignant chercheur]
+  titles: [professor, lecturer, associate professor, assistant professor, adjunct professor, visiting professor, research professor, professor emeritus, emeritus professor, professor of practice, faculty member, adjunct faculty, university teacher, teaching fellow, prof, professeur, hoogleraar, privatdozent, maître de conférences, catedrático, catedrática, profesor titular, profesor universitario, professore ordinario, professore associato, professorin, juniorprofessor, dozent, dozentin, universitair docent, enseignant chercheur, academic researcher, academician, university academic, academic]
   at:
     - { industries: [universities], titles: [reader, faculty, instructor, adjunct, chair, department chair, head of department, department head, hod, docent, course leader, programme leader, tutor, profesor, profesora, professora, professore, docente] }
+    - { industries: [universities, research-institutes], titles: [academic] }
   industries: [universities]
   duty: teach students and lead research in a subject
   leads: lead a department's teaching and research
-  terms: [tenure, phd supervision, academic research, peer review, syllabus, academia, lecturing, undergraduate teaching, doctoral student, journal article, monograph, tenure track, dissertation, sabbatical, postgraduate teaching, h index, module leader, thesis supervision, research grant]
+  terms: [phd supervision, academic research, syllabus, academia, lecturing, undergraduate teaching, doctoral student, journal article, monograph, tenure track, dissertation, sabbatical, postgraduate teaching, h index, module leader, thesis supervision, research grant, tenured, peer reviewed]
+  buys: [textbooks, courseware, lab equipment]
 
 - id: university-leader
   name: University leader
@@ -24,7 +26,7 @@
   industries: [education]
   duty: lead faculties and set academic priorities
   leads: set academic strategy and approve budgets
-  terms: [accreditation, faculty hiring, academic governance, degree programme, higher education, faculty senate, promotion and tenure, academic strategy, aacsb, academic portfolio, programme review, shared governance, university ranking, transnational education, research excellence framework, enrollment growth, branch campus, faculty affairs]
+  terms: [faculty hiring, academic governance, degree programme, higher education, faculty senate, promotion and tenure, academic strategy, aacsb, academic portfolio, programme review, shared governance, university ranking, transnational education, research excellence framework, enrollment growth, branch campus, faculty affairs, university accreditation]
   buys: [online programme management, campus software]
 
 - id: admissions-officer
@@ -78,6 +80,7 @@
   industries: [education]
   duty: connect students with employers and jobs
   terms: [career fair, graduate outcomes, campus placement, internship programme, work placement, cv clinic, mock interview, campus recruitment, co op program, graduate scheme, first destination, placement year, employer partnership, resume review, student employability, job shadowing, placement drive, career readiness]
+  buys: [careers platform]
 
 - id: research-administrator
   name: Research administrator
@@ -89,6 +92,7 @@
     - { industries: [universities, research-institutes], titles: [research manager, grants manager, grants administrator, research development] }
   duty: help researchers win and manage grants
   terms: [research funding, nih grant, horizon europe, ukri, pre award, nsf, post award, indirect cost, subaward, uniform guidance, effort reporting, full economic costing, erc grant, r01, grant compliance, research ethics, funding call, research contract, cayuse]
+  buys: [research management software]
 
 - id: technology-transfer-manager
   name: Technology transfer manager
@@ -100,6 +104,7 @@
     - { industries: [universities, research-institutes], titles: [licensing, commercialisation, industry liaison, new ventures] }
   duty: license inventions and form spin-out companies
   terms: [spinout, spin out, invention disclosure, patent licensing, university ip, industry collaboration, bayh dole, material transfer agreement, autm, academic founder, ktp, sponsored research agreement, technology readiness, translational funding, ip commercialisation, licence negotiation, i corps, university startup, sbir]
+  buys: [patent services, ip management software]
 
 - id: librarian
   name: Librarian
@@ -123,4 +128,5 @@
   titles: [archivist, digital archivist, records officer, archiviste, archivar, archivero]
   areas: [archive, special collections, digital preservation]
   duty: preserve records and make them findable
-  terms: [digitisation, finding aid, retention schedule, historical record, provenance, archivesspace, archival description, manuscript collection, reading room, accessioning, rare book, oral history, preservica, old document, archival processing, born digital, photographic archive, dublin core]
+  terms: [finding aid, retention schedule, historical record, archivesspace, archival description, manuscript collection, reading room, accessioning, rare book, oral history, preservica, old document, archival processing, born digital, photographic archive, dublin core, archive digitisation, provenance research]
+  buys: [digitisation services, archival storage]
