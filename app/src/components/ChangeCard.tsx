@@ -3,6 +3,7 @@ import { instantLabel } from "@/utils/calendar";
 import { joined } from "@/utils/words";
 import { type Action, ActionBar } from "./ActionBar";
 import { Card } from "./Card";
+import { IconLine } from "./IconLine";
 import { Identity } from "./Identity";
 import { Tag } from "./Tag";
 import { Words } from "./Words";
@@ -46,7 +47,7 @@ export function ChangeCard({ change, onOpen, onReconnect, onToggleRead }: Props)
       )}
       {!!news && <Words tone="quiet">{news}</Words>}
       {relevance.map(({ goalId, why }) => (
-        <Words key={goalId}>{why}</Words>
+        <IconLine key={goalId} icon="target" iconTone="accent" text={why} />
       ))}
     </Card>
   );

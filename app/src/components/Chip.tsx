@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import { type ComponentProps, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, type IconName, radius, space } from "@/theme";
 import { Icon } from "./Icon";
@@ -7,6 +7,8 @@ import { Touch } from "./Touch";
 import { Words } from "./Words";
 
 const MAX_WIDTH_IN_ROW = 250;
+/** How much of the chip before the chosen one stays in view. */
+const PEEK = 32;
 
 interface Props extends ComponentProps<typeof Touch> {
   label: string;
@@ -37,6 +39,13 @@ interface ChoiceProps<T extends string> {
 
 /** Chips of which one is chosen. */
 export function ChipChoice<T extends string>({ label, options, value, onChange, wrap }: ChoiceProps<T>) {
+  const scroller = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<T, number>>>({});
+  const offset = value && offsets[value];
+  useEffect(() => {
+    if (typeof offset === "number") scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK) });
+  }, [offset]);
+
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wrap}>
       {options.map((option) => (
@@ -48,6 +57,7 @@ export function ChipChoice<T extends string>({ label, options, value, onChange, 
           label={option.label}
           lines={1}
           style={!wrap && styles.inRow}
+          onLayout={({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [option.value]: layout.x }))}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -56,6 +66,7 @@ export function ChipChoice<T extends string>({ label, options, value, onChange, 
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -29,7 +29,7 @@ export function ContactMethods({ methods, onOpen, onCopy }: Props) {
         <Row>
           <Column gap="xs" fill>
             <Words tone={verified ? "text" : "quiet"} selectable>
-              {value}
+              {value.replace(/^https?:\/\/(www\.)?/, "")}
             </Words>
             {verified && (
               <Row>

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { goalTitle } from "@/logic/goal-form";
 import type { LocalGoal } from "@/logic/with-edits";
@@ -26,7 +26,8 @@ export function GoalRow({ goal, onOpen, onToggleArchived, onDelete }: Props) {
   const title = goalTitle(goal);
   const status = isActive ? "Active" : "Archived";
   const archiving = isActive ? "Archive" : "Restore";
-  const count = isActive && `${counted(goal.todayCount, "recommendation")} today`;
+  const today = goal.lastBatchDate ? `${counted(goal.todayCount, "recommendation")} today` : "No recommendations yet";
+  const count = isActive && today;
   const sync = goal.unsynced && "Waiting to sync";
 
   const closingFirst = (action: () => void) => () => {
@@ -57,25 +58,23 @@ export function GoalRow({ goal, onOpen, onToggleArchived, onDelete }: Props) {
         </Row>
       )}
     >
-      <View>
-        <Card aria-label={joined([title, status, count, sync], ", ")} onPress={() => isSwiped.current || onOpen()}>
-          <Row>
-            <Column gap="sm" fill>
-              <Words variant="row" tone={isActive ? "text" : "quiet"} numberOfLines={3}>
-                {title}
+      <Card aria-label={joined([title, status, count, sync], ", ")} onPress={() => isSwiped.current || onOpen()}>
+        <Row>
+          <Column gap="sm" fill>
+            <Words variant="row" tone={isActive ? "text" : "quiet"} numberOfLines={3}>
+              {title}
+            </Words>
+            <Row wrap>
+              <Tag label={status} tone={isActive ? "good" : "quiet"} />
+              {sync && <Tag label={sync} tone="caution" />}
+              <Words variant="note" tone="quiet">
+                {count}
               </Words>
-              <Row wrap>
-                <Tag label={status} tone={isActive ? "good" : "quiet"} />
-                {sync && <Tag label={sync} tone="caution" />}
-                <Words variant="note" tone="quiet">
-                  {count}
-                </Words>
-              </Row>
-            </Column>
-            <Icon name="chevron-right" />
-          </Row>
-        </Card>
-      </View>
+            </Row>
+          </Column>
+          <Icon name="chevron-right" />
+        </Row>
+      </Card>
     </Swipeable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { FlatList, type FlatListProps, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, size, space } from "@/theme";
@@ -46,10 +46,11 @@ export function Page({ title, onBack, leading, trailing, pinned, footer, childre
   );
 }
 
-export function PageScroll({ children }: { children: ReactNode }) {
+export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { gap: space.xl, paddingBottom: insets.bottom + space.xl }]}
     >

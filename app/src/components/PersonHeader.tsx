@@ -1,5 +1,6 @@
 import type { PersonSummary } from "@networking/core";
 import { ENRICHMENT_TAGS } from "./ContactRow";
+import { IconLine } from "./IconLine";
 import { Avatar } from "./Identity";
 import { Column, Row } from "./Layout";
 import { SourceTag } from "./RecommendationCard";
@@ -8,11 +9,11 @@ import { Words } from "./Words";
 
 /** A card knows less of a person than their profile does, and stands in until that has loaded. */
 export function PersonHeader({ person }: { person: Partial<PersonSummary> & Pick<PersonSummary, "fullName"> }) {
-  const { fullName, headline, currentRole, companyName, location, isContact, enrichment } = person;
+  const { fullName, headline, currentRole, companyName, location } = person;
   const showsRole = currentRole && !headline?.includes(currentRole);
   return (
     <Column>
-      <Row gap="md" align="flex-start">
+      <Row gap="md">
         <Avatar name={fullName} />
         <Column gap="none" fill>
           <Words role="heading" variant="title" selectable>
@@ -22,12 +23,21 @@ export function PersonHeader({ person }: { person: Partial<PersonSummary> & Pick
           {!!headline && <Words tone={showsRole ? "quiet" : "text"}>{headline}</Words>}
         </Column>
       </Row>
-      <Row wrap>
-        {!!companyName && <Tag icon="building-2" tone="text" label={companyName} />}
-        {!!location && <Tag icon="map-pin" label={location} />}
-        {isContact !== undefined && <SourceTag isContact={isContact} />}
-        {enrichment && enrichment !== "enriched" && <Tag icon="scan-search" {...ENRICHMENT_TAGS[enrichment]} />}
-      </Row>
+      {!!(companyName || location) && (
+        <Column gap="xs">
+          {!!companyName && <IconLine icon="building-2" tone="quiet" text={companyName} />}
+          {!!location && <IconLine icon="map-pin" tone="quiet" text={location} />}
+        </Column>
+      )}
     </Column>
+  );
+}
+
+export function PersonTags({ person: { isContact, enrichment } }: { person: PersonSummary }) {
+  return (
+    <Row wrap style={{ flexShrink: 1 }}>
+      {enrichment !== "enriched" && <Tag icon="scan-search" {...ENRICHMENT_TAGS[enrichment]} />}
+      <SourceTag isContact={isContact} />
+    </Row>
   );
 }

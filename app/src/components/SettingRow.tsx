@@ -45,7 +45,7 @@ export function ToggleRow({ value, onChange, ...row }: ToggleProps) {
         hitSlop={8}
         trackColor={{ false: colors.strongOutline, true: colors.accent }}
         ios_backgroundColor={colors.strongOutline}
-        style={process.env.EXPO_OS === "web" && { height: 28 }}
+        style={process.env.EXPO_OS === "web" && { height: 24 }}
         {...thumb}
       />
     </SettingRow>

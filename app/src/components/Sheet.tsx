@@ -19,7 +19,7 @@ export function Sheet({ title, onClose, children }: Props) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
-        <View aria-modal style={styles.sheet}>
+        <View style={styles.sheet}>
           <Row spread style={styles.head}>
             <Words role="heading" aria-level={2} variant="heading" numberOfLines={3}>
               {title}

@@ -16,3 +16,6 @@ export class Failure extends Error {
 
 export const asFailure = (error: unknown): Failure =>
   error instanceof Failure ? error : new Failure("internal", "That didn't work. Try again.");
+
+export const unreachable = () =>
+  new Failure("unreachable", "Couldn't reach the server. Check your connection and try again.");

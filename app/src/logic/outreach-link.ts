@@ -1,10 +1,12 @@
 import type { ContactMethod } from "@networking/core";
+import { joined } from "@/utils/words";
 
 function dialled(value: string): string | undefined {
   const [number = "", extension] = value.replace(/^(\s*\+\d+\s*)\(0\)/, "$1").split(/(?:ext\.?=?|x)\s*(?=\d)/i);
   // Letters stand for digits or are a remark, and * or # would run a carrier's command.
   if (!/^[+\d\s().\-/;,\p{Pd}\p{Cf}]+$/u.test(number) || !/\d/.test(number)) return undefined;
-  return `tel:${number.replace(/[^\d+,]/g, "").replace(/,$/, "")}${extension ? `,${Number.parseInt(extension, 10)}` : ""}`;
+  const digits = number.replace(/[^\d+,]/g, "").replace(/,$/, "");
+  return `tel:${joined([digits, extension?.replace(/\D.*/s, "")], ",")}`;
 }
 
 function webAddress(value: string): string | undefined {

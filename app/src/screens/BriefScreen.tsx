@@ -1,5 +1,7 @@
 import type { Brief, BriefRequest, MeetingType } from "@networking/core";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { type ScrollView, View } from "react-native";
+import type { Action } from "@/components/ActionBar";
 import { BriefCard } from "@/components/BriefCard";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -36,26 +38,36 @@ export function BriefScreen({ navigation, route }: ScreenProps<"Brief">) {
   const [shownId, setShownId] = useState<string>();
   const shown = briefs.find(({ id }) => id === shownId) ?? briefs[0];
 
-  const prepare = useTask(async (request: BriefRequest) => {
-    const isRepeat = shown?.meetingType === request.meetingType;
-    const brief = await prepareBrief(request);
-    setShownId(brief.id);
-    if (isRepeat) showToast("Written again from the latest facts.");
-  });
+  // A brief that was just prepared, or picked from the history, is brought into view.
+  const scroller = useRef<ScrollView>(null);
+  const [briefTop, setBriefTop] = useState(0);
+  useEffect(() => {
+    if (shownId) scroller.current?.scrollTo({ y: briefTop });
+  }, [shownId, briefTop]);
 
-  function actionsFor(brief: Brief) {
+  const prepare = useTask(
+    async (request: BriefRequest) => {
+      const isRepeat = shown?.meetingType === request.meetingType;
+      const brief = await prepareBrief(request);
+      setShownId(brief.id);
+      if (isRepeat) showToast("Written again from the latest facts.");
+    },
+    () => scroller.current?.scrollTo({ y: 0 }),
+  );
+
+  function actionsFor(brief: Brief): Action[] {
     const text = briefText(brief, person?.fullName ?? "");
     const again = { personId, goalId, meetingType: brief.meetingType, meetingDate: brief.meetingDate };
     return [
       { label: "Regenerate", icon: "refresh-cw", disabled: !online || prepare.busy, onPress: () => prepare.run(again) },
       { label: "Copy", icon: "copy", tone: "accent", onPress: () => copyAndSay(text) },
       { label: "Share", icon: "share", tone: "accent", onPress: () => share(text) },
-    ] as const;
+    ];
   }
 
   return (
     <Page title="Meeting brief" onBack={navigation.goBack}>
-      <PageScroll>
+      <PageScroll ref={scroller}>
         {person && <Identity name={person.fullName} details={[person.currentRole, person.companyName]} />}
         <Column>
           <Column gap="xs">
@@ -88,7 +100,11 @@ export function BriefScreen({ navigation, route }: ScreenProps<"Brief">) {
           <ErrorText message={prepare.failure?.message} />
         </Column>
         {prepare.busy && !shown && <Busy label="Preparing your brief" />}
-        {shown && <BriefCard brief={shown} actions={[...actionsFor(shown)]} />}
+        {shown && (
+          <View onLayout={({ nativeEvent }) => setBriefTop(nativeEvent.layout.y)}>
+            <BriefCard brief={shown} actions={actionsFor(shown)} />
+          </View>
+        )}
         {briefs.length > 0 && (
           <Section title="History">
             {briefs.map((brief) => (

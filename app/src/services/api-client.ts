@@ -1,6 +1,6 @@
 import { type Api, api, DATA_EPOCH_HEADER, type Endpoint, refusalSchema } from "@networking/core";
 import type { z } from "zod";
-import { Failure } from "@/logic/failure";
+import { Failure, unreachable } from "@/logic/failure";
 
 const TIME_LIMIT_MS = 30_000;
 /** What a proxy answers while the server behind it is down. */
@@ -54,8 +54,6 @@ async function exchange(url: string, request: RequestInit): Promise<{ status: nu
     clearTimeout(timer);
   }
 }
-
-const unreachable = () => new Failure("unreachable", "Couldn't reach the server. Check your connection and try again.");
 
 /** Makes one call of the API table. Whatever goes wrong is thrown as a Failure. */
 export async function request<N extends CallName>(caller: Caller, name: N, given: InputOf<N>): Promise<ReplyOf<N>> {

@@ -1,6 +1,10 @@
 import type { Recommendation } from "@networking/core";
 import type { ContactSearch } from "@/logic/contact-list";
+import { waitingEdits } from "@/logic/edits";
+import { unreachable } from "@/logic/failure";
 import { type Cached, type Kind, peek, remember, revise, takeTurn } from "./cache-store";
+import { queued } from "./queue-store";
+import { replay } from "./replay";
 import { call } from "./server";
 
 const PEOPLE_PAGE_SIZE = 200;
@@ -62,8 +66,18 @@ const fetchers: { [K in Kind]: (id: string) => Promise<Cached<K>> } = {
   progress: () => call("getProgress", {}),
 };
 
+const isHidingContacts = () =>
+  waitingEdits(queued()).some((edit) => edit.call === "setContactAccess" && !edit.body.granted);
+
+/** Until the server has heard of a revoked permission, its answers hold what must be hidden. */
+async function reportRevocation(): Promise<void> {
+  await replay();
+  if (isHidingContacts()) throw unreachable();
+}
+
 /** Asks the server, and caches its answer. */
 export async function load<K extends Kind>(kind: K, id = ""): Promise<Cached<K>> {
+  if (kind !== "goals" && isHidingContacts()) await reportRevocation();
   const turn = takeTurn();
   const value = await fetchers[kind](id);
   remember(kind, id, value, turn);

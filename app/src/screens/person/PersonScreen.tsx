@@ -4,7 +4,7 @@ import { ContactMethods } from "@/components/ContactMethods";
 import { Awaiting } from "@/components/EmptyState";
 import { Column } from "@/components/Layout";
 import { Page, PageScroll, Section } from "@/components/Page";
-import { PersonHeader } from "@/components/PersonHeader";
+import { PersonHeader, PersonTags } from "@/components/PersonHeader";
 import type { ScreenProps } from "@/navigation/routes";
 import { copyAndSay, reachOut, usePerson } from "@/stores/people";
 import { Notes } from "./Notes";
@@ -18,7 +18,7 @@ export function PersonScreen({ navigation, route }: ScreenProps<"Person">) {
   const known = person ?? cards[0]?.person;
 
   return (
-    <Page onBack={navigation.goBack}>
+    <Page onBack={navigation.goBack} trailing={person && <PersonTags person={person} />}>
       <PageScroll>
         {known && (
           <Column gap="lg">

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { Card } from "@/components/Card";
 import { ChipChoice } from "@/components/Chip";
 import { FitBreakdown } from "@/components/FitScore";
-import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Layout";
+import { IconLine } from "@/components/IconLine";
+import { Column } from "@/components/Layout";
 import { Section } from "@/components/Page";
 import { ReasonCard } from "@/components/ReasonCard";
 import { Words } from "@/components/Words";
@@ -49,10 +49,7 @@ export function WhyTheyFit({ cards, goalId, person }: { cards: Recommendation[];
               Gaps
             </Words>
             {card.gaps.map((gap) => (
-              <Row key={gap}>
-                <Icon name="circle-dashed" tone="caution" size={16} />
-                <Words>{gap}</Words>
-              </Row>
+              <IconLine key={gap} icon="circle-dashed" iconTone="caution" text={gap} />
             ))}
           </Column>
         </Card>
