@@ -24,7 +24,7 @@
 - id: restaurants
   name: Restaurants
   parent: hospitality
-  one: a restaurant, cafe or bar business
+  one: "a restaurant, cafe or bar business"
   field: the restaurant trade
   near: [catering]
   names: [restaurants, restaurant group, restaurant chain, fast food, qsr, quick service restaurant, fast casual, fine dining, casual dining, food truck, eatery, takeaway, food services and drinking places]

@@ -12,7 +12,7 @@
 - id: sports-teams
   name: Sports teams and leagues
   parent: sport
-  one: a sports team, league or governing body
+  one: "a sports team, league or governing body"
   field: competitive sport
   near: [venues]
   names: [sports teams and leagues, sports team, sports club, football club, sports league, sports teams and clubs, pro sports, professional sports, soccer club, rugby club, sports governing body, motorsport]

@@ -150,7 +150,7 @@
 - id: mobility
   name: Mobility services
   parent: transport
-  one: a ride, rental or parking business
+  one: "a ride, rental or parking business"
   field: mobility services
   near: [public-transit, automotive]
   names: [mobility services, mobility, ride hailing, rideshare, ride sharing, micromobility, car rental, car sharing, car hire, taxi and limousine services, taxi company, vehicle leasing, parking operator]
