@@ -33,7 +33,7 @@ farm-supplies:
   - { name: Yara, domain: yara.com }
   - { name: The Mosaic Company }
   - { name: CF Industries }
-  - { name: Bayer Crop Science, aka: [Monsanto] }
+  - { name: Bayer Crop Science, aka: [Monsanto], partOf: Bayer }
   - { name: FMC Corporation, domain: fmc.com }
   - { name: UPL }
   - { name: KWS, domain: kws.com }

@@ -58,8 +58,8 @@ supplements:
   - { name: Pharmavite }
   - { name: Myprotein }
 pet-products:
-  - { name: Purina, aka: [Nestlé Purina] }
-  - { name: Mars Petcare, aka: [Royal Canin] }
+  - { name: Purina, aka: [Nestlé Purina], partOf: Nestlé }
+  - { name: Mars Petcare, aka: [Royal Canin], partOf: Mars }
   - { name: Hill's Pet Nutrition }
   - { name: Chewy, domain: chewy.com }
   - { name: Petco, domain: petco.com }
@@ -85,7 +85,7 @@ sporting-goods:
   - { name: New Balance, domain: newbalance.com }
   - { name: ASICS }
   - { name: Patagonia, domain: patagonia.com }
-  - { name: The North Face }
+  - { name: The North Face, partOf: VF Corporation }
   - { name: Decathlon, domain: decathlon.com }
   - { name: REI, domain: rei.com }
   - { name: Columbia Sportswear }
@@ -108,23 +108,23 @@ home-goods:
   - { name: Williams-Sonoma }
   - { name: Crate & Barrel }
 jewellery:
-  - { name: Tiffany & Co., aka: [Tiffany], domain: tiffany.com }
+  - { name: Tiffany & Co., aka: [Tiffany], domain: tiffany.com, partOf: LVMH }
   - { name: Pandora Jewelry }
   - { name: Swarovski, domain: swarovski.com }
   - { name: Signet Jewelers }
   - { name: Rolex }
   - { name: Swatch }
-  - { name: Cartier, domain: cartier.com }
+  - { name: Cartier, domain: cartier.com, partOf: Richemont }
   - { name: Tanishq }
 luxury:
   - { name: LVMH, domain: lvmh.com }
-  - { name: Louis Vuitton }
+  - { name: Louis Vuitton, partOf: LVMH }
   - { name: Kering, domain: kering.com }
-  - { name: Gucci, domain: gucci.com }
+  - { name: Gucci, domain: gucci.com, partOf: Kering }
   - { name: Chanel, domain: chanel.com }
   - { name: Hermès, domain: hermes.com }
   - { name: Richemont, domain: richemont.com }
   - { name: Prada, domain: prada.com }
   - { name: Burberry, domain: burberry.com }
-  - { name: Dior, aka: [Christian Dior] }
+  - { name: Dior, aka: [Christian Dior], partOf: LVMH }
   - { name: Moncler }

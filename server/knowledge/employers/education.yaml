@@ -43,8 +43,8 @@ universities:
   - { name: Rutgers, domain: rutgers.edu }
   - { name: Johns Hopkins University, aka: [Johns Hopkins], domain: jhu.edu }
   - { name: University of Pennsylvania, aka: [UPenn], domain: upenn.edu }
-  - { name: The Wharton School, aka: [Wharton] }
-  - { name: Harvard Business School, aka: [HBS], domain: hbs.edu }
+  - { name: The Wharton School, aka: [Wharton], partOf: University of Pennsylvania }
+  - { name: Harvard Business School, aka: [HBS], domain: hbs.edu, partOf: Harvard University }
   - { name: Kellogg School of Management }
   - { name: Chicago Booth }
   - { name: INSEAD, domain: insead.edu }

@@ -59,7 +59,7 @@ solar:
   - { name: Qcells }
 wind:
   - { name: Vestas, domain: vestas.com }
-  - { name: Siemens Gamesa, domain: siemensgamesa.com }
+  - { name: Siemens Gamesa, domain: siemensgamesa.com, partOf: Siemens Energy }
   - { name: Nordex }
   - { name: Enercon }
   - { name: Goldwind }
@@ -104,7 +104,7 @@ electric-utilities:
   - { name: American Electric Power, aka: [AEP], domain: aep.com }
   - { name: Southern California Edison, domain: sce.com }
   - { name: SSE, domain: sse.com }
-  - { name: ScottishPower }
+  - { name: ScottishPower, partOf: Iberdrola }
   - { name: Vattenfall, domain: vattenfall.com }
   - { name: Hydro-Québec }
   - { name: BC Hydro, domain: bchydro.com }

@@ -1,7 +1,7 @@
 # Well-known employers in banking, payments and insurance, by industry.
 banking:
   - { name: JPMorgan Chase, aka: [JPMorgan, JP Morgan, Chase, JPMC], domain: jpmorgan.com }
-  - { name: Bank of America, aka: [BofA], domain: bofa.com }
+  - { name: Bank of America, aka: [BAML, BofA], domain: bofa.com }
   - { name: Wells Fargo, domain: wellsfargo.com }
   - { name: Citi, aka: [Citigroup, Citibank], domain: citi.com }
   - { name: U.S. Bank, aka: [US Bancorp], domain: usbank.com }
@@ -14,9 +14,9 @@ banking:
   - { name: BNY, aka: [BNY Mellon] }
   - { name: HSBC, domain: hsbc.com }
   - { name: Barclays, domain: barclays.com }
-  - { name: Lloyds Banking Group, aka: [Lloyds Bank], domain: lloydsbanking.com }
+  - { name: Lloyds Banking Group, aka: [LBG, Lloyds Bank], domain: lloydsbanking.com }
   - { name: NatWest, aka: [Royal Bank of Scotland, RBS], domain: natwest.com }
-  - { name: Standard Chartered, domain: sc.com }
+  - { name: Standard Chartered, aka: [StanChart], domain: sc.com }
   - { name: Nationwide Building Society, domain: nationwide.co.uk }
   - { name: Santander, aka: [Banco Santander] }
   - { name: BBVA, domain: bbva.com }
@@ -30,7 +30,7 @@ banking:
   - { name: Rabobank }
   - { name: ABN AMRO }
   - { name: UBS, domain: ubs.com }
-  - { name: Credit Suisse }
+  - { name: Credit Suisse, partOf: UBS }
   - { name: UniCredit }
   - { name: Intesa Sanpaolo, domain: intesasanpaolo.com }
   - { name: Nordea, domain: nordea.com }
@@ -70,7 +70,7 @@ credit-unions:
   - { name: Vancity, domain: vancity.com }
   - { name: Desjardins, domain: desjardins.com }
 investment-banking:
-  - { name: Goldman Sachs, aka: [Goldman], domain: gs.com }
+  - { name: Goldman Sachs, aka: [GS, Goldman], domain: gs.com }
   - { name: Morgan Stanley, domain: morganstanley.com }
   - { name: Lazard, domain: lazard.com }
   - { name: Evercore, domain: evercore.com }
@@ -164,7 +164,7 @@ insurance:
   - { name: State Farm, domain: statefarm.com }
   - { name: Allstate, domain: allstate.com }
   - { name: Progressive, domain: progressive.com }
-  - { name: GEICO, domain: geico.com }
+  - { name: GEICO, domain: geico.com, partOf: Berkshire Hathaway }
   - { name: Liberty Mutual, domain: libertymutual.com }
   - { name: Travelers, domain: travelers.com }
   - { name: The Hartford, domain: thehartford.com }
@@ -202,7 +202,7 @@ health-insurance:
   - { name: UnitedHealth Group, aka: [UnitedHealthcare, UnitedHealth], domain: uhc.com }
   - { name: Elevance Health, aka: [Anthem], domain: elevancehealth.com }
   - { name: Cigna, domain: cigna.com }
-  - { name: Aetna, domain: aetna.com }
+  - { name: Aetna, domain: aetna.com, partOf: CVS Health }
   - { name: Humana, domain: humana.com }
   - { name: Centene, domain: centene.com }
   - { name: Molina Healthcare, domain: molinahealthcare.com }
@@ -215,5 +215,5 @@ reinsurance:
   - { name: Swiss Re, domain: swissre.com }
   - { name: Hannover Re, domain: hannover-re.com }
   - { name: SCOR, domain: scor.com }
-  - { name: Gen Re, domain: genre.com }
+  - { name: Gen Re, domain: genre.com, partOf: Berkshire Hathaway }
   - { name: RenaissanceRe }

@@ -20,7 +20,7 @@ food-manufacturing:
   - { name: Associated British Foods }
   - { name: Kerry Group, domain: kerry.com }
   - { name: Barry Callebaut }
-  - { name: Frito-Lay }
+  - { name: Frito-Lay, partOf: PepsiCo }
   - { name: Beyond Meat }
   - { name: Impossible Foods, domain: impossiblefoods.com }
   - { name: Greencore }
@@ -77,11 +77,11 @@ wineries:
   - { name: Treasury Wine Estates, aka: [Penfolds] }
   - { name: Concha y Toro }
   - { name: Jackson Family Wines }
-  - { name: Moët & Chandon }
+  - { name: Moët & Chandon, partOf: LVMH }
   - { name: Antinori }
   - { name: Familia Torres }
 breweries:
-  - { name: AB InBev, aka: [Anheuser-Busch, Anheuser-Busch InBev], domain: ab-inbev.com }
+  - { name: AB InBev, aka: [ABInBev, Anheuser-Busch, Anheuser-Busch InBev], domain: ab-inbev.com }
   - { name: Heineken, domain: heineken.com }
   - { name: Carlsberg }
   - { name: Molson Coors, domain: molsoncoors.com }
@@ -104,7 +104,7 @@ coffee-tea:
   - { name: JDE Peet's }
   - { name: Lavazza, domain: lavazza.com }
   - { name: illy, aka: [illycaffè] }
-  - { name: Nespresso }
+  - { name: Nespresso, partOf: Nestlé }
   - { name: Twinings }
   - { name: Tchibo }
 food-distribution:
@@ -117,8 +117,8 @@ food-distribution:
   - { name: C&S Wholesale Grocers }
   - { name: McLane }
   - { name: Bidfood }
-  - { name: Brakes }
-  - { name: Booker }
+  - { name: Brakes, partOf: Sysco }
+  - { name: Booker, partOf: Tesco }
   - { name: Metcash }
   - { name: The Chefs' Warehouse }
   - { name: Metro AG }

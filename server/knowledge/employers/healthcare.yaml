@@ -1,6 +1,6 @@
 # Well-known employers in healthcare, by industry.
 healthcare:
-  - { name: Optum, domain: optum.com }
+  - { name: Optum, domain: optum.com, partOf: UnitedHealth Group }
   - { name: Fresenius }
 hospitals:
   - { name: HCA Healthcare, aka: [HCA], domain: hcahealthcare.com }
@@ -33,7 +33,7 @@ hospitals:
   - { name: MD Anderson, domain: mdanderson.org }
   - { name: Memorial Sloan Kettering, aka: [MSKCC], domain: mskcc.org }
   - { name: Dana-Farber }
-  - { name: Penn Medicine }
+  - { name: Penn Medicine, partOf: University of Pennsylvania }
   - { name: Northwestern Medicine, domain: nm.org }
   - { name: UCLA Health }
   - { name: UCSF Health }
@@ -72,8 +72,8 @@ clinics:
   - { name: Planned Parenthood }
   - { name: Amplifon }
 primary-care:
-  - { name: One Medical, domain: onemedical.com }
-  - { name: Oak Street Health }
+  - { name: One Medical, domain: onemedical.com, partOf: Amazon }
+  - { name: Oak Street Health, partOf: CVS Health }
   - { name: VillageMD }
   - { name: ChenMed }
 dental:
@@ -141,7 +141,7 @@ pharmacies:
 diagnostics:
   - { name: Quest Diagnostics, domain: questdiagnostics.com }
   - { name: Labcorp, domain: labcorp.com }
-  - { name: Roche Diagnostics }
+  - { name: Roche Diagnostics, partOf: Roche }
   - { name: Exact Sciences, domain: exactsciences.com }
   - { name: bioMérieux, domain: biomerieux.com }
   - { name: Sonic Healthcare }
@@ -151,13 +151,13 @@ diagnostics:
   - { name: Hologic, domain: hologic.com }
 health-tech:
   - { name: Epic Systems, domain: epic.com }
-  - { name: Oracle Health, aka: [Cerner] }
+  - { name: Oracle Health, aka: [Cerner], partOf: Oracle }
   - { name: athenahealth, domain: athenahealth.com }
   - { name: Teladoc, aka: [Teladoc Health] }
   - { name: Veeva, aka: [Veeva Systems], domain: veeva.com }
   - { name: Doctolib, domain: doctolib.com }
   - { name: Zocdoc, domain: zocdoc.com }
-  - { name: Flatiron Health, domain: flatiron.com }
+  - { name: Flatiron Health, domain: flatiron.com, partOf: Roche }
   - { name: Hinge Health, domain: hingehealth.com }
   - { name: Doximity, domain: doximity.com }
   - { name: Hims & Hers }
@@ -170,7 +170,7 @@ medical-devices:
   - { name: Stryker, domain: stryker.com }
   - { name: Boston Scientific, domain: bsci.com }
   - { name: Becton Dickinson, aka: [BD], domain: bd.com }
-  - { name: Siemens Healthineers, domain: siemens-healthineers.com }
+  - { name: Siemens Healthineers, domain: siemens-healthineers.com, partOf: Siemens }
   - { name: GE HealthCare, domain: gehealthcare.com }
   - { name: Philips, domain: philips.com }
   - { name: Intuitive Surgical, domain: intusurg.com }
@@ -197,13 +197,13 @@ medical-supplies:
   - { name: Vizient }
   - { name: NHS Supply Chain }
 veterinary:
-  - { name: Banfield, aka: [Banfield Pet Hospital], domain: banfield.com }
-  - { name: VCA Animal Hospitals, aka: [VCA] }
+  - { name: Banfield, aka: [Banfield Pet Hospital], domain: banfield.com, partOf: Mars }
+  - { name: VCA Animal Hospitals, aka: [VCA], partOf: Mars }
   - { name: IVC Evidensia }
-  - { name: BluePearl }
+  - { name: BluePearl, partOf: Mars }
   - { name: Medivet }
   - { name: Vets4Pets }
-  - { name: AniCura }
+  - { name: AniCura, partOf: Mars }
 public-health:
   - { name: Centers for Disease Control and Prevention, aka: [CDC], domain: cdc.gov }
   - { name: World Health Organization, aka: [WHO], domain: who.int }

@@ -10,14 +10,14 @@ hotels:
   - { name: Choice Hotels }
   - { name: Best Western }
   - { name: Radisson }
-  - { name: The Ritz-Carlton, domain: ritzcarlton.com }
-  - { name: Sheraton }
-  - { name: Westin }
-  - { name: Fairmont, domain: fairmont.com }
-  - { name: Sofitel }
-  - { name: Novotel }
-  - { name: Kimpton }
-  - { name: Holiday Inn }
+  - { name: The Ritz-Carlton, domain: ritzcarlton.com, partOf: Marriott }
+  - { name: Sheraton, partOf: Marriott }
+  - { name: Westin, partOf: Marriott }
+  - { name: Fairmont, domain: fairmont.com, partOf: Accor }
+  - { name: Sofitel, partOf: Accor }
+  - { name: Novotel, partOf: Accor }
+  - { name: Kimpton, partOf: IHG }
+  - { name: Holiday Inn, partOf: IHG }
   - { name: Mandarin Oriental, domain: mohg.com }
   - { name: Shangri-La, domain: shangri-la.com }
   - { name: Rosewood Hotels }
@@ -34,10 +34,10 @@ hotels:
 restaurants:
   - { name: McDonald's }
   - { name: Yum! Brands }
-  - { name: KFC }
-  - { name: Taco Bell }
+  - { name: KFC, partOf: Yum! Brands }
+  - { name: Taco Bell, partOf: Yum! Brands }
   - { name: Pizza Hut }
-  - { name: Burger King }
+  - { name: Burger King, partOf: Restaurant Brands International }
   - { name: Restaurant Brands International }
   - { name: Wendy's, domain: wendys.com }
   - { name: Subway }
@@ -61,7 +61,7 @@ cafes:
   - { name: Costa Coffee }
   - { name: Pret A Manger, aka: [Pret], domain: pret.com }
   - { name: Dunkin' }
-  - { name: Tim Hortons }
+  - { name: Tim Hortons, partOf: Restaurant Brands International }
   - { name: Caffè Nero }
   - { name: Blue Bottle Coffee }
   - { name: Dutch Bros }
@@ -78,9 +78,9 @@ catering:
   - { name: Delaware North }
   - { name: BaxterStorey }
   - { name: Gategroup }
-  - { name: Chartwells }
-  - { name: Eurest }
-  - { name: Bon Appétit Management Company }
+  - { name: Chartwells, partOf: Compass Group }
+  - { name: Eurest, partOf: Compass Group }
+  - { name: Bon Appétit Management Company, partOf: Compass Group }
 travel:
   - { name: Airbnb, domain: airbnb.com }
   - { name: Booking.com, aka: [Booking Holdings], domain: booking.com }
@@ -95,7 +95,7 @@ travel:
   - { name: Navan }
   - { name: MakeMyTrip }
   - { name: GetYourGuide, domain: getyourguide.com }
-  - { name: Agoda, domain: agoda.com }
+  - { name: Agoda, domain: agoda.com, partOf: Booking.com }
 tour-operators:
   - { name: TUI }
   - { name: Intrepid Travel }
@@ -116,7 +116,7 @@ events:
   - { name: Informa, domain: informa.com }
   - { name: RX Global, aka: [Reed Exhibitions] }
   - { name: Eventbrite, domain: eventbrite.com }
-  - { name: Ticketmaster }
+  - { name: Ticketmaster, partOf: Live Nation }
   - { name: Cvent, domain: cvent.com }
   - { name: Messe Frankfurt }
   - { name: AEG Presents }
@@ -135,8 +135,8 @@ weddings:
 attractions:
   - { name: Merlin Entertainments }
   - { name: Six Flags }
-  - { name: Walt Disney World, aka: [Disneyland, Disney Parks] }
-  - { name: Universal Orlando }
+  - { name: Walt Disney World, aka: [Disneyland, Disney Parks], partOf: The Walt Disney Company }
+  - { name: Universal Orlando, partOf: NBCUniversal }
   - { name: SeaWorld }
   - { name: Vail Resorts, domain: vailresorts.com }
   - { name: Legoland }

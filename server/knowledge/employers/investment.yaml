@@ -7,10 +7,10 @@ investment:
   - { name: Exor }
 venture-capital:
   - { name: Sequoia Capital, aka: [Sequoia], domain: sequoiacap.com }
-  - { name: Andreessen Horowitz, aka: [a16z], domain: a16z.com }
+  - { name: Andreessen Horowitz, aka: [Andreessen, a16z], domain: a16z.com }
   - { name: Accel, domain: accel.com }
   - { name: Benchmark, aka: [Benchmark Capital], domain: benchmark.com }
-  - { name: Kleiner Perkins, aka: [KPCB], domain: kleinerperkins.com }
+  - { name: Kleiner Perkins, aka: [Kleiner, KPCB], domain: kleinerperkins.com }
   - { name: Greylock, domain: greylock.com }
   - { name: Lightspeed Venture Partners, domain: lsvp.com }
   - { name: Bessemer Venture Partners, aka: [Bessemer, BVP], domain: bvp.com }
@@ -21,7 +21,7 @@ venture-capital:
   - { name: New Enterprise Associates, aka: [NEA], domain: nea.com }
   - { name: First Round Capital, aka: [First Round], domain: firstround.com }
   - { name: Union Square Ventures, aka: [USV], domain: usv.com }
-  - { name: GV, aka: [Google Ventures], domain: gv.com }
+  - { name: GV, aka: [Google Ventures], domain: gv.com, partOf: Google }
   - { name: Insight Partners, domain: insightpartners.com }
   - { name: Battery Ventures, domain: battery.com }
   - { name: IVP, aka: [Institutional Venture Partners], domain: ivp.com }
@@ -69,9 +69,9 @@ venture-capital:
   - { name: Third Rock Ventures }
   - { name: OrbiMed, domain: orbimed.com }
   - { name: Sofinnova Partners, aka: [Sofinnova] }
-  - { name: Salesforce Ventures }
-  - { name: Intel Capital }
-  - { name: M12 }
+  - { name: Salesforce Ventures, partOf: Salesforce }
+  - { name: Intel Capital, partOf: Intel }
+  - { name: M12, partOf: Microsoft }
   - { name: Bain Capital Ventures }
   - { name: High-Tech Gründerfonds, aka: [HTGF], domain: htgf.de }
 angel-groups:
@@ -103,7 +103,7 @@ private-equity:
   - { name: Apollo Global Management, domain: apollo.com }
   - { name: TPG, domain: tpg.com }
   - { name: Bain Capital, domain: baincapital.com }
-  - { name: Warburg Pincus, domain: warburgpincus.com }
+  - { name: Warburg Pincus, aka: [Warburg], domain: warburgpincus.com }
   - { name: Advent International, domain: adventinternational.com }
   - { name: CVC Capital Partners, domain: cvc.com }
   - { name: EQT, domain: eqtpartners.com }
@@ -190,7 +190,7 @@ pension-funds:
   - { name: APG }
   - { name: PGGM }
   - { name: Universities Superannuation Scheme, aka: [USS] }
-  - { name: Harvard Management Company }
+  - { name: Harvard Management Company, partOf: Harvard University }
   - { name: Yale Investments Office }
   - { name: TIAA }
 impact-investing:
@@ -218,14 +218,14 @@ real-estate-investment:
 wealth-management:
   - { name: Edward Jones, domain: edwardjones.com }
   - { name: Charles Schwab, aka: [Schwab], domain: schwab.com }
-  - { name: Merrill Lynch, aka: [Merrill], domain: ml.com }
+  - { name: Merrill Lynch, aka: [Merrill], domain: ml.com, partOf: Bank of America }
   - { name: Raymond James, domain: raymondjames.com }
   - { name: Ameriprise, domain: ampf.com }
   - { name: LPL Financial, aka: [LPL] }
   - { name: St. James's Place, domain: sjp.co.uk }
   - { name: Julius Baer, domain: juliusbaer.com }
   - { name: Pictet, domain: pictet.com }
-  - { name: Coutts, domain: coutts.com }
+  - { name: Coutts, domain: coutts.com, partOf: NatWest }
   - { name: Rathbones, domain: rathbones.com }
   - { name: Northern Trust, domain: ntrs.com }
   - { name: Hargreaves Lansdown }

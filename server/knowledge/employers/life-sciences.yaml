@@ -14,7 +14,7 @@ pharma:
   - { name: Novo Nordisk, domain: novonordisk.com }
   - { name: Bayer, domain: bayer.com }
   - { name: Takeda, domain: takeda.com }
-  - { name: Boehringer Ingelheim, domain: boehringer-ingelheim.com }
+  - { name: Boehringer Ingelheim, aka: [Boehringer], domain: boehringer-ingelheim.com }
   - { name: Teva }
   - { name: Viatris, domain: viatris.com }
   - { name: Sandoz, domain: sandoz.com }
@@ -29,7 +29,7 @@ pharma:
 biotech:
   - { name: Amgen, domain: amgen.com }
   - { name: Gilead, aka: [Gilead Sciences], domain: gilead.com }
-  - { name: Genentech, domain: gene.com }
+  - { name: Genentech, domain: gene.com, partOf: Roche }
   - { name: Moderna, domain: modernatx.com }
   - { name: BioNTech }
   - { name: Regeneron, domain: regeneron.com }
@@ -46,7 +46,7 @@ clinical-research:
   - { name: ICON plc, domain: iconplc.com }
   - { name: Parexel, domain: parexel.com }
   - { name: Syneos Health, domain: syneoshealth.com }
-  - { name: PPD }
+  - { name: PPD, partOf: Thermo Fisher Scientific }
   - { name: Medpace, domain: medpace.com }
   - { name: Charles River Laboratories, domain: crl.com }
   - { name: Fortrea, domain: fortrea.com }
@@ -54,7 +54,7 @@ clinical-research:
   - { name: Catalent, domain: catalent.com }
   - { name: WuXi AppTec }
 lab-supplies:
-  - { name: Thermo Fisher Scientific, aka: [Thermo Fisher], domain: thermofisher.com }
+  - { name: Thermo Fisher Scientific, aka: [ThermoFisher, Thermo Fisher], domain: thermofisher.com }
   - { name: Danaher, domain: danaher.com }
   - { name: Agilent, domain: agilent.com }
   - { name: Illumina, domain: illumina.com }

@@ -125,7 +125,7 @@ automotive:
   - { name: General Motors, aka: [GM], domain: gm.com }
   - { name: Tesla, domain: tesla.com }
   - { name: BMW }
-  - { name: Mercedes-Benz, aka: [Daimler], domain: mercedes-benz.com }
+  - { name: Mercedes-Benz, aka: [Mercedes, Daimler], domain: mercedes-benz.com }
   - { name: Stellantis, domain: stellantis.com }
   - { name: Honda }
   - { name: Hyundai }
@@ -134,8 +134,8 @@ automotive:
   - { name: Renault, domain: renault.com }
   - { name: Volvo, aka: [Volvo Cars] }
   - { name: Jaguar Land Rover, aka: [JLR], domain: jaguarlandrover.com }
-  - { name: Audi }
-  - { name: Porsche }
+  - { name: Audi, partOf: Volkswagen }
+  - { name: Porsche, partOf: Volkswagen }
   - { name: Ferrari, domain: ferrari.com }
   - { name: BYD, domain: byd.com }
   - { name: Rivian, domain: rivian.com }
@@ -143,7 +143,7 @@ automotive:
   - { name: Tata Motors, domain: tatamotors.com }
   - { name: Mahindra }
   - { name: Maruti Suzuki }
-  - { name: Scania, domain: scania.com }
+  - { name: Scania, domain: scania.com, partOf: Volkswagen }
   - { name: PACCAR, domain: paccar.com }
   - { name: Continental AG }
   - { name: Denso }
@@ -161,8 +161,8 @@ aerospace:
   - { name: Rolls-Royce, domain: rolls-royce.com }
   - { name: GE Aerospace, aka: [GE Aviation] }
   - { name: Safran, domain: safrangroup.com }
-  - { name: Pratt & Whitney }
-  - { name: Collins Aerospace, domain: collins.com }
+  - { name: Pratt & Whitney, partOf: RTX }
+  - { name: Collins Aerospace, domain: collins.com, partOf: RTX }
   - { name: Embraer }
   - { name: Bombardier }
   - { name: Gulfstream, domain: gulfstream.com }
@@ -184,7 +184,7 @@ space:
 defence:
   - { name: Lockheed Martin, aka: [Lockheed], domain: lmco.com }
   - { name: RTX, aka: [Raytheon], domain: rtx.com }
-  - { name: Northrop Grumman, domain: ngc.com }
+  - { name: Northrop Grumman, aka: [Northrop], domain: ngc.com }
   - { name: General Dynamics }
   - { name: BAE Systems, domain: baesystems.com }
   - { name: L3Harris, domain: l3harris.com }

@@ -1,8 +1,8 @@
 # Well-known employers in media, by industry.
 media:
   - { name: The Walt Disney Company, aka: [Disney], domain: disney.com }
-  - { name: Warner Bros. Discovery, domain: wbd.com }
-  - { name: NBCUniversal, domain: nbcuni.com }
+  - { name: Warner Bros. Discovery, aka: [WBD], domain: wbd.com }
+  - { name: NBCUniversal, aka: [NBCU], domain: nbcuni.com, partOf: Comcast }
   - { name: Paramount, domain: paramount.com }
   - { name: Bertelsmann }
   - { name: Vivendi }
@@ -11,31 +11,31 @@ media:
   - { name: Thomson Reuters, domain: thomsonreuters.com }
 news:
   - { name: The New York Times, aka: [NYT, NY Times], domain: nytimes.com }
-  - { name: The Wall Street Journal, aka: [WSJ], domain: wsj.com }
+  - { name: The Wall Street Journal, aka: [WSJ], domain: wsj.com, partOf: News Corp }
   - { name: The Washington Post, domain: washpost.com }
   - { name: Los Angeles Times, aka: [LA Times], domain: latimes.com }
   - { name: USA Today, domain: usatoday.com }
   - { name: Gannett }
   - { name: The Boston Globe, domain: globe.com }
-  - { name: Reuters }
+  - { name: Reuters, partOf: Thomson Reuters }
   - { name: Associated Press, aka: [AP], domain: ap.org }
   - { name: Agence France-Presse, aka: [AFP], domain: afp.com }
-  - { name: Bloomberg News, aka: [Bloomberg Businessweek] }
+  - { name: Bloomberg News, aka: [Bloomberg Businessweek], partOf: Bloomberg }
   - { name: Financial Times, aka: [FT], domain: ft.com }
   - { name: The Guardian, domain: theguardian.com }
-  - { name: The Times of London, aka: [The Sunday Times] }
+  - { name: The Times of London, aka: [The Sunday Times], partOf: News Corp }
   - { name: The Telegraph, aka: [The Daily Telegraph], domain: telegraph.co.uk }
   - { name: Daily Mail }
   - { name: The Economist, domain: economist.com }
   - { name: Forbes, domain: forbes.com }
   - { name: Fortune, domain: fortune.com }
   - { name: Time Magazine }
-  - { name: Business Insider, domain: businessinsider.com }
+  - { name: Business Insider, domain: businessinsider.com, partOf: Axel Springer }
   - { name: Axios, domain: axios.com }
-  - { name: Politico, domain: politico.com }
+  - { name: Politico, domain: politico.com, partOf: Axel Springer }
   - { name: The Atlantic, domain: theatlantic.com }
-  - { name: The New Yorker, domain: newyorker.com }
-  - { name: Wired, domain: wired.com }
+  - { name: The New Yorker, domain: newyorker.com, partOf: Condé Nast }
+  - { name: Wired, domain: wired.com, partOf: Condé Nast }
   - { name: TechCrunch, domain: techcrunch.com }
   - { name: The Verge, domain: theverge.com }
   - { name: The Information, domain: theinformation.com }
@@ -46,7 +46,7 @@ news:
   - { name: HuffPost }
   - { name: BuzzFeed }
   - { name: Condé Nast, domain: condenast.com }
-  - { name: Vogue }
+  - { name: Vogue, partOf: Condé Nast }
   - { name: Eater }
   - { name: National Geographic }
   - { name: Harvard Business Review, aka: [HBR] }
@@ -103,25 +103,25 @@ trade-press:
   - { name: Haymarket Media }
 broadcasting:
   - { name: BBC, aka: [British Broadcasting Corporation, BBC News], domain: bbc.co.uk }
-  - { name: CNN, domain: cnn.com }
-  - { name: NBC, aka: [NBC News] }
-  - { name: CBS, aka: [CBS News] }
-  - { name: ABC News }
+  - { name: CNN, domain: cnn.com, partOf: Warner Bros. Discovery }
+  - { name: NBC, aka: [NBC News], partOf: NBCUniversal }
+  - { name: CBS, aka: [CBS News], partOf: Paramount }
+  - { name: ABC News, partOf: The Walt Disney Company }
   - { name: Fox News, aka: [Fox Corporation] }
   - { name: CNBC }
-  - { name: ESPN, domain: espn.com }
+  - { name: ESPN, domain: espn.com, partOf: The Walt Disney Company }
   - { name: NPR, aka: [National Public Radio], domain: npr.org }
   - { name: PBS, domain: pbs.org }
   - { name: ITV, domain: itv.com }
   - { name: Channel 4, domain: channel4.co.uk }
-  - { name: Sky, aka: [Sky News] }
+  - { name: Sky, aka: [Sky News], partOf: Comcast }
   - { name: CBC, domain: cbc.ca }
   - { name: Australian Broadcasting Corporation, domain: abc.net.au }
   - { name: RTÉ, domain: rte.ie }
   - { name: Al Jazeera }
   - { name: Deutsche Welle, domain: dw.com }
   - { name: ZDF }
-  - { name: RTL }
+  - { name: RTL, partOf: Bertelsmann }
   - { name: NHK }
   - { name: Globo }
   - { name: iHeartMedia, domain: iheartmedia.com }
@@ -130,14 +130,14 @@ broadcasting:
   - { name: Univision, aka: [TelevisaUnivision] }
   - { name: NDTV }
 podcasts:
-  - { name: Wondery }
+  - { name: Wondery, partOf: Amazon }
   - { name: Acast, domain: acast.com }
-  - { name: Audible, domain: audible.com }
+  - { name: Audible, domain: audible.com, partOf: Amazon }
   - { name: Pushkin Industries }
   - { name: Goalhanger }
 book-publishing:
-  - { name: Penguin Random House, aka: [Penguin, Random House], domain: penguinrandomhouse.com }
-  - { name: HarperCollins, domain: harpercollins.com }
+  - { name: Penguin Random House, aka: [Penguin, Random House], domain: penguinrandomhouse.com, partOf: Bertelsmann }
+  - { name: HarperCollins, domain: harpercollins.com, partOf: News Corp }
   - { name: Simon & Schuster, domain: simonandschuster.com }
   - { name: Hachette, aka: [Hachette Book Group] }
   - { name: Macmillan Publishers, aka: [Pan Macmillan], domain: macmillan.com }
@@ -156,20 +156,20 @@ book-publishing:
   - { name: Chronicle Books }
 film-tv:
   - { name: Netflix, domain: netflix.com }
-  - { name: Warner Bros. }
-  - { name: Universal Pictures }
-  - { name: Sony Pictures }
-  - { name: Paramount Pictures }
+  - { name: Warner Bros., partOf: Warner Bros. Discovery }
+  - { name: Universal Pictures, partOf: NBCUniversal }
+  - { name: Sony Pictures, partOf: Sony }
+  - { name: Paramount Pictures, partOf: Paramount }
   - { name: Lionsgate, domain: lionsgate.com }
   - { name: A24, domain: a24films.com }
-  - { name: HBO }
-  - { name: Hulu }
-  - { name: Amazon MGM Studios, aka: [Amazon Studios, Prime Video] }
-  - { name: BBC Studios }
+  - { name: HBO, partOf: Warner Bros. Discovery }
+  - { name: Hulu, partOf: The Walt Disney Company }
+  - { name: Amazon MGM Studios, aka: [Amazon Studios, Prime Video], partOf: Amazon }
+  - { name: BBC Studios, partOf: BBC }
   - { name: Banijay }
   - { name: Fremantle }
-  - { name: Lucasfilm }
-  - { name: Marvel Studios }
+  - { name: Lucasfilm, partOf: The Walt Disney Company }
+  - { name: Marvel Studios, partOf: The Walt Disney Company }
   - { name: StudioCanal }
   - { name: Blumhouse }
   - { name: AMC Theatres }
@@ -177,12 +177,12 @@ film-tv:
 post-production:
   - { name: Company 3 }
   - { name: Deluxe Media }
-  - { name: Skywalker Sound }
+  - { name: Skywalker Sound, partOf: The Walt Disney Company }
   - { name: Picture Shop }
 animation-vfx:
-  - { name: Pixar, domain: pixar.com }
-  - { name: DreamWorks Animation, aka: [DreamWorks] }
-  - { name: Industrial Light & Magic, aka: [ILM], domain: ilm.com }
+  - { name: Pixar, domain: pixar.com, partOf: The Walt Disney Company }
+  - { name: DreamWorks Animation, aka: [DreamWorks], partOf: NBCUniversal }
+  - { name: Industrial Light & Magic, aka: [ILM], domain: ilm.com, partOf: The Walt Disney Company }
   - { name: Wētā FX, aka: [Weta Digital] }
   - { name: Framestore, domain: framestore.com }
   - { name: DNEG, domain: dneg.com }
@@ -191,9 +191,9 @@ animation-vfx:
 music:
   - { name: Spotify, domain: spotify.com }
   - { name: Universal Music Group, aka: [UMG], domain: umusic.com }
-  - { name: Sony Music, domain: sonymusic.com }
+  - { name: Sony Music, domain: sonymusic.com, partOf: Sony }
   - { name: Warner Music Group, domain: wmg.com }
-  - { name: BMG, domain: bmg.com }
+  - { name: BMG, domain: bmg.com, partOf: Bertelsmann }
   - { name: SoundCloud, domain: soundcloud.com }
   - { name: ASCAP }
   - { name: Kobalt }

@@ -1,6 +1,6 @@
 # Well-known employers in professional services, by industry.
 law-firms:
-  - { name: Kirkland & Ellis, domain: kirkland.com }
+  - { name: Kirkland & Ellis, aka: [K&E], domain: kirkland.com }
   - { name: Latham & Watkins, aka: [Latham], domain: lw.com }
   - { name: DLA Piper, domain: dlapiper.com }
   - { name: Baker McKenzie, domain: bakermckenzie.com }
@@ -82,7 +82,7 @@ consulting:
   - { name: Boston Consulting Group, aka: [BCG], domain: bcg.com }
   - { name: Bain & Company, aka: [Bain], domain: bain.com }
   - { name: Accenture, domain: accenture.com }
-  - { name: Oliver Wyman, domain: oliverwyman.com }
+  - { name: Oliver Wyman, domain: oliverwyman.com, partOf: Marsh }
   - { name: Kearney, aka: [A.T. Kearney], domain: kearney.com }
   - { name: Roland Berger, domain: rolandberger.com }
   - { name: L.E.K. Consulting, aka: [LEK], domain: lek.com }
@@ -90,15 +90,15 @@ consulting:
   - { name: Alvarez & Marsal, domain: alvarezandmarsal.com }
   - { name: AlixPartners, domain: alixpartners.com }
   - { name: FTI Consulting, domain: fticonsulting.com }
-  - { name: Mercer, domain: mercer.com }
+  - { name: Mercer, domain: mercer.com, partOf: Marsh }
   - { name: Slalom, domain: slalom.com }
   - { name: PA Consulting, domain: paconsulting.com }
   - { name: Simon-Kucher, domain: simon-kucher.com }
   - { name: ZS Associates, aka: [ZS], domain: zs.com }
   - { name: Protiviti, domain: protiviti.com }
   - { name: Guidehouse, domain: guidehouse.com }
-  - { name: Deloitte Consulting, aka: [Monitor Deloitte] }
-  - { name: EY-Parthenon }
+  - { name: Deloitte Consulting, aka: [Monitor Deloitte], partOf: Deloitte }
+  - { name: EY-Parthenon, partOf: EY }
   - { name: Arthur D. Little }
   - { name: Baringa, domain: baringa.com }
   - { name: Bridgespan, domain: bridgespan.org }
@@ -131,26 +131,26 @@ marketing-agencies:
   - { name: Interpublic, aka: [IPG] }
   - { name: Dentsu, domain: dentsu.com }
   - { name: Havas, domain: havas.com }
-  - { name: Ogilvy, domain: ogilvy.com }
-  - { name: BBDO }
+  - { name: Ogilvy, domain: ogilvy.com, partOf: WPP }
+  - { name: BBDO, partOf: Omnicom }
   - { name: McCann, domain: mccann.com }
-  - { name: TBWA }
-  - { name: DDB }
-  - { name: Leo Burnett }
-  - { name: Saatchi & Saatchi }
+  - { name: TBWA, partOf: Omnicom }
+  - { name: DDB, partOf: Omnicom }
+  - { name: Leo Burnett, partOf: Publicis }
+  - { name: Saatchi & Saatchi, partOf: Publicis }
   - { name: Wieden+Kennedy, domain: wk.com }
-  - { name: VML, aka: [Wunderman Thompson], domain: vml.com }
-  - { name: GroupM }
-  - { name: Mindshare }
+  - { name: VML, aka: [Wunderman Thompson], domain: vml.com, partOf: WPP }
+  - { name: GroupM, partOf: WPP }
+  - { name: Mindshare, partOf: WPP }
   - { name: VaynerMedia, domain: vaynermedia.com }
   - { name: Droga5 }
   - { name: R/GA, domain: rga.com }
 pr-agencies:
   - { name: Edelman, domain: edelman.com }
   - { name: Weber Shandwick, domain: webershandwick.com }
-  - { name: FleishmanHillard }
-  - { name: Burson, aka: [Hill & Knowlton] }
-  - { name: Ketchum, domain: ketchum.com }
+  - { name: FleishmanHillard, partOf: Omnicom }
+  - { name: Burson, aka: [Hill & Knowlton], partOf: WPP }
+  - { name: Ketchum, domain: ketchum.com, partOf: Omnicom }
   - { name: Brunswick Group, domain: brunswickgroup.com }
   - { name: FGS Global }
   - { name: Teneo, domain: teneo.com }
@@ -159,7 +159,7 @@ design-studios:
   - { name: IDEO, domain: ideo.com }
   - { name: Pentagram, domain: pentagram.com }
   - { name: frog design }
-  - { name: Landor, domain: landor.com }
+  - { name: Landor, domain: landor.com, partOf: WPP }
   - { name: Wolff Olins, domain: wolffolins.com }
   - { name: Interbrand, domain: interbrand.com }
   - { name: ustwo }

@@ -41,7 +41,7 @@ estate-agencies:
 commercial-property:
   - { name: CBRE, domain: cbre.com }
   - { name: JLL, aka: [Jones Lang LaSalle], domain: jll.com }
-  - { name: Cushman & Wakefield, domain: cushwake.com }
+  - { name: Cushman & Wakefield, aka: [Cushman], domain: cushwake.com }
   - { name: Colliers, domain: colliers.com }
   - { name: Savills, domain: savills.com }
   - { name: Knight Frank, domain: knightfrank.com }

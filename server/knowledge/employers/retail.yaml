@@ -2,9 +2,9 @@
 grocery:
   - { name: Kroger, domain: kroger.com }
   - { name: Albertsons, domain: albertsons.com }
-  - { name: Safeway }
+  - { name: Safeway, partOf: Albertsons }
   - { name: Publix, domain: publix.com }
-  - { name: Whole Foods Market, aka: [Whole Foods], domain: wholefoods.com }
+  - { name: Whole Foods Market, aka: [Whole Foods], domain: wholefoods.com, partOf: Amazon }
   - { name: Trader Joe's, domain: traderjoes.com }
   - { name: H-E-B, aka: [HEB], domain: heb.com }
   - { name: Wegmans, domain: wegmans.com }
@@ -14,15 +14,15 @@ grocery:
   - { name: Giant Eagle }
   - { name: Erewhon }
   - { name: Ahold Delhaize }
-  - { name: Stop & Shop }
-  - { name: Food Lion }
+  - { name: Stop & Shop, partOf: Ahold Delhaize }
+  - { name: Food Lion, partOf: Ahold Delhaize }
   - { name: Aldi }
   - { name: Lidl }
   - { name: Tesco, domain: tesco.com }
   - { name: Sainsbury's, domain: sainsburys.co.uk }
   - { name: Asda }
   - { name: Morrisons }
-  - { name: Waitrose }
+  - { name: Waitrose, partOf: John Lewis }
   - { name: Ocado, domain: ocado.com }
   - { name: Co-op Food }
   - { name: Carrefour, domain: carrefour.com }
@@ -30,7 +30,7 @@ grocery:
   - { name: Auchan }
   - { name: Edeka }
   - { name: REWE }
-  - { name: Albert Heijn }
+  - { name: Albert Heijn, partOf: Ahold Delhaize }
   - { name: Mercadona }
   - { name: Migros }
   - { name: Spar }
@@ -53,7 +53,7 @@ ecommerce:
   - { name: Zalando, domain: zalando.de }
   - { name: ASOS, domain: asos.com }
   - { name: Mercado Libre, domain: mercadolibre.com }
-  - { name: Flipkart, domain: flipkart.com }
+  - { name: Flipkart, domain: flipkart.com, partOf: Walmart }
   - { name: Rakuten }
   - { name: Shopee, domain: shopee.com }
   - { name: Coupang, domain: coupang.com }
@@ -63,14 +63,14 @@ ecommerce:
   - { name: Vinted }
   - { name: Thrive Market }
 department-stores:
-  - { name: Walmart, domain: walmart.com }
+  - { name: Walmart, aka: [Wal-Mart], domain: walmart.com }
   - { name: Target, domain: target.com }
   - { name: Costco, aka: [Costco Wholesale], domain: costco.com }
-  - { name: Sam's Club }
+  - { name: Sam's Club, partOf: Walmart }
   - { name: Macy's, domain: macys.com }
   - { name: Nordstrom, domain: nordstrom.com }
   - { name: Kohl's, domain: kohls.com }
-  - { name: Bloomingdale's }
+  - { name: Bloomingdale's, partOf: Macy's }
   - { name: Saks Fifth Avenue, aka: [Saks] }
   - { name: Neiman Marcus }
   - { name: TJX, aka: [TJ Maxx, TK Maxx], domain: tjx.com }
@@ -92,7 +92,7 @@ specialty-retail:
   - { name: Lowe's, domain: lowes.com }
   - { name: IKEA, domain: ikea.com }
   - { name: Best Buy, domain: bestbuy.com }
-  - { name: Sephora, domain: sephora.com }
+  - { name: Sephora, domain: sephora.com, partOf: LVMH }
   - { name: Ulta Beauty, aka: [Ulta], domain: ulta.com }
   - { name: Ace Hardware }
   - { name: Tractor Supply, domain: tractorsupply.com }

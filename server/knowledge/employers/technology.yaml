@@ -16,7 +16,7 @@ software:
   - { name: ServiceNow, domain: servicenow.com }
   - { name: Intuit, aka: [QuickBooks], domain: intuit.com }
   - { name: Atlassian, domain: atlassian.com }
-  - { name: Slack }
+  - { name: Slack, partOf: Salesforce }
   - { name: Zoom, aka: [Zoom Video Communications], domain: zoom.us }
   - { name: Dropbox, domain: dropbox.com }
   - { name: Notion, aka: [Notion Labs] }
@@ -35,7 +35,7 @@ software:
   - { name: Sage, domain: sage.com }
   - { name: Xero, domain: xero.com }
   - { name: Shopify, domain: shopify.com }
-  - { name: VMware }
+  - { name: VMware, partOf: Broadcom }
   - { name: UiPath, domain: uipath.com }
   - { name: Miro, domain: miro.com }
   - { name: Zapier, domain: zapier.com }
@@ -50,15 +50,15 @@ software:
   - { name: Grammarly, domain: grammarly.com }
   - { name: Visma, domain: visma.com }
 developer-tools:
-  - { name: GitHub, domain: github.com }
+  - { name: GitHub, domain: github.com, partOf: Microsoft }
   - { name: GitLab, domain: gitlab.com }
   - { name: Datadog, domain: datadoghq.com }
-  - { name: HashiCorp, domain: hashicorp.com }
+  - { name: HashiCorp, domain: hashicorp.com, partOf: IBM }
   - { name: MongoDB, domain: mongodb.com }
   - { name: Twilio, domain: twilio.com }
   - { name: Vercel, domain: vercel.com }
   - { name: JetBrains, domain: jetbrains.com }
-  - { name: Red Hat, domain: redhat.com }
+  - { name: Red Hat, domain: redhat.com, partOf: IBM }
   - { name: Docker, domain: docker.com }
   - { name: Postman, domain: postman.com }
   - { name: Elastic, domain: elastic.co }
@@ -69,7 +69,7 @@ developer-tools:
 ai:
   - { name: OpenAI, domain: openai.com }
   - { name: Anthropic, domain: anthropic.com }
-  - { name: Google DeepMind, aka: [DeepMind] }
+  - { name: Google DeepMind, aka: [DeepMind], partOf: Google }
   - { name: Mistral AI, domain: mistral.ai }
   - { name: Cohere, domain: cohere.com }
   - { name: Hugging Face, domain: huggingface.co }
@@ -83,9 +83,9 @@ data-analytics:
   - { name: Snowflake, domain: snowflake.com }
   - { name: Databricks, domain: databricks.com }
   - { name: Palantir, domain: palantir.com }
-  - { name: Tableau }
+  - { name: Tableau, partOf: Salesforce }
   - { name: SAS Institute, domain: sas.com }
-  - { name: Splunk, domain: splunk.com }
+  - { name: Splunk, domain: splunk.com, partOf: Cisco }
   - { name: dbt Labs, domain: dbtlabs.com }
   - { name: Fivetran, domain: fivetran.com }
   - { name: Amplitude, domain: amplitude.com }
@@ -111,7 +111,7 @@ hr-tech:
   - { name: Glassdoor }
 marketing-tech:
   - { name: HubSpot, domain: hubspot.com }
-  - { name: Mailchimp }
+  - { name: Mailchimp, partOf: Intuit }
   - { name: Klaviyo, domain: klaviyo.com }
   - { name: The Trade Desk, domain: thetradedesk.com }
   - { name: Braze, domain: braze.com }
@@ -129,7 +129,7 @@ legal-tech:
   - { name: LegalZoom, domain: legalzoom.com }
   - { name: Everlaw, domain: everlaw.com }
 cybersecurity:
-  - { name: Palo Alto Networks, domain: paloaltonetworks.com }
+  - { name: Palo Alto Networks, aka: [PANW], domain: paloaltonetworks.com }
   - { name: CrowdStrike, domain: crowdstrike.com }
   - { name: Fortinet, domain: fortinet.com }
   - { name: Okta, domain: okta.com }
@@ -145,7 +145,7 @@ cybersecurity:
   - { name: Trend Micro, domain: trendmicro.com }
   - { name: McAfee, domain: mcafee.com }
   - { name: "1Password" }
-  - { name: Mandiant }
+  - { name: Mandiant, partOf: Google }
   - { name: Vanta, domain: vanta.com }
 it-services:
   - { name: Tata Consultancy Services, aka: [TCS], domain: tcs.com }
@@ -168,7 +168,7 @@ it-services:
   - { name: Computacenter, domain: computacenter.com }
   - { name: Sopra Steria, domain: soprasteria.com }
 cloud-hosting:
-  - { name: Amazon Web Services, aka: [AWS] }
+  - { name: Amazon Web Services, aka: [AWS], partOf: Amazon }
   - { name: Cloudflare, domain: cloudflare.com }
   - { name: Akamai, domain: akamai.com }
   - { name: DigitalOcean, domain: digitalocean.com }
@@ -180,13 +180,13 @@ cloud-hosting:
   - { name: CoreWeave, domain: coreweave.com }
 internet-platforms:
   - { name: Meta, aka: [Facebook, Meta Platforms, Instagram, WhatsApp], domain: meta.com }
-  - { name: LinkedIn, domain: linkedin.com }
+  - { name: LinkedIn, domain: linkedin.com, partOf: Microsoft }
   - { name: TikTok, aka: [ByteDance], domain: bytedance.com }
   - { name: Snap, aka: [Snapchat], domain: snap.com }
   - { name: Pinterest, domain: pinterest.com }
   - { name: Reddit, domain: reddit.com }
   - { name: Twitter, aka: [X Corp] }
-  - { name: YouTube }
+  - { name: YouTube, partOf: Google }
   - { name: Discord }
   - { name: Yahoo }
   - { name: Yelp, domain: yelp.com }
@@ -288,7 +288,7 @@ robotics:
   - { name: Keyence }
 video-games:
   - { name: Electronic Arts, aka: [EA], domain: ea.com }
-  - { name: Activision Blizzard, aka: [Activision, Blizzard] }
+  - { name: Activision Blizzard, aka: [Activision, Blizzard], partOf: Microsoft }
   - { name: Ubisoft, domain: ubisoft.com }
   - { name: Nintendo }
   - { name: Epic Games, domain: epicgames.com }

@@ -12,14 +12,14 @@ logistics:
   - { name: Linfox }
   - { name: Delhivery, domain: delhivery.com }
 freight-forwarding:
-  - { name: Kuehne+Nagel, aka: [Kuehne & Nagel], domain: kuehne-nagel.com }
+  - { name: Kuehne+Nagel, aka: [K+N, Kuehne & Nagel], domain: kuehne-nagel.com }
   - { name: DSV, domain: dsv.com }
   - { name: DB Schenker, aka: [Schenker], domain: dbschenker.com }
   - { name: Expeditors, domain: expeditors.com }
   - { name: Flexport, domain: flexport.com }
   - { name: Hellmann Worldwide Logistics }
   - { name: Total Quality Logistics, aka: [TQL], domain: tql.com }
-  - { name: Uber Freight }
+  - { name: Uber Freight, partOf: Uber }
 trucking:
   - { name: J.B. Hunt, domain: jbhunt.com }
   - { name: Schneider National }
@@ -35,7 +35,7 @@ warehousing:
   - { name: Lineage Logistics }
   - { name: Americold, domain: americold.com }
   - { name: ShipBob, domain: shipbob.com }
-  - { name: DHL Supply Chain }
+  - { name: DHL Supply Chain, partOf: DHL }
 couriers:
   - { name: UPS, aka: [United Parcel Service], domain: ups.com }
   - { name: FedEx, domain: fedex.com }
@@ -49,7 +49,7 @@ couriers:
   - { name: PostNL }
   - { name: Aramex, domain: aramex.com }
   - { name: SF Express }
-  - { name: Deutsche Post }
+  - { name: Deutsche Post, partOf: DHL }
   - { name: InPost }
 shipping:
   - { name: Maersk, aka: [A.P. Moller - Maersk], domain: maersk.com }
@@ -70,7 +70,7 @@ shipping:
 ports:
   - { name: DP World, domain: dpworld.com }
   - { name: PSA International }
-  - { name: APM Terminals, domain: apmterminals.com }
+  - { name: APM Terminals, domain: apmterminals.com, partOf: Maersk }
   - { name: Hutchison Ports }
   - { name: Associated British Ports }
   - { name: Port of Rotterdam }
@@ -80,7 +80,7 @@ aviation:
   - { name: NetJets, domain: netjets.com }
   - { name: Swissport, domain: swissport.com }
   - { name: AerCap, domain: aercap.com }
-  - { name: Lufthansa Technik }
+  - { name: Lufthansa Technik, partOf: Lufthansa }
   - { name: dnata }
   - { name: NATS }
   - { name: Menzies Aviation }
@@ -127,7 +127,7 @@ airports:
   - { name: Groupe ADP }
 rail:
   - { name: Union Pacific, domain: up.com }
-  - { name: BNSF, aka: [BNSF Railway], domain: bnsf.com }
+  - { name: BNSF, aka: [BNSF Railway], domain: bnsf.com, partOf: Berkshire Hathaway }
   - { name: CSX, domain: csx.com }
   - { name: Norfolk Southern }
   - { name: Amtrak, domain: amtrak.com }
@@ -142,7 +142,7 @@ rail:
   - { name: Alstom, domain: alstomgroup.com }
   - { name: Wabtec, domain: wabtec.com }
   - { name: Eurostar }
-  - { name: Siemens Mobility }
+  - { name: Siemens Mobility, partOf: Siemens }
 public-transit:
   - { name: Transport for London, aka: [TfL], domain: tfl.gov.uk }
   - { name: Metropolitan Transportation Authority, aka: [MTA] }
@@ -165,7 +165,7 @@ mobility:
   - { name: DiDi }
   - { name: Ola }
   - { name: Lime }
-  - { name: Waymo, domain: waymo.com }
+  - { name: Waymo, domain: waymo.com, partOf: Google }
   - { name: Hertz, domain: hertz.com }
   - { name: Enterprise Rent-A-Car, aka: [Enterprise Mobility] }
   - { name: Avis, aka: [Avis Budget Group] }

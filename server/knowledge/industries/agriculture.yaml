@@ -31,6 +31,7 @@
   cues: [grain farms, arable, potato farms, cropping, plantations, rice farms, vegetable farms, tea estate]
   hints: [growers, grain, potato]
   terms: [wheat, corn, soybean, barley, canola, potato, cover crop, no till, combine harvester, crop yield, sugar cane, cotton, maize, oats, sorghum, oilseed rape, sugar beet, sunflower, lentils, chickpeas, field peas, peanuts, alfalfa, onions, carrots, row crop, cereal crops, combinable crops, root crops, winter wheat, malting barley, direct drilling, strip till, crop spraying, bushel, dryland, irrigated crops, weed control, seedbed, grain bin, paddy, oil palm]
+  buyers: [crop-farmer, agronomist]
 
 - id: dairy-farms
   name: Dairy farms
@@ -38,11 +39,11 @@
   one: a dairy farm
   field: dairy farming
   near: [dairy-processing, livestock-farms]
-  names: [dairy farms, dairy farming, milk producer, dairy herd, dairy operation, milk farm, dairy unit, dairy producer]
+  names: [dairy farms, dairy farming, milk producer, dairy herd, dairy operation, milk farm, dairy unit, dairy producer, dairy]
   cues: [dairy farm, holsteins, dairy farming, milchhof]
   hints: [dairy, jerseys]
   terms: [milking, milking parlor, dairy cow, heifer, mastitis, calving, silage, milk yield, robotic milking, somatic cell count, holstein, jersey cows, milking herd, milking robot, rotary parlor, bulk tank, raw milk, milk price, milk contract, butterfat, milk solids, dry cow, calf rearing, colostrum, lactation, heat detection, cow comfort, freestall, total mixed ration, hoof trimming, lameness, teat dip, milk recording, sharemilking, dairy cattle, dairy goats, herd fertility, forage, cow collar, dairy genetics]
-  buyers: [farmer, veterinarian]
+  buyers: [farmer, veterinarian, dairy-farmer]
 
 - id: livestock-farms
   name: Livestock farms
@@ -54,7 +55,7 @@
   cues: [ranch, cattle, livestock, feedlot, feedyard, angus, poultry farm, egg farm, pastoral company, herefords, hog farm, pig farm, ganaderia, land and cattle]
   hints: [poultry, eggs, station, feeders]
   terms: [beef cattle, sheep, swine, broiler, laying hen, grazing, lambing, herd, animal feed, breeding stock, grass fed, cattle, cow calf, suckler herd, steers, angus, wagyu, ewes, lamb, wool clip, shearing, sows, piglets, farrowing, poultry house, hatchery, free range eggs, turkeys, goats, bison, rotational grazing, rangeland, stocking rate, sale barn, livestock auction, ear tag, weaning, feed conversion, seedstock, avian flu, finishing cattle]
-  buyers: [farmer, veterinarian]
+  buyers: [farmer, veterinarian, livestock-farmer]
 
 - id: horticulture
   name: Horticulture
@@ -63,9 +64,10 @@
   field: horticulture
   near: [orchards, landscaping]
   names: [horticulture, greenhouse grower, plant nursery, vertical farming, indoor farming, floriculture, flower farm, market garden, controlled environment agriculture, fresh produce grower, greenhouse operator, vertical farm, wholesale nursery, tree nursery, flower grower, mushroom farm, glasshouse grower, commercial greenhouse]
-  cues: [greenhouses, horticulture, plant nursery, wholesale nursery, tree nursery, growers, flower farm, hydroponics, mushrooms, vertical farms, kwekerij, vivero, glasshouses]
+  cues: [greenhouses, horticulture, plant nursery, wholesale nursery, tree nursery, growers, flower farm, hydroponics, mushrooms, vertical farms, kwekerij, vivero, glasshouses, gartnerei, pepinieres]
   hints: [nurseries, plants, greens, flowers]
   terms: [greenhouse, hydroponic, seedling, cut flowers, leafy greens, tomato, propagation, grow light, bedding plants, polytunnel, glasshouse, aeroponic, aquaponic, microgreens, fresh herbs, lettuce, cucumber, bell peppers, mushrooms, ornamental plants, perennials, shrubs, houseplants, potted plants, nursery stock, plug plants, bare root, flower bulbs, roses, growing media, peat free, fertigation, biological control, plant tissue culture, salad crops, protected cropping, turf farm, young plants, grafting, high tunnel]
+  buyers: [horticulturist]
 
 - id: orchards
   name: Orchards

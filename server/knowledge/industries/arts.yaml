@@ -20,7 +20,7 @@
   cues: [museum, musee, museo, museu, historical society, heritage center, science center, national gallery, planetarium, historic site, kunsthalle, heritage trust]
   hints: [heritage, collection, castle]
   terms: [permanent collection, artifact, touring exhibition, curatorial, object conservation, docent, accession, interpretation, audio guide, provenance, collections management, collections care, museum exhibit, exhibit design, interactive exhibit, special exhibition, gallery talk, museum education, museum shop, display case, art handling, loan agreement, deaccession, repatriation, natural history, antiquities, archaeology, local history, living history, oral history, historic preservation, listed building, world heritage, visitor engagement, wall text, fossils, decorative arts, collection storage, heritage interpretation, museum membership]
-  buyers: [curator]
+  buyers: [curator, museum-director]
 
 - id: galleries
   name: Galleries
@@ -32,7 +32,7 @@
   cues: [gallery, galerie, galeria, galleria d arte, fine art, auctioneers, auctions, contemporary art, art advisory]
   hints: [art, contemporary, projects]
   terms: [contemporary art, art fair, solo show, art collector, sculpture, provenance, emerging artist, private view, limited edition print, oil painting, original art, artwork, modern art, old masters, works on paper, fine art prints, group show, represented artists, artist estate, primary market, art auction, hammer price, buyers premium, art appraisal, art valuation, art collecting, art sales, viewing room, art basel, frieze, catalogue raisonne, art shipping, picture framing, collectibles, art consultancy, corporate art, art authentication, gallerist, vernissage]
-  buyers: [curator]
+  buyers: [curator, gallerist]
 
 - id: performing-arts
   name: Performing arts
@@ -44,6 +44,7 @@
   cues: [theater, orchestra, symphony, philharmonic, opera, ballet, playhouse, dance company, performing arts, teatro, repertory, choir, ensemble, circus, concert hall, dance]
   hints: [stage, players, comedy]
   terms: [rehearsal, stage production, choreography, playwright, musical, concert season, repertoire, touring show, box office, opening night, musical theater, live performance, live theater, new plays, drama, contemporary dance, classical music, chamber music, choral, recital, stand up comedy, improv, cabaret, pantomime, puppetry, circus, stagecraft, set design, stage lighting, stage management, dramaturgy, matinee, black box, youth theater, shakespeare, libretto, soloist, season subscription, dance classes, off broadway]
+  buyers: [theatre-producer]
 
 - id: festivals
   name: Festivals

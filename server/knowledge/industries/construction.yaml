@@ -40,11 +40,11 @@
   one: a specialist trade contractor
   field: the building trades
   near: [general-contractors]
-  names: [specialty trades, specialty trade contractors, specialist contractor, trade contractor, subcontractor, skilled trades, home services, trades business, building finishing contractors, building structure and exterior contractors, painting company, painting contractor, flooring contractor, demolition contractor, scaffolding company, concrete contractor, masonry contractor, home improvement, fire protection company, trades]
-  cues: [drywall, painting, painters, decorators, flooring, masonry, carpentry, joinery, scaffolding, glazing, insulation, tiling, plastering, fencing, demolition, fire protection, waterproofing, handyman, bricklaying, locksmith, garage doors]
+  names: [specialty trades, specialty trade contractors, specialist contractor, trade contractor, subcontractor, skilled trades, home services, trades business, building finishing contractors, building structure and exterior contractors, painting company, painting contractor, flooring contractor, demolition contractor, scaffolding company, concrete contractor, masonry contractor, home improvement, fire protection company, trades, fire protection]
+  cues: [drywall, painting, painters, decorators, flooring, masonry, carpentry, joinery, scaffolding, glazing, insulation, tiling, plastering, fencing, demolition, fire protection, waterproofing, handyman, bricklaying, locksmith, garage doors, trockenbau, malerbetrieb, schreinerei, menuiserie, carpinteria, brickwork, shopfitters]
   hints: [contractors, windows, doors, pools]
   terms: [drywall, plastering, tiling, scaffolding, bricklaying, floor installation, house painting, sprinkler system, window fitting, callout, drylining, suspended ceiling, stucco, masonry, repointing, finish carpentry, joinery, glazing, curtain wall, double glazing, spray foam, loft insulation, waterproofing, damp proofing, epoxy flooring, screed, carpet fitting, demolition, steel erection, fire sprinkler, fire stopping, garage door, fence installation, deck building, pool construction, foundation repair, painting and decorating, wallpapering, rope access, countertop installation]
-  buyers: [construction-manager]
+  buyers: [construction-manager, general-contractor]
 
 - id: electrical-contractors
   name: Electrical contractors
@@ -53,7 +53,7 @@
   field: electrical work
   near: [plumbing-hvac, solar]
   names: [electrical contractors, electrical contracting, electrical company, electrical firm, electrical business, electrical subcontractor, electrical services, electrical installer]
-  cues: [electrical, electricians, electrical contractors, electrical services, elektro, elektrotechnik]
+  cues: [electrical, electricians, electrical contractors, electrical services, elektro, elektrotechnik, electricien, electricistas, elektroinstallation]
   hints: [electric, sparks, wiring]
   terms: [rewiring, switchboard, panel upgrade, low voltage, structured cabling, lighting installation, conduit, fuse box, charger installation, electrical inspection, electrical installation, electrical wiring, electrical repair, electrical maintenance, electrical testing, electrical fit out, consumer unit, circuit breaker, distribution board, service upgrade, eicr, pat testing, emergency lighting, fire alarm installation, data cabling, cable tray, cable pulling, three phase, high voltage, standby generator, generator installation, led retrofit, lighting controls, surge protection, earthing, arc flash, niceic, part p, home automation, industrial wiring]
 
@@ -64,7 +64,7 @@
   field: "plumbing, heating and cooling"
   near: [electrical-contractors]
   names: [plumbing and hvac, hvac, plumbing, hvac company, hvac contractor, plumbing company, mechanical contractor, heating and cooling, plumbing and heating, building equipment contractors, plumbing contractor, plumbing business, heating company, hvac business, refrigeration contractor, heating contractor, hvac and refrigeration equipment manufacturing]
-  cues: [plumbing, plumbers, hvac, heating, air conditioning, heating and air, heating and cooling, refrigeration, mechanical contractors, mechanical services, drain, sanitar, haustechnik, plomberie, fontaneria]
+  cues: [plumbing, plumbers, hvac, heating, air conditioning, heating and air, heating and cooling, refrigeration, mechanical contractors, mechanical services, drain, sanitar, haustechnik, plomberie, fontaneria, heizung, heizungsbau, chauffage, climatizacion, loodgieter, vvs]
   hints: [mechanical, air, cooling, comfort, climate]
   terms: [heat pump, boiler, furnace, ductwork, water heater, air conditioner, chiller, ventilation, drain cleaning, thermostat, pipework, air conditioning, central heating, underfloor heating, radiator, boiler repair, boiler installation, furnace repair, ac repair, mini split, rooftop unit, air handler, vrf, refrigerant, commercial refrigeration, walk in cooler, cooling tower, hydronic, indoor air quality, duct cleaning, tankless, leak repair, burst pipe, blocked drain, sewer line, repiping, backflow, septic, gas fitting, sump pump, pipefitting]
 
@@ -73,8 +73,9 @@
   parent: specialty-trades
   one: a roofing contractor
   field: roofing
+  near: [general-contractors, building-materials]
   names: [roofing, roofing company, roofing contractor, roofing business, roofing firm, commercial roofer]
-  cues: [roofing, roofers, roof, gutters, cladding, siding, dachdecker, toiture]
+  cues: [roofing, roofers, roof, gutters, cladding, siding, dachdecker, toiture, bedachungen, dakdekkers, couvreur]
   hints: [exteriors]
   terms: [shingle, flat roof, roof replacement, roof repair, guttering, metal roof, slate, flashing, roof membrane, storm damage, roof, re roofing, roof inspection, roof leak, roof coating, roof maintenance, pitched roof, tile roof, green roof, cool roof, single ply, tpo, epdm, modified bitumen, built up roofing, standing seam, asphalt shingle, cedar shake, underlayment, fascia, soffit, downspout, gutter guard, skylight, leadwork, chimney repair, hail damage, siding, thatch, tear off]
 
@@ -131,9 +132,9 @@
   parent: building-materials
   one: "a concrete, cement or aggregates business"
   field: concrete and cement
-  near: [mining]
-  names: [concrete and cement, concrete, cement, ready mix, aggregates, precast, cement maker, concrete producer, lime and gypsum products manufacturing, cement plant, cement company, concrete supplier, concrete company, aggregates producer]
-  cues: [concrete, cement, ready mix, readymix, redi mix, precast, aggregates, sand and gravel, beton, cementos, ciments, zement]
+  near: [mining, building-materials]
+  names: [concrete and cement, concrete, cement, ready mix, aggregates, precast, cement maker, concrete producer, lime and gypsum products manufacturing, cement plant, cement company, concrete supplier, concrete company, aggregates producer, glass ceramics and concrete, glass ceramics and concrete manufacturing]
+  cues: [concrete, cement, ready mix, readymix, redi mix, precast, aggregates, sand and gravel, beton, cementos, ciments, zement, hormigon, concreto, calcestruzzi]
   hints: [quarry, rock, materials]
   terms: [clinker, admixture, batching plant, fly ash, low carbon concrete, mortar, gravel, cement kiln, concrete block, slag, formwork, portland cement, ready mixed, readymix, mixer truck, concrete pumping, concrete pour, mix design, slump test, compressive strength, prestressed, post tensioning, hollowcore, concrete pipe, concrete slab, reinforced concrete, shotcrete, crushed stone, sand and gravel, limestone, quicklime, ggbs, calcined clay, geopolymer, cementitious, pozzolan, recycled aggregate, hot mix, grinding station, volumetric mixer]
   buyers: [plant-manager, quality, procurement]

@@ -16,7 +16,7 @@
   one: a fashion business
   field: fashion
   near: [textiles, luxury]
-  names: [fashion, apparel, fashion brand, clothing brand, apparel and fashion, retail apparel and fashion, footwear, clothing company, fashion label, fashion retailer, footwear manufacturing, clothing, apparel brand, apparel company, clothing retailer, clothing store, clothing line, fashion house, shoe brand, fashion accessories manufacturing, wholesale apparel and sewing supplies, wholesale footwear, clothing and apparel, fashion boutique]
+  names: [fashion, apparel, fashion brand, clothing brand, apparel and fashion, retail apparel and fashion, footwear, clothing company, fashion label, fashion retailer, footwear manufacturing, clothing, apparel brand, apparel company, clothing retailer, clothing store, clothing line, fashion house, shoe brand, fashion accessories manufacturing, wholesale apparel and sewing supplies, wholesale footwear, clothing and apparel, fashion boutique, handbag manufacturing]
   cues: [fashion, apparel, clothing, footwear, shoes, couture, menswear, womenswear, lingerie, swimwear, denim, moda, knitwear, tailors, activewear]
   hints: [wear, label, threads, atelier, style, eyewear]
   terms: [womenswear, menswear, sneakers, handbag, streetwear, lookbook, ready to wear, kidswear, jeans, fashion week, dress, t shirt, activewear, athleisure, swimwear, lingerie, underwear, loungewear, outerwear, workwear, childrenswear, maternity wear, plus size, hosiery, socks, shoes, boots, hoodie, shirts, bespoke suits, scarves, hats, sunglasses, fashion accessories, capsule collection, fast fashion, slow fashion, sustainable fashion, vintage clothing, catwalk, tech pack, clothes]

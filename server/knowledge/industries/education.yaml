@@ -16,10 +16,10 @@
   field: school education
   near: [childcare, tutoring]
   names: [schools, k 12, k12, school district, primary school, secondary school, high school, elementary school, middle school, primary and secondary education, primary secondary education, charter school, private school, independent school, academy trust, international school, school system, public school, state school, boarding school, prep school, grammar school, charter network, school network, multi academy trust, school board, sixth form, special school]
-  cues: [school, school district, public schools, high school, elementary, primary school, middle school, grammar school, isd, usd, unified, academy trust, multi academy trust, learning trust, charter academy, primary academy, preparatory, sixth form, school board, board of education, gymnasium, schule, grundschule, lycee, colegio, escuela, escola, liceo, vidyalaya, basisschool]
+  cues: [school, school district, public schools, high school, elementary, primary school, middle school, grammar school, isd, usd, unified, academy trust, multi academy trust, learning trust, charter academy, primary academy, preparatory, sixth form, school board, board of education, gymnasium, schule, grundschule, lycee, colegio, escuela, escola, liceo, vidyalaya, basisschool, realschule, gesamtschule, skola, skole, szkola, sekolah, scuola]
   hints: [academy, prep, ecole, charter]
   terms: [pupil, lesson plan, special education, gcse, ofsted, iep, phonics, school meals, parent teacher, safeguarding, grade level, homework, a levels, key stage, international baccalaureate, advanced placement, common core, national curriculum, sen support, pupil premium, title i, mtss, social emotional learning, classroom management, school improvement, school leadership, school safety, school attendance, chronic absenteeism, report card, school uniform, school trip, school year, school governors, pta, parent engagement, substitute teacher, high schoolers, middle schoolers, english learners, reading intervention, schoolchildren]
-  buyers: [school-leader, school-superintendent, teacher]
+  buyers: [school-leader, school-superintendent, teacher, school-business-manager]
 
 - id: universities
   name: Universities
@@ -31,7 +31,7 @@
   cues: [university, college, universidad, universite, universitat, universita, universidade, universiteit, universitet, universiti, universitesi, uniwersytet, hochschule, hogeschool, polytechnic, politecnico, polytechnique, institute of technology, institute of management, business school, school of business, school of management, law school, school of law, college of law, medical school, school of medicine, medical college, school of public health, school of economics, school of engineering, graduate school, iit, iim, suny, cuny]
   hints: [institute, state, faculty, campus]
   terms: [undergraduate, postgraduate, phd, tenure, campus, admissions, alumni, technology transfer, degree program, research grant, study abroad, bachelors degree, masters degree, doctoral, mba program, graduate program, faculty, lecture, semester, dissertation, academic research, academic affairs, student affairs, student recruitment, student retention, international students, financial aid, tuition fees, residence hall, student union, provost, registrar, alumni relations, university advancement, executive education, academic advising, ucas, title ix, research excellence, college students, course credit]
-  buyers: [professor, procurement, it]
+  buyers: [professor, procurement, it, university-leader]
 
 - id: childcare
   name: Childcare
@@ -40,10 +40,10 @@
   field: early years care
   near: [schools]
   names: [childcare, child care, daycare, day care, nursery school, day nursery, preschool, early years, early childhood education, child day care services, kindergarten, nursery, childcare center, daycare center, nursery group, childcare provider, early learning center, creche, nanny agency]
-  cues: [childcare, child care, daycare, day care, day nursery, nursery school, preschool, pre school, early learning, kindergarten, montessori, creche, kita, kinderopvang, guarderia, head start, child development center]
+  cues: [childcare, child care, daycare, day care, day nursery, nursery school, preschool, pre school, early learning, kindergarten, montessori, creche, kita, kinderopvang, guarderia, head start, child development center, kindertagesstatte, barnehage, forskola, jardin infantil]
   hints: [nursery, kids, little, tots]
   terms: [toddler, eyfs, play based learning, infant care, after school club, nanny, school readiness, child ratio, pre k, wraparound care, preschoolers, early learning, early childhood, child development, under fives, baby room, montessori, reggio emilia, forest school, head start, childminder, babysitting, au pair, backup care, funded hours, childcare subsidy, childcare places, long day care, before school care, after school care, holiday club, summer camp, playgroup, circle time, sensory play, potty training, naeyc, working parents, nursery fees, kindergarten readiness]
-  buyers: [operations, school-leader]
+  buyers: [operations, school-leader, childcare-manager]
 
 - id: vocational-training
   name: Vocational training
@@ -100,3 +100,4 @@
   names: [libraries, public library, library service, library system, libraries and archives, academic library, university library, archives, library district]
   cues: [library, public library, archives, bibliothek, bibliotheque, biblioteca, bibliotheek, record office]
   terms: [cataloging, interlibrary loan, special collections, library patron, digitization, story time, reference desk, ebook lending, manuscript collection, reading program, library card, library catalog, library branch, book lending, circulation desk, collection development, marc records, dewey, opac, integrated library system, discovery layer, institutional repository, digital preservation, finding aid, archival, microfilm, genealogy, reading room, summer reading, bookmobile, information literacy, readers advisory, e resources, journal subscriptions, open access, makerspace, self issue, librarianship, legal deposit]
+  buyers: [librarian]

@@ -38,7 +38,7 @@
   parent: renewables
   one: a solar company
   field: solar power
-  near: [energy-storage, electrical-contractors]
+  near: [energy-storage, electrical-contractors, wind]
   names: [solar, solar energy, solar power, solar installer, solar developer, solar electric power generation, photovoltaics, solar company, solar epc, pv installer, solar manufacturer, solar industry, solar firm]
   cues: [solar, photovoltaic, solar energy, solar power, solaire, photovoltaik, solartechnik]
   hints: [sun, pv, helio]
@@ -49,6 +49,7 @@
   parent: renewables
   one: a wind power company
   field: wind power
+  near: [solar, electric-utilities]
   names: [wind power, wind energy, offshore wind, onshore wind, wind electric power generation, wind developer, wind industry, wind farm, turbine maker, turbine manufacturer, wind company, wind operator]
   cues: [wind energy, wind power, offshore wind, wind farm, windpower, windkraft, eolica, windpark]
   hints: [wind]

@@ -4,7 +4,7 @@
   one: an environmental services company
   field: environmental services
   near: [climate-tech, water-utilities]
-  names: [environmental services, environmental sector, environmental company, environmental industry, remediation company, environmental contractor, environmental firm, remediation services]
+  names: [environmental services, environmental sector, environmental company, environmental industry, remediation company, environmental contractor, environmental firm, remediation services, renewables and environment]
   cues: [environmental, environnement, umwelt, ambiental, enviro]
   hints: [eco, green]
   terms: [pollution, remediation, hazardous waste, air quality, spill response, water treatment, contamination, asbestos removal, environmental permit, emissions monitoring, soil remediation, groundwater remediation, bioremediation, site cleanup, superfund, oil spill, spill cleanup, tank cleaning, tank removal, industrial cleaning, vacuum truck, hydro excavation, asbestos abatement, lead abatement, mold remediation, decontamination, pollution control, air scrubber, dust suppression, odor control, stack testing, industrial wastewater, leachate, grease trap, septic pumping, erosion control, environmental compliance, environmental monitoring, pfas treatment, contaminated soil]
@@ -15,11 +15,12 @@
   parent: environmental-services
   one: a waste or recycling company
   field: waste and recycling
+  near: [environmental-consulting]
   names: [waste and recycling, waste management, recycling, waste collection, waste treatment and disposal, circular economy, recycler, waste hauler, waste company, recycling company, waste contractor, scrap yard, wholesale recyclable materials, materials recovery, waste industry, garbage company, recycling plant]
   cues: [waste, recycling, disposal, recyclers, scrap, skip hire, junk removal, composting, entsorgung, reciclaje, recyclage, landfill, resource recovery, scrap metal]
   hints: [sanitation, salvage, circular, hauling]
   terms: [landfill, materials recovery facility, compost, e waste, food waste, dumpster, curbside collection, scrap metal, waste to energy, plastic recycling, producer responsibility, trash, garbage, rubbish, refuse collection, bin collection, skip hire, roll off, junk removal, transfer station, waste disposal, commercial waste, construction waste, medical waste, organic waste, zero waste, waste diversion, waste sorting, optical sorter, recyclables, chemical recycling, textile recycling, tire recycling, metal recycling, deposit return, incineration, tipping fee, document shredding, upcycling, composting, take back scheme]
-  buyers: [operations, fleet-manager, plant-manager]
+  buyers: [operations, fleet-manager, plant-manager, waste-manager]
 
 - id: environmental-consulting
   name: Environmental consulting

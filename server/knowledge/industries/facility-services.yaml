@@ -20,6 +20,7 @@
   cues: [cleaning, janitorial, maids, window cleaning, pressure washing, gebaudereinigung, limpieza, nettoyage, schoonmaak, carpet care]
   hints: [clean, cleaners, sparkle, hygiene]
   terms: [office cleaning, deep clean, floor care, disinfection, carpet cleaning, end of tenancy, custodial, floor scrubber, cleaning chemicals, day porter, house cleaning, domestic cleaning, residential cleaning, window cleaning, pressure washing, power washing, upholstery cleaning, oven cleaning, gutter cleaning, move out cleaning, post construction cleaning, builders clean, kitchen exhaust cleaning, strip and wax, floor polishing, steam cleaning, sanitizing, electrostatic spraying, green cleaning, nightly cleaning, restroom cleaning, washroom supplies, biohazard cleanup, graffiti removal, turnover cleaning, cleaning crew, cleaning contract, janitor, terminal cleaning, facade cleaning]
+  buyers: [cleaning-manager]
 
 - id: laundry
   name: Laundry
@@ -37,6 +38,7 @@
   parent: facility-services
   one: a security services company
   field: physical security
+  near: [police]
   names: [security services, security company, security and investigations, security guards and patrol services, security systems services, private security, guarding company, alarm company, physical security, security firm, guard company, security contractor, investigation agency, security installer]
   cues: [security services, protective services, guarding, alarm, security systems, investigations, fire and security, seguridad, sicherheitsdienst, security guard, cctv, patrol]
   hints: [security, protection, guard]

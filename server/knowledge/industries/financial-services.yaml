@@ -119,6 +119,7 @@
   parent: insurance
   one: an insurance broker or agency
   field: insurance broking
+  near: [insurtech]
   names: [insurance brokers, insurance brokerage, insurance agency, insurance broking, insurance agencies and brokerages, benefits broker, insurance intermediary, benefits consultancy, broking firm, lloyds broker]
   cues: [insurance brokers, insurance brokerage, insurance agency, insurance services, insurance associates, risk advisors, versicherungsmakler, correduria]
   hints: [risk, benefits, brokers]
@@ -163,10 +164,11 @@
   one: a venture capital firm
   field: venture investing
   near: [angel-groups, accelerators]
-  names: [venture capital, vc firm, vc fund, venture fund, venture firm, venture capital firm, seed fund, corporate venture capital, cvc, micro vc, vc, venture arm, early stage fund, venture investor, seed investor, pre seed fund, deep tech fund]
+  names: [venture capital, vc firm, vc fund, venture fund, venture firm, venture capital firm, seed fund, corporate venture capital, cvc, micro vc, vc, venture arm, early stage fund, venture investor, seed investor, pre seed fund, deep tech fund, venture capital and private equity, venture capital and private equity principals]
   cues: [ventures, vc, venture capital, venture partners, venture fund, seed fund, seed capital, seed partners]
   hints: [capital, seed, fund, partners]
   terms: [pre seed, seed round, series a, series b, term sheet, cap table, safe note, convertible note, early stage, lead investor, follow on, seed stage, series c, venture backed, startup funding, startup investing, pro rata, liquidation preference, pre money, post money, priced round, bridge round, down round, pitch deck, unicorn, scout program, venture partner, founder friendly, first institutional check, portfolio founders, early stage startups, seed funding, venture funding, dilution, preferred stock, participating investor, opportunity fund, solo gp, vct, funding round]
+  buyers: [venture-investor]
 
 - id: angel-groups
   name: Angel groups
@@ -196,10 +198,11 @@
   one: a private equity firm
   field: private equity
   near: [investment-banking, family-offices]
-  names: [private equity, pe firm, pe fund, private equity firm, buyout firm, buyout fund, growth equity, search fund, independent sponsor, pe, pe house, buyout shop, financial sponsor, growth fund, private equity fund]
+  names: [private equity, pe firm, pe fund, private equity firm, buyout firm, buyout fund, growth equity, search fund, independent sponsor, pe, pe house, buyout shop, financial sponsor, growth fund, private equity fund, venture capital and private equity, venture capital and private equity principals]
   cues: [private equity, equity partners, growth equity, buyout, private capital, equity group, growth partners]
   hints: [capital, partners, equity, holdings]
   terms: [leveraged buyout, lbo, management buyout, add on acquisition, roll up, ebitda, value creation plan, carve out, lower middle market, recapitalization, buyout, bolt on, buy and build, platform acquisition, control investment, take private, majority recap, operating partner, hundred day plan, pe backed, sponsor backed, mid market, continuation fund, secondary buyout, dividend recap, rollover equity, earn out, exit multiple, moic, distressed investing, special situations, management buy in, founder owned businesses, succession buyout, acquisition through search, hold period, portfolio operations, vendor due diligence, multiple arbitrage, proprietary deal]
+  buyers: [operating-partner]
 
 - id: family-offices
   name: Family offices
@@ -286,7 +289,7 @@
   one: "a trading, exchange or market services firm"
   field: the financial markets
   near: [investment-banking, hedge-funds]
-  names: [capital markets, stock exchange, broker dealer, stockbroking, trading firm, market maker, prop trading, proprietary trading, securities and commodity exchanges, rating agency, securities firm, stock broker, brokerage firm, commodity exchange, clearing house, trading platform, online broker]
+  names: [capital markets, stock exchange, broker dealer, stockbroking, trading firm, market maker, prop trading, proprietary trading, securities and commodity exchanges, rating agency, securities firm, stock broker, brokerage firm, commodity exchange, clearing house, trading platform, online broker, financial exchanges]
   cues: [stock exchange, capital markets, stockbrokers, stockbroking, securities llc, securities inc, bourse, borse, bolsa, forex, clearing house]
   hints: [securities, markets, trading, exchange, clearing]
   terms: [derivatives, market making, clearing and settlement, foreign exchange, bond trading, market data, credit rating, high frequency trading, order book, equity research, securities trading, equities trading, options trading, futures trading, fx trading, algorithmic trading, electronic trading, trade execution, post trade, securities lending, repo market, interest rate swap, structured products, securitization, liquidity provider, dark pool, order management system, fix protocol, low latency, mifid, trade surveillance, collateral management, index provider, stock market, share trading, cfd, fixed income trading, securities custody, listing rules]

@@ -4,7 +4,7 @@
   one: a food or drink business
   field: the food and drink trade
   near: [consumer-goods, restaurants]
-  names: [food and drink, food and beverage, food industry, food company, food business, food and beverage manufacturing, food and beverage services, food sector, food tech, foodtech, food, f and b, food startup, natural foods, food and beverage company, plant based]
+  names: [food and drink, food and beverage, food industry, food company, food business, food and beverage manufacturing, food and beverage services, food sector, food tech, foodtech, food, f and b, food startup, natural foods, food and beverage company, plant based, plant protein]
   cues: [food and beverage, food and drink]
   hints: [food, organic, gourmet, kitchen]
   terms: [ingredient, recipe, flavor, shelf life, food safety, nutrition, organic food, gluten free, private label, vegan, vegetarian, dairy free, allergen, clean label, non gmo, halal, kosher, fair trade, functional food, better for you, sugar reduction, keto, high protein, artisan food, gourmet food, specialty foods, local food, food innovation, food science, food labeling, food traceability, food supply chain, recipe development, fermented foods, natural products, expo west, fancy food, farm to fork, food trends, sensory panel]
@@ -29,10 +29,10 @@
   field: baking
   near: [cafes]
   names: [bakeries, baked goods, baked goods manufacturing, commercial bakery, wholesale bakery, patisserie, bakery chain, craft bakery, bread maker, cake shop, industrial bakery]
-  cues: [bakery, bakers, baking, bakehouse, bakeshop, bread, patisserie, boulangerie, backerei, panaderia, pasticceria, bakkerij, cakes, bagels, donuts, padaria]
+  cues: [bakery, bakers, baking, bakehouse, bakeshop, bread, patisserie, boulangerie, backerei, panaderia, pasticceria, bakkerij, cakes, bagels, donuts, padaria, konditorei, pasteleria, bageri, piekarnia]
   hints: [bake, cookie, crumb, dough]
   terms: [sourdough, bread, pastry, croissant, cake, flour, dough, deck oven, cookie, proofing, artisan bread, baguette, loaves, bagel, brioche, buns, flatbread, tortilla, donut, doughnut, muffin, scone, brownie, cupcake, macaron, pies, tarts, cheesecake, celebration cake, viennoiserie, par baked, frozen dough, bake off, yeast, laminated dough, spiral mixer, rack oven, icing, cake decorating, baking]
-  buyers: [chef, plant-manager]
+  buyers: [chef, plant-manager, baker]
 
 - id: meat-processing
   name: Meat processing
@@ -41,7 +41,7 @@
   field: the meat trade
   near: [livestock-farms]
   names: [meat processing, meat processor, meatpacking, meat packer, abattoir, slaughterhouse, meat products manufacturing, poultry processor, butchery, meat industry, butcher shop, meat company, meat plant, packing plant, meat supplier, meat producer, beef processor, pork processor]
-  cues: [meats, butchers, butchery, abattoir, sausage, meat packing, poultry, charcuterie, carnes, fleisch, metzgerei, frigorifico, smallgoods]
+  cues: [meats, butchers, butchery, abattoir, sausage, meat packing, poultry, charcuterie, carnes, fleisch, metzgerei, frigorifico, smallgoods, boucherie, carniceria, macelleria, slagerij]
   hints: [beef, pork, packing, provisions]
   terms: [beef, pork, chicken, sausage, carcass, deboning, bacon, cured meat, halal meat, jerky, meat, fresh meat, red meat, ground beef, steaks, ham, salami, charcuterie, deli meat, hot dogs, burger patties, smoked meat, dry aged, primal cuts, portion cutting, case ready, boxed beef, slaughter, kill floor, boning hall, offal, rendering plant, sausage casing, meat inspection, fsis, poultry processing, further processing, venison, meat curing, cutting room]
 
@@ -73,10 +73,11 @@
   one: a wine producer
   field: winemaking
   near: [drinks-distribution, orchards]
-  names: [wineries, wine producer, vineyard, wine estate, wine industry, wine business, winemaking, wine brand, wine company, wine maker, wine grower, wine label, champagne house, wine trade]
-  cues: [winery, vineyards, cellars, wine estate, weingut, domaine, vignobles, tenuta, cantine, bodegas, vina, champagne, estate wines, family wines]
+  names: [wineries, wine producer, vineyard, wine estate, wine industry, wine business, winemaking, wine brand, wine company, wine maker, wine grower, wine label, champagne house, wine trade, wine and spirits]
+  cues: [winery, vineyards, cellars, wine estate, weingut, domaine, vignobles, tenuta, cantine, bodegas, vina, champagne, estate wines, family wines, wijngoed, vinedos, azienda vitivinicola]
   hints: [wines, chateau, estate, quinta, cantina]
   terms: [wine, vintage, viticulture, grape, pinot noir, chardonnay, tasting room, cellar door, oak barrel, natural wine, appellation, sparkling wine, red wine, white wine, rose wine, cabernet, merlot, syrah, shiraz, malbec, riesling, sauvignon blanc, prosecco, champagne, varietal, terroir, vines, grape harvest, wine grapes, oenology, enology, malolactic, barrel aging, custom crush, bulk wine, wine club, wine tasting, wine tourism, biodynamic, estate grown, single vineyard, cuvee]
+  buyers: [winemaker, viticulturist]
 
 - id: breweries
   name: Breweries
@@ -85,20 +86,22 @@
   field: brewing
   near: [bars, drinks-distribution]
   names: [breweries, brewer, craft brewery, craft beer, beer industry, microbrewery, cidery, beer brand, brewing, brewing company, beer company, brewpub, cider maker, craft brewer, meadery]
-  cues: [brewery, brewing, brewers, beer, brauerei, cerveceria, brouwerij, birrificio, cervejaria, cider, cidery, ales, brewhouse, brew co, bryggeri]
+  cues: [brewery, brewing, brewers, beer, brauerei, cerveceria, brouwerij, birrificio, cervejaria, cider, cidery, ales, brewhouse, brew co, bryggeri, brasserie artisanale, browar, pivovar]
   hints: [brew, hops]
   terms: [beer, ipa, lager, hops, malt, keg, taproom, cask ale, stout, fermenter, cider, pale ale, pilsner, hazy ipa, sour beer, wheat beer, real ale, saison, ales, brewhouse, mash tun, wort, brite tank, dry hopping, brewing yeast, malting, spent grain, contract brewing, mobile canning, kegging, growler, hectoliter, barrel aged beer, seasonal beer, alcohol free beer, beer duty, tap handle, hard cider, mead, homebrew, brewery tour]
+  buyers: [brewer]
 
 - id: distilleries
   name: Distilleries
   parent: beverages
   one: a spirits producer
   field: distilling
-  near: [drinks-distribution]
-  names: [distilleries, distiller, spirits brand, craft spirits, spirits company, spirits industry, spirits producer, spirits, spirits maker, whisky maker, gin brand, liquor brand, distilling]
+  near: [drinks-distribution, breweries]
+  names: [distilleries, distiller, spirits brand, craft spirits, spirits company, spirits industry, spirits producer, spirits, spirits maker, whisky maker, gin brand, liquor brand, distilling, wine and spirits]
   cues: [distillery, distilling, distillers, whisky, whiskey, distillerie, destileria, brennerei, tequila, rum, vodka, bourbon]
   hints: [spirits, gin]
   terms: [whisky, whiskey, gin, vodka, rum, tequila, mezcal, single malt, pot still, liqueur, cask aging, bourbon, scotch, rye whiskey, brandy, cognac, agave, aperitif, amaro, vermouth, bitters, moonshine, aquavit, absinthe, baijiu, soju, distillation, column still, copper still, mash bill, new make, cask strength, single cask, cask finish, rickhouse, cooperage, neutral spirit, gin botanicals, independent bottler, spirits duty, distillery tour]
+  buyers: [distiller]
 
 - id: coffee-tea
   name: Coffee and tea
@@ -110,6 +113,7 @@
   cues: [roasters, roastery, roasting, coffee roasters, coffee company, tea company, coffee importers, kaffeerosterei, torrefazione, coffee traders]
   hints: [coffee, bean, chai, tea]
   terms: [coffee, green coffee, single origin, coffee beans, cold brew, loose leaf, matcha, cupping, arabica, herbal tea, coffee pod, coffee roasting, roasted coffee, ground coffee, instant coffee, espresso blend, decaf, robusta, micro lot, direct trade, washed process, q grader, roast profile, coffee subscription, wholesale coffee, office coffee, coffee capsule, coffee cherry, washing station, tea, black tea, green tea, oolong, rooibos, chai, tea bags, tea blending, yerba mate, tisane, coffee grinder]
+  buyers: [coffee-roaster]
 
 - id: food-distribution
   name: Food distribution
@@ -129,7 +133,7 @@
   one: a drinks distributor or merchant
   field: drinks distribution
   near: [beverages, food-distribution]
-  names: [drinks distribution, drinks distributor, beverage distributor, wine importer, wine distributor, beer distributor, wine merchant, spirits distributor, wholesale alcoholic beverages, alcohol distributor, liquor distributor, drinks wholesaler, spirits importer, wine wholesaler, beer wholesaler, liquor wholesaler, beverage wholesaler, drinks importer, beer importer, alcohol importer, negociant]
+  names: [drinks distribution, drinks distributor, beverage distributor, wine importer, wine distributor, beer distributor, wine merchant, spirits distributor, wholesale alcoholic beverages, alcohol distributor, liquor distributor, drinks wholesaler, spirits importer, wine wholesaler, beer wholesaler, liquor wholesaler, beverage wholesaler, drinks importer, beer importer, alcohol importer, negociant, wine and spirits]
   cues: [wine merchants, wine imports, wine importers, wine and spirits distributors, beverage distributors, beer distributors, wine distributors, vintners, wine selections, fine wines, drinks distribution, beverage distributing, weinhandel]
   hints: [wines, distributing, liquor, selections]
   terms: [three tier, on trade, off trade, on premise, depletions, wine portfolio, bonded warehouse, wine list, trade tasting, wine, wine import, wine distribution, beer distribution, spirits distribution, beverage distribution, imported wine, fine wine, en primeur, off premise, by the glass, wine allocation, spirits portfolio, agency brands, control state, distribution rights, excise duty, duty suspended, awrs, label approval, ttb, keg delivery, cellar services, portfolio tasting, wine broker, wholesale wine, wholesale spirits, back bar placement, beverage alcohol, franchise law, grower champagne]

@@ -7,7 +7,7 @@
   cues: [government, gobierno, gouvernement, governo]
   hints: [authority, department, agency, commission, public, office]
   terms: [public procurement, public policy, legislation, citizen services, public tender, civil service, government contract, taxpayer, public consultation, freedom of information, public spending, public finance, public funds, public records, open data, digital government, e government, government procurement, government grant, framework agreement, g cloud, gsa schedule, set aside contract, public accountability, civic engagement, constituent services, elected officials, public officials, public hearing, statutory duty, welfare benefits, social security, policy implementation, intergovernmental, foia, public employees, government program, public sector reform, government funding]
-  buyers: [procurement, policy-maker, it]
+  buyers: [procurement, policy-maker, it, public-procurement]
 
 - id: local-government
   name: Local government
@@ -39,11 +39,11 @@
   one: a branch of the armed forces
   field: military service
   near: [defence]
-  names: [military, armed forces, army, navy, air force, armed services, marine corps, defense department, defense forces, dod, mod, pentagon, coast guard, national guard]
+  names: [military, armed forces, army, navy, air force, armed services, marine corps, defense department, defense forces, dod, mod, pentagon, coast guard, national guard, government and military]
   cues: [army, navy, air force, marine corps, armed forces, coast guard, national guard, royal marines, defense force, space force, ministry of defence, department of defense, bundeswehr, regiment, naval]
   hints: [command, squadron]
   terms: [active duty, battalion, veteran, reservist, combat, barracks, security clearance, platoon, military deployment, enlisted, infantry, artillery, brigade, regiment, squadron, special forces, special operations, warfighter, service members, troops, soldiers, military base, garrison, military training, basic training, rotc, commissioned officer, nco, military logistics, military intelligence, force protection, mission readiness, joint operations, military exercise, warship, fighter pilot, military families, military transition, tour of duty, war gaming]
-  buyers: [procurement]
+  buyers: [procurement, military-officer]
 
 - id: police
   name: Police
@@ -54,7 +54,7 @@
   names: [police, law enforcement, police department, police force, policing, sheriffs office, public safety, police service, police agency, constabulary, sheriff, sheriffs department]
   cues: [police, sheriff, sheriffs office, constabulary, highway patrol, state patrol, polizei, policia, politie, gendarmerie, garda, bureau of investigation]
   terms: [body camera, criminal investigation, patrol, evidence management, forensics, crime prevention, "911 dispatch", custody suite, community policing, arrest, body worn video, license plate reader, anpr, computer aided dispatch, crime analysis, crime scene, crime reporting, homicide, organized crime, narcotics, counter terrorism, swat, use of force, de escalation, taser, body armor, patrol car, traffic enforcement, police academy, police reform, officer safety, officer wellness, chain of custody, cjis, warrant, missing persons, neighborhood policing, detectives, public order, gunshot detection]
-  buyers: [procurement]
+  buyers: [procurement, police-chief]
 
 - id: fire-rescue
   name: Fire and rescue
@@ -62,11 +62,11 @@
   one: a fire and rescue service
   field: fire and rescue work
   near: [ambulance-services]
-  names: [fire and rescue, fire department, fire service, fire brigade, fire protection district, emergency services, emergency management agency, fire station, fire district, fire authority, rescue service, civil protection]
+  names: [fire and rescue, fire department, fire service, fire brigade, fire protection district, emergency services, emergency management agency, fire station, fire district, fire authority, rescue service, civil protection, fire protection, public safety]
   cues: [fire department, fire and rescue, fire rescue, fire brigade, fire service, fire district, fire protection district, fire authority, feuerwehr, bomberos, pompiers, brandweer, emergency management]
   hints: [fire, rescue]
   terms: [firefighting, wildfire, turnout gear, fire engine, hazmat, breathing apparatus, incident command, search and rescue, fire prevention, first responder, firefighters, fire truck, fire apparatus, ladder truck, fire hose, hydrant, scba, bunker gear, thermal imaging camera, firefighting foam, structure fire, wildland, bushfire, prescribed burn, extrication, technical rescue, water rescue, mountain rescue, mutual aid, fire marshal, fire investigation, arson, smoke alarm, nfpa, station alerting, evacuation, disaster response, emergency preparedness, emergency operations center, volunteer fire]
-  buyers: [procurement]
+  buyers: [procurement, fire-chief]
 
 - id: courts
   name: Courts
@@ -97,7 +97,7 @@
   one: a regulator or central bank
   field: regulation
   near: [national-government]
-  names: [regulators, regulatory agency, regulatory body, regulatory authority, central bank, watchdog, financial regulator, ombudsman, inspectorate, supervisory authority, air water and waste program management, licensing board]
+  names: [regulators, regulatory agency, regulatory body, regulatory authority, central bank, watchdog, financial regulator, ombudsman, inspectorate, supervisory authority, air water and waste program management, licensing board, environmental quality programs]
   cues: [regulatory authority, regulatory commission, regulatory agency, regulator, central bank, reserve bank, monetary authority, ombudsman, inspectorate, competition authority, utilities commission, banco central]
   hints: [commission, authority, board]
   terms: [rulemaking, enforcement action, licensing regime, regulatory sandbox, monetary policy, antitrust, consumer protection, consultation paper, market conduct, prudential supervision, bank examination, regulatory oversight, regulatory policy, regulatory guidance, regulatory reform, notice and comment, consent order, civil penalty, merger control, competition policy, market abuse, market surveillance, financial stability, systemic risk, price regulation, economic regulation, license conditions, statutory inspection, product recall, whistleblower, thematic review, regulated firms, standard setting, regulatory impact, investor protection, fitness to practise, complaints adjudication, inflation target]
@@ -121,10 +121,11 @@
   one: an economic development body
   field: economic development
   near: [local-government, associations]
-  names: [economic development, economic development agency, chamber of commerce, trade promotion agency, investment promotion agency, innovation agency, tourism board, international trade and development, export agency, development agency, business support organization, enterprise agency, destination marketing organization, visitors bureau, sbdc, business improvement district]
+  names: [economic development, economic development agency, chamber of commerce, trade promotion agency, investment promotion agency, innovation agency, tourism board, international trade and development, export agency, development agency, business support organization, enterprise agency, destination marketing organization, visitors bureau, sbdc, business improvement district, economic programs]
   cues: [economic development, chamber of commerce, development agency, development authority, enterprise partnership, trade and investment, small business development center, business improvement district, growth hub, tourism board, visitors bureau, handelskammer, camara de comercio, chambre de commerce]
   hints: [chamber, enterprise, visit]
   terms: [inward investment, trade mission, export support, business grant, site selection, enterprise zone, regeneration, tax incentive, job creation, destination marketing, foreign direct investment, fdi, business attraction, business retention, business support, small business support, export promotion, trade delegation, investment promotion, regional development, regional growth, local economy, downtown revitalization, main street program, industry cluster, innovation district, science park, free zone, freeport, opportunity zones, tax increment, relocation incentive, innovation grant, sme support, place marketing, visitor economy, economic impact, levelling up, rural development, inclusive growth]
+  buyers: [economic-developer]
 
 - id: politics
   name: Politics

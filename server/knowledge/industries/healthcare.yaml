@@ -20,7 +20,7 @@
   cues: [hospital, medical center, infirmary, health system, healthcare system, nhs, nhs trust, nhs foundation trust, foundation trust, university hospital, university medical center, university health, health board, health network, local health district, regional health, memorial health, cancer center, klinikum, krankenhaus, universitatsklinikum, hopital, centre hospitalier, chu, ospedale, ziekenhuis, sjukhus, sykehus, szpital, hastanesi, spital, rumah sakit]
   hints: [health, memorial, mercy, regional]
   terms: [inpatient, acute care, icu, emergency department, operating room, hospital ward, patient flow, discharge planning, readmission, infection control, bed management, sepsis, patient safety, emergency room, a and e, intensive care, nicu, operating theatre, elective surgery, labor and delivery, maternity ward, med surg, length of stay, bed capacity, hospital beds, critical access, tertiary care, secondary care, nurse staffing, nurse call, sterile processing, joint commission, magnet status, hospital pharmacy, cath lab, hospital acquired infection, value analysis, perioperative, bedside, ward round, waiting times, hospitalist, transfer center]
-  buyers: [hospital-administrator, procurement, it]
+  buyers: [hospital-administrator, procurement, it, clinical-engineer, medical-director]
 
 - id: clinics
   name: Clinics
@@ -51,7 +51,7 @@
   one: a dental practice or group
   field: dental care
   names: [dental practices, dental, dentistry, dental clinic, dental office, dental group, dental surgery, dso, dental service organization, offices of dentists, orthodontic practice, dentists, dental chain, dental lab, dental laboratory, orthodontics]
-  cues: [dental, dentistry, dentists, orthodontics, orthodontist, endodontics, periodontics, oral surgery, dds, dmd, dental clinic, dental surgery, clinica dental, zahnarzt, zahnarztpraxis, dentaire, odontologia, tandarts]
+  cues: [dental, dentistry, dentists, orthodontics, orthodontist, endodontics, periodontics, oral surgery, dds, dmd, dental clinic, dental surgery, clinica dental, zahnarzt, zahnarztpraxis, dentaire, odontologia, tandarts, zahnmedizin, tandlakare, dentistico, odontoiatrico]
   hints: [smile, tooth, teeth, ortho]
   terms: [dental implant, clear aligner, braces, root canal, teeth whitening, denture, oral hygiene, veneers, intraoral scanner, oral health, dental crown, invisalign, dental cleaning, tooth extraction, wisdom teeth, dental filling, dental bridge, cosmetic dentistry, pediatric dentistry, sedation dentistry, periodontal, gum disease, endodontic, prosthodontic, dental x ray, cbct, dental chair, dental hygiene, fluoride, tooth decay, mouthguard, smile makeover, teeth, dental care, dental checkup, oral surgery, operatory, zirconia crown, dental impression]
   buyers: [dentist, practice-manager]
@@ -62,10 +62,10 @@
   one: a physical therapy or rehabilitation clinic
   field: physical rehabilitation
   names: [physiotherapy clinics, physio clinic, physical therapy clinic, physiotherapy practice, physical therapy practice, rehab clinic, chiropractic clinic, physical occupational and speech therapists, sports medicine clinic, physiotherapy, physical therapy, pt clinic, chiropractors, rehabilitation clinic, osteopathy clinic, therapy clinic]
-  cues: [physiotherapy, physio, physical therapy, chiropractic, osteopathy, sports medicine, physiotherapie, fisioterapia, fysiotherapie, physiotherapy clinic, physio clinic, occupational therapy, speech therapy]
+  cues: [physiotherapy, physio, physical therapy, chiropractic, osteopathy, sports medicine, physiotherapie, fisioterapia, fysiotherapie, physiotherapy clinic, physio clinic, occupational therapy, speech therapy, kinesitherapie, chiropractor]
   hints: [rehab, rehabilitation, spine, movement]
   terms: [musculoskeletal, back pain, sports injury, manual therapy, exercise prescription, dry needling, post operative rehab, gait, pelvic floor, range of motion, msk, neck pain, knee pain, shoulder pain, sciatica, acl rehab, injury rehabilitation, sports rehab, spinal adjustment, chiropractic, osteopathy, hydrotherapy, shockwave therapy, clinical pilates, home exercise program, vestibular rehab, neuro rehab, stroke rehab, hand therapy, occupational therapy, speech therapy, sports massage, joint mobilization, posture, balance training, return to sport, tendinopathy, whiplash, electrotherapy, work hardening]
-  buyers: [practice-manager]
+  buyers: [practice-manager, physiotherapist]
 
 - id: optometry
   name: Eye care
@@ -73,10 +73,10 @@
   one: an eye care practice
   field: eye care
   names: [eye care, optometry, eyecare, opticians, optometry practice, eye clinic, optical practice, optical retail, optical store, optical chain, ophthalmology practice, eye hospital, optometrists]
-  cues: [optometry, optometrists, opticians, eye care, eyecare, eye clinic, eye center, vision center, vision care, ophthalmology, eye associates, optica, optik]
+  cues: [optometry, optometrists, opticians, eye care, eyecare, eye clinic, eye center, vision center, vision care, ophthalmology, eye associates, optica, optik, augenoptik, opticien, ottica]
   hints: [eye, vision, optical]
   terms: [eye exam, contact lens, eyeglasses, spectacles, lasik, cataract, glaucoma, myopia, retinal imaging, dry eye, eye test, sight test, prescription glasses, prescription lenses, varifocal, progressive lenses, spectacle frames, eyewear, vision therapy, low vision, macular degeneration, diabetic retinopathy, oct scan, visual field, refraction, laser eye surgery, refractive surgery, intraocular lens, orthokeratology, astigmatism, presbyopia, slit lamp, lens edging, optical lab, eye health, vision screening, ophthalmic, ophthalmology, retina, cornea]
-  buyers: [practice-manager]
+  buyers: [practice-manager, optometrist]
 
 - id: fertility
   name: Fertility clinics
@@ -108,10 +108,10 @@
   field: care for older people
   near: [home-care]
   names: [senior care, care home, nursing home, senior living, assisted living, aged care, elder care, eldercare, elderly care, long term care, retirement community, retirement home, skilled nursing facility, nursing homes and residential care facilities, services for the elderly and disabled, care home group, care operator, senior housing, residential care, retirement village, snf, care facility, agetech, care sector, adult social care]
-  cues: [senior living, assisted living, care home, nursing home, aged care, retirement village, retirement community, retirement living, memory care, skilled nursing, nursing and rehabilitation, residential care, rest home, senior care, elder care, pflegeheim, ehpad, seniorenheim, post acute]
+  cues: [senior living, assisted living, care home, nursing home, aged care, retirement village, retirement community, retirement living, memory care, skilled nursing, nursing and rehabilitation, residential care, rest home, senior care, elder care, pflegeheim, ehpad, seniorenheim, post acute, altenheim, woonzorgcentrum, residencia de mayores]
   hints: [manor, lodge, care, senior]
   terms: [dementia, memory care, fall prevention, older adults, independent living, respite care, resident care, aging, ageing, cqc inspection, alzheimer, skilled nursing, nursing care, dementia care, elderly, seniors, older people, care residents, care beds, continuing care, life plan community, extra care, sheltered housing, adult day care, post acute, pressure ulcer, emar, activities of daily living, geriatric, frailty, care plan, resident engagement, falls detection, care fees, retirement living, mds assessment, convalescent, later life, wander management, care staff]
-  buyers: [operations, nurse, procurement]
+  buyers: [operations, nurse, procurement, care-manager]
 
 - id: home-care
   name: Home care
@@ -123,7 +123,7 @@
   cues: [home care, homecare, home health, home healthcare, hospice, visiting nurse, caregivers, domiciliary, care at home, pflegedienst, thuiszorg, disability services, supported living]
   hints: [care, carers, companions]
   terms: [live in care, caregiver, personal care visit, palliative care, aging in place, visit verification, home visit, end of life, companionship, reablement, home help, home nursing, visiting nurse, home health aide, private duty, companion care, overnight care, care at home, care visits, family caregiver, unpaid carer, home infusion, hospital at home, hospice care, telecare, personal alarm, meal preparation, bathing assistance, medication reminders, supported living, learning disability, disability support, ndis, direct payments, medicaid waiver, evv, complex care, care package, homebound, carer]
-  buyers: [operations, nurse]
+  buyers: [operations, nurse, care-manager]
 
 - id: ambulance-services
   name: Ambulance services

@@ -3,7 +3,7 @@
   name: Professional services
   one: a professional services firm
   field: professional services
-  names: [professional services, professional services firm, business services, professional firm, services firm, administrative and support services, office administration, professional scientific and technical services, b2b services, advisory services]
+  names: [professional services, professional services firm, business services, professional firm, services firm, administrative and support services, office administration, professional scientific and technical services, b2b services, advisory services, administrative services]
   cues: [professional services]
   hints: [associates, partners, llp, advisory]
   terms: [billable hours, retainer, client engagement, statement of work, utilization rate, time and billing, engagement letter, partner track, fee earner, practice group, client service, fee income, hourly rate, fixed fee, equity partner, managing partner, practice management, client intake, client referrals, professional fees, chargeable hours, work in progress, realization rate, professional services automation, resource planning, pitch and proposal, panel appointment, client portal, value pricing, lateral hire, company formation, corporate secretarial, registered agent, expert witness, partnership model]
@@ -16,10 +16,10 @@
   field: legal practice
   near: [legal-tech]
   names: [law firms, law practice, legal services, legal practice, solicitors firm, big law, biglaw, barristers chambers, legal industry, legal sector, offices of lawyers, magic circle, law, legal firm, law office, boutique law firm, alternative dispute resolution, solicitors, legal]
-  cues: [law, law firm, law office, law group, legal, solicitors, attorneys, lawyers, barristers, advocates and solicitors, abogados, avocats, rechtsanwalte, advogados, advocaten, avvocati, studio legale, kanzlei, advokat, advokatbyra, kancelaria, notary, notaires, conveyancing, patent attorneys]
+  cues: [law, law firm, law office, law group, legal, solicitors, attorneys, lawyers, barristers, advocates and solicitors, abogados, avocats, rechtsanwalte, advogados, advocaten, avvocati, studio legale, kanzlei, advokat, advokatbyra, kancelaria, notary, notaires, conveyancing, patent attorneys, advocacia, advokater, advocatenkantoor, hukuk, injury attorneys]
   hints: [llp, pllc, chambers, advocates, counsel, ip]
   terms: [litigation, conveyancing, probate, personal injury, corporate law, intellectual property, employment law, family law, arbitration, legal advice, criminal defense, immigration law, commercial litigation, dispute resolution, class action, divorce, child custody, wills and trusts, patent prosecution, trademark registration, contract drafting, legal counsel, legal representation, legal opinion, medical malpractice, clinical negligence, white collar defense, bankruptcy law, real estate law, commercial law, tax law, labor law, securities law, shareholder agreement, visa application, pro bono, contingency fee, no win no fee, deposition, mediation, lawsuit, outside counsel]
-  buyers: [lawyer, operations, it]
+  buyers: [lawyer, operations, it, legal-operations]
 
 - id: accounting-firms
   name: Accounting firms
@@ -28,7 +28,7 @@
   field: accounting practice
   near: [consulting]
   names: [accounting firms, accounting, accountancy, accountancy firm, accounting practice, accountancy practice, cpa firm, audit firm, tax firm, big four, big 4, bookkeeping firm, tax preparation services, accountants, cpa practice, tax practice, auditing firm, tax advisory firm, accounting services, accounting and tax, bookkeeping service]
-  cues: [cpa, accountants, accounting, accountancy, chartered accountants, bookkeeping, bookkeepers, tax, auditors, steuerberater, steuerberatung, wirtschaftsprufung, expert comptable, contadores, contabilidade, treuhand, payroll services]
+  cues: [cpa, accountants, accounting, accountancy, chartered accountants, bookkeeping, bookkeepers, tax, auditors, steuerberater, steuerberatung, wirtschaftsprufung, expert comptable, contadores, contabilidade, treuhand, payroll services, expertise comptable, commercialisti, asesoria fiscal, revisionsbyra, regnskap]
   hints: [llp, audit, advisory, ledger, books]
   terms: [statutory audit, tax return, bookkeeping, year end accounts, vat return, tax planning, forensic accounting, management accounts, insolvency, quality of earnings, tax preparation, tax compliance, corporation tax, self assessment, sales tax, transfer pricing, r and d tax, tax credit, audit and assurance, external audit, financial statements, annual accounts, gaap, ifrs, outsourced accounting, outsourced cfo, payroll bureau, bank reconciliation, quickbooks, xero, making tax digital, busy season, tax season, irs audit, bas lodgement, gst return, client accounting, month end close, capital allowances, expat tax]
   buyers: [accountant]
@@ -51,8 +51,8 @@
   one: a staffing or recruitment firm
   field: recruitment
   near: [hr-tech]
-  names: [staffing and recruiting, staffing, staffing agency, staffing firm, recruitment agency, recruiting firm, recruiting agency, recruitment firm, employment agency, temp agency, labor hire, temporary help services, recruitment company, recruitment consultancy, recruiting company, staffing company, nursing agency, recruitment business, recruiting, recruitment]
-  cues: [staffing, recruitment, recruiting, recruiters, personnel, labor hire, employment agency, resourcing, locums, talent solutions, zeitarbeit, uitzendbureau, temps, placement]
+  names: [staffing and recruiting, staffing, staffing agency, staffing firm, recruitment agency, recruiting firm, recruiting agency, recruitment firm, employment agency, temp agency, labor hire, temporary help services, recruitment company, recruitment consultancy, recruiting company, staffing company, nursing agency, recruitment business, recruiting, recruitment, human resources services]
+  cues: [staffing, recruitment, recruiting, recruiters, personnel, labor hire, employment agency, resourcing, locums, talent solutions, zeitarbeit, uitzendbureau, temps, placement, personaldienstleistungen, manpower services]
   hints: [talent, people, workforce, careers, interim]
   terms: [temporary staff, contract staffing, permanent placement, temp to hire, candidate sourcing, rpo, contingent workforce, locum, travel nursing, placement fee, temp staff, agency staff, agency workers, agency nurses, locum tenens, per diem staff, supply teacher, direct hire, contract to hire, contingency search, it staffing, healthcare staffing, light industrial staffing, seasonal workers, temporary workers, contractor placement, recruitment process outsourcing, vendor management system, umbrella company, ir35, bill rate, fill rate, candidate pipeline, talent pool, volume hiring, tech recruitment, graduate recruitment, outplacement, shift cover, job order]
   buyers: [recruiter, operations]
@@ -62,6 +62,7 @@
   parent: staffing
   one: an executive search firm
   field: executive search
+  near: [consulting]
   names: [executive search, search firm, executive search firm, executive search services, headhunting, headhunting firm, retained search, headhunters, executive recruiting firm, leadership advisory firm]
   cues: [executive search, search partners, search group, headhunters, search associates, executive recruitment, search consultants]
   hints: [search, leadership]
