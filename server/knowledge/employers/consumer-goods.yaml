@@ -16,6 +16,7 @@ consumer-goods:
   - { name: Newell Brands }
   - { name: Philip Morris International }
   - { name: British American Tobacco, domain: bat.com }
+  - { name: Gillette, partOf: Procter & Gamble }
 fashion:
   - { name: Inditex, aka: [Zara], domain: inditex.com }
   - { name: H&M, domain: hm.com }

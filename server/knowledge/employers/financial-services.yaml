@@ -145,6 +145,8 @@ payments:
   - { name: Marqeta, domain: marqeta.com }
   - { name: SumUp, domain: sumup.com }
   - { name: PhonePe, domain: phonepe.com }
+  - { name: Braintree Payments, partOf: PayPal }
+  - { name: Afterpay, partOf: Block }
 insurtech:
   - { name: Lemonade, domain: lemonade.com }
   - { name: Guidewire, domain: guidewire.com }
@@ -217,3 +219,4 @@ reinsurance:
   - { name: SCOR, domain: scor.com }
   - { name: Gen Re, domain: genre.com, partOf: Berkshire Hathaway }
   - { name: RenaissanceRe }
+  - { name: Guy Carpenter, partOf: Marsh }

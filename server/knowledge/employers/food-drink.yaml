@@ -90,6 +90,7 @@ breweries:
   - { name: BrewDog, domain: brewdog.com }
   - { name: Sierra Nevada Brewing }
   - { name: Ambev }
+  - { name: Guinness, partOf: Diageo }
 distilleries:
   - { name: Diageo, domain: diageo.com }
   - { name: Pernod Ricard, domain: pernod-ricard.com }

@@ -31,6 +31,9 @@ hotels:
   - { name: OYO }
   - { name: Aimbridge Hospitality }
   - { name: Center Parcs }
+  - { name: DoubleTree, partOf: Hilton }
+  - { name: Waldorf Astoria, partOf: Hilton }
+  - { name: Crowne Plaza, partOf: IHG }
 restaurants:
   - { name: McDonald's }
   - { name: Yum! Brands }
@@ -96,6 +99,8 @@ travel:
   - { name: MakeMyTrip }
   - { name: GetYourGuide, domain: getyourguide.com }
   - { name: Agoda, domain: agoda.com, partOf: Booking.com }
+  - { name: Vrbo, partOf: Expedia }
+  - { name: Priceline, partOf: Booking.com }
 tour-operators:
   - { name: TUI }
   - { name: Intrepid Travel }

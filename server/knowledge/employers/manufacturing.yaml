@@ -155,6 +155,9 @@ automotive:
   - { name: Bridgestone }
   - { name: Goodyear, domain: goodyear.com }
   - { name: Harley-Davidson }
+  - { name: Lexus, partOf: Toyota }
+  - { name: Škoda, partOf: Volkswagen }
+  - { name: Peugeot, partOf: Stellantis }
 aerospace:
   - { name: Boeing, domain: boeing.com }
   - { name: Airbus, domain: airbus.com }
@@ -170,6 +173,7 @@ aerospace:
   - { name: Spirit AeroSystems }
   - { name: GKN Aerospace }
   - { name: Joby Aviation }
+  - { name: Sikorsky, partOf: Lockheed Martin }
 space:
   - { name: SpaceX, domain: spacex.com }
   - { name: NASA, domain: nasa.gov }

@@ -62,6 +62,7 @@ ecommerce:
   - { name: HelloFresh, domain: hellofresh.com }
   - { name: Vinted }
   - { name: Thrive Market }
+  - { name: Zappos, partOf: Amazon }
 department-stores:
   - { name: Walmart, aka: [Wal-Mart], domain: walmart.com }
   - { name: Target, domain: target.com }

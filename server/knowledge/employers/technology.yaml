@@ -49,6 +49,8 @@ software:
   - { name: Blackbaud, domain: blackbaud.com }
   - { name: Grammarly, domain: grammarly.com }
   - { name: Visma, domain: visma.com }
+  - { name: MuleSoft, partOf: Salesforce }
+  - { name: Trello, partOf: Atlassian }
 developer-tools:
   - { name: GitHub, domain: github.com, partOf: Microsoft }
   - { name: GitLab, domain: gitlab.com }
@@ -79,6 +81,7 @@ ai:
   - { name: ElevenLabs, domain: elevenlabs.io }
   - { name: Stability AI, domain: stability.ai }
   - { name: Midjourney }
+  - { name: QuantumBlack, partOf: McKinsey & Company }
 data-analytics:
   - { name: Snowflake, domain: snowflake.com }
   - { name: Databricks, domain: databricks.com }
@@ -202,6 +205,9 @@ internet-platforms:
   - { name: Fiverr, domain: fiverr.com }
   - { name: Naver }
   - { name: Meituan }
+  - { name: Twitch, partOf: Amazon }
+  - { name: Uber Eats, partOf: Uber }
+  - { name: Wolt, partOf: DoorDash }
 telecom:
   - { name: AT&T, domain: att.com }
   - { name: Verizon, domain: verizon.com }
@@ -267,6 +273,7 @@ electronics:
   - { name: Canon }
   - { name: TE Connectivity, domain: te.com }
   - { name: Motorola Solutions, domain: motorolasolutions.com }
+  - { name: Fitbit, partOf: Google }
 electronics-manufacturing:
   - { name: Foxconn, aka: [Hon Hai], domain: foxconn.com }
   - { name: Jabil, domain: jabil.com }
@@ -300,6 +307,10 @@ video-games:
   - { name: Zynga, domain: zynga.com }
   - { name: CD Projekt, aka: [CD Projekt Red] }
   - { name: Sega }
+  - { name: Xbox, partOf: Microsoft }
+  - { name: Mojang, partOf: Microsoft }
+  - { name: Sony Interactive Entertainment, partOf: Sony }
+  - { name: Rockstar Games, partOf: Take-Two Interactive }
 crypto:
   - { name: Coinbase, domain: coinbase.com }
   - { name: Binance, domain: binance.com }

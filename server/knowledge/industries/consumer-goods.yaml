@@ -28,7 +28,7 @@
   one: a beauty or personal care company
   field: beauty and personal care
   near: [salons-spas]
-  names: [beauty, cosmetics, skincare, skin care, beauty brand, personal care, personal care product manufacturing, haircare, fragrance, cosmetics brand, cosmetics company, skincare brand, beauty company, beauty industry, beauty retailer, personal care products]
+  names: [beauty, cosmetics, skincare, skin care, beauty brand, personal care, personal care product manufacturing, haircare, fragrance, cosmetics brand, cosmetics company, skincare brand, beauty company, beauty industry, beauty retailer, personal care products, soap bar, shampoo bar]
   cues: [cosmetics, skincare, skin care, fragrances, perfumes, parfums, haircare, cosmetique, kosmetik, cosmeticos, soap]
   hints: [beauty, skin, botanicals, naturals]
   terms: [serum, moisturizer, makeup, shampoo, sunscreen, lipstick, perfume, clean beauty, deodorant, body lotion, cruelty free, cleanser, toner, face cream, face mask, retinol, hyaluronic acid, anti aging, acne, spf, mascara, eyeshadow, concealer, lip balm, nail polish, hair conditioner, hair dye, hair styling products, textured hair, body wash, body care, bath bomb, handmade soap, beard oil, mens grooming, essential oils, eau de parfum, k beauty, color cosmetics, cosmetic formulation, self tan]

@@ -85,10 +85,10 @@
   one: a research institute
   field: scientific research
   near: [universities, think-tanks]
-  names: [research institutes, research services, national lab, national laboratory, research center, research organization, scientific research and development, research lab, research, research institution, science institute, research facility, government lab, science and engineering]
+  names: [research institutes, research services, national lab, national laboratory, research center, research organization, scientific research and development, research lab, research institution, science institute, research facility, government lab, science and engineering, research council]
   cues: [research institute, national laboratory, research center, research council, academy of sciences, institute of science, observatory, forschungszentrum, institut de recherche, instituto de investigacion, max planck, fraunhofer, helmholtz]
   hints: [institute, institut, instituto, research, laboratory]
-  terms: [basic research, peer review, postdoc, principal investigator, research grant, synchrotron, supercomputer, applied research, particle physics, horizon europe, scientific research, fundamental research, biomedical research, research fellowship, research consortium, research infrastructure, research funding, core facility, beamline, particle accelerator, telescope, astronomy, astrophysics, materials science, oceanography, polar research, field station, scientific publication, preprint, open science, citizen science, grant proposal, erc grant, technology readiness, knowledge transfer, interdisciplinary research, scientific computing, visiting scientist, research ethics, ffrdc]
+  terms: [basic research, peer review, postdoc, principal investigator, research grant, synchrotron, supercomputer, applied research, particle physics, horizon europe, scientific research, fundamental research, biomedical research, research fellowship, research consortium, research infrastructure, research funding, core facility, beamline, particle accelerator, telescope, astronomy, astrophysics, materials science, oceanography, polar research, field station, scientific publication, preprint, open science, citizen science, grant proposal, erc grant, technology readiness, knowledge transfer, interdisciplinary research, scientific computing, visiting scientist, research ethics, ffrdc, research]
   buyers: [researcher, procurement]
 
 - id: libraries

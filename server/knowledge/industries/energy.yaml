@@ -3,10 +3,10 @@
   name: Energy
   one: an energy business
   field: the energy sector
-  names: [energy, energy company, energy sector, energy industry, power sector, power generation, electric power generation, energy and utilities, power producer, independent power producer, ipp, energy firm, power station, fossil fuel electric power generation, energy technology, energy services company]
+  names: [energy, energy company, energy sector, energy industry, power sector, power generation, electric power generation, energy and utilities, power producer, independent power producer, ipp, energy firm, power station, fossil fuel electric power generation, energy technology, energy services company, power plant, gas plant]
   cues: [energy, energia, energie, energi, enerji]
   hints: [power, resources]
-  terms: [megawatt, power plant, electricity, energy transition, energy trading, energy efficiency, power purchase agreement, natural gas, energy market, kilowatt hour, gigawatt, baseload, peaker plant, gas turbine, combined cycle, cogeneration, combined heat, coal plant, power trading, wholesale power, capacity market, energy prices, energy security, energy policy, energy management, energy audit, energy procurement, energy savings, energy infrastructure, distributed energy, off grid, energy access, electrification, levelized cost, offtake, power project, waste heat, ancillary services, energy storage systems]
+  terms: [megawatt, electricity, energy transition, energy trading, energy efficiency, power purchase agreement, natural gas, energy market, kilowatt hour, gigawatt, baseload, peaker plant, gas turbine, combined cycle, cogeneration, combined heat, coal plant, power trading, wholesale power, capacity market, energy prices, energy security, energy policy, energy management, energy audit, energy procurement, energy savings, energy infrastructure, distributed energy, off grid, energy access, electrification, levelized cost, offtake, power project, waste heat, ancillary services, energy storage systems]
   buyers: [engineer, procurement, operations]
 
 - id: oil-gas
@@ -104,8 +104,8 @@
   parent: utilities
   one: a water utility
   field: water and wastewater services
-  near: [environmental-services]
-  names: [water utilities, water company, water industry, water sector, water authority, wastewater utility, water supply and irrigation systems, water district, water and wastewater, water supplier, water agency, water treatment company, water tech, water purification, water waste steam and air conditioning services, treatment works]
+  near: [environmental-services, water-treatment-tech]
+  names: [water utilities, water company, water industry, water sector, water authority, wastewater utility, water supply and irrigation systems, water district, water and wastewater, water supplier, water agency, water waste steam and air conditioning services, treatment works, treatment plant]
   cues: [water authority, water district, waterworks, water works, water company, water board, water corporation, wastewater, water and sewer, sanitation district, water utility, aguas, wasserwerke, saneamento, water services]
   hints: [water, aqua]
   terms: [drinking water, sewage, water treatment, leak detection, desalination, water main, sewer, sludge, water quality, pumping station, wastewater, potable water, water supply, water network, water meter, non revenue water, leakage, pipe burst, water reuse, water filtration, reverse osmosis, membrane filtration, chlorination, uv disinfection, activated sludge, biosolids, effluent, sewer overflow, storm overflow, lift station, water tower, aquifer, catchment, lead service line, water conservation, water scarcity, ofwat, sewerage, nutrient removal, clean water]

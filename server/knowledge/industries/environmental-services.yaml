@@ -32,3 +32,14 @@
   cues: [environmental consulting, environmental consultants, ecology, ecological, sustainability consulting, environmental engineering, environmental consultancy]
   hints: [sustainability, esg, geo]
   terms: [environmental impact assessment, phase 1 assessment, contaminated land, ecological survey, life cycle assessment, biodiversity net gain, wetland delineation, groundwater, carbon footprint, flood risk, eia, nepa, ceqa, environmental permitting, environmental audit, environmental due diligence, site assessment, habitat survey, bat survey, protected species, ecological appraisal, hydrogeology, air quality assessment, noise assessment, dispersion modeling, stormwater plan, soil sampling, industrial hygiene, asbestos survey, sustainability strategy, sustainability reporting, materiality assessment, net zero strategy, ghg inventory, lca, environmental product declaration, natural capital, cultural resources, mitigation banking, arboricultural survey]
+
+- id: water-treatment-tech
+  name: Water technology
+  parent: environmental-services
+  one: a water technology company
+  field: water treatment technology
+  near: [water-utilities]
+  names: [water technology, water tech, water treatment company, water purification]
+  cues: [water technologies, water treatment, water solutions, wassertechnik]
+  terms: [water filter, water softener, reverse osmosis, ultrafiltration, membrane bioreactor, ion exchange, activated carbon, uv disinfection, water dosing, desalination, water recycling, greywater, zero liquid discharge, ultrapure water, boiler water, water sensor, package plant, brine treatment]
+  buyers: [water-engineer, procurement]

@@ -3,7 +3,7 @@
   name: Financial services
   one: a financial services firm
   field: financial services
-  names: [financial services, financial institution, finance industry, finance sector, financial sector, finserv, bfsi, finance and insurance, wall street, financial firm, financial company, finance company, finance, financial services firm]
+  names: [financial services, financial institution, finance industry, finance sector, financial sector, finserv, bfsi, finance and insurance, wall street, financial firm, financial company, finance company, financial services firm]
   cues: [financial, financial services, financiera, finanz, financiere]
   hints: [finance, capital, trust, money]
   terms: [kyc, anti money laundering, credit risk, interest rate, financial regulation, loan, financial product, financial inclusion, aml, know your customer, basel, consumer duty, regulatory capital, financial crime, sanctions screening, credit card, savings product, financial literacy, unbanked, underbanked, money management, personal finance, financial wellbeing, fraud prevention, stress testing, liquidity risk, financial markets, regulatory reporting, fiduciary, escrow, trust services, corporate trust, foreign currency, islamic finance, financial advice, customer due diligence, prudential regulation, credit report]

@@ -16,10 +16,10 @@
   one: a food producer
   field: food production
   near: [beverages, food-distribution]
-  names: [food manufacturing, food manufacturer, food producer, food production, food processing, food processor, food brand, packaged food, snack brand, co packer, copacker, food ingredients, confectionery, alternative protein, food factory, food maker, food plant, snack company, chocolate maker, ingredient supplier, flour mill, sugar and confectionery product manufacturing, fruit and vegetable preserves manufacturing, grain and oilseed milling, snack food, cannery, co manufacturer]
+  names: [food manufacturing, food manufacturer, food producer, food production, food processing, food processor, food brand, packaged food, snack brand, co packer, copacker, food ingredients, confectionery, alternative protein, food factory, food maker, food plant, snack company, chocolate maker, ingredient supplier, flour mill, sugar and confectionery product manufacturing, fruit and vegetable preserves manufacturing, grain and oilseed milling, snack food, cannery, co manufacturer, protein bar, snack bar, energy bar, chocolate bar]
   cues: [foods, food products, snacks, confectionery, chocolate, chocolatier, candy, ingredients, flour mills, sauces, spices, frozen foods, alimentos, alimentaire, alimentari, lebensmittel, gida, food processing, sugar, pasta, biscuits]
   hints: [nutrition, mills, brands, naturals]
-  terms: [snack, sauce, granola, frozen food, ready meal, haccp, co packing, cereal, protein bar, chocolate, condiment, baby food, hot sauce, meat alternative, chips and crisps, potato chips, popcorn, crackers, biscuits, candy, sweets, nut butter, jam, honey, pickles, kimchi, salsa, hummus, salad dressing, olive oil, spices, seasoning, pasta, noodles, soup, canned food, tofu, cultivated meat, pea protein, flavorings, sweetener, brcgs, sqf, retort]
+  terms: [snack, sauce, granola, frozen food, ready meal, haccp, co packing, cereal, chocolate, condiment, baby food, hot sauce, meat alternative, chips and crisps, potato chips, popcorn, crackers, biscuits, candy, sweets, nut butter, jam, honey, pickles, kimchi, salsa, hummus, salad dressing, olive oil, spices, seasoning, pasta, noodles, soup, canned food, tofu, cultivated meat, pea protein, flavorings, sweetener, brcgs, sqf, retort]
   buyers: [plant-manager, procurement, quality]
 
 - id: bakeries

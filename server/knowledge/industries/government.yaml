@@ -18,7 +18,7 @@
   names: [local government, city government, municipality, municipal government, local council, city council, local authority, county government, city hall, town council, state government, regional government, county council, city, county, council, town, borough, municipal, township, local gov, city agency, county agency, parish council, district council, community development and urban planning, housing and community development, provincial government]
   cues: [city of, county of, town of, village of, township, borough, borough of, city council, county council, borough council, district council, town council, parish council, shire council, regional council, combined authority, municipality, municipal corporation, state of, province of, county government, public works, parks and recreation, ayuntamiento, municipalidad, prefeitura, mairie, ville de, comune di, gemeente, gemeinde, stadt, landkreis, kommune, kommun]
   hints: [county, council, city, municipal, metro]
-  terms: [zoning, planning permission, building permit, council tax, public works, smart city, ordinance, parking enforcement, street lighting, resident services, pothole, city planning, local plan, comprehensive plan, land use, code enforcement, business licensing, parks and recreation, property tax, business rates, municipal bond, municipal services, city services, city budget, capital improvement plan, council meeting, mayor, councillors, "311", sidewalks, street maintenance, traffic signals, bike lanes, town center, neighborhood services, local elections, public spaces, building control, county clerk, civic center, devolution]
+  terms: [zoning, planning permission, building permit, council tax, public works, smart city, ordinance, parking enforcement, street lighting, resident services, pothole, city planning, local plan, comprehensive plan, land use, code enforcement, business licensing, parks and recreation, property tax, business rates, municipal bond, municipal services, city services, city budget, capital improvement plan, council meeting, mayor, councillors, sidewalks, street maintenance, traffic signals, bike lanes, town center, neighborhood services, local elections, public spaces, building control, county clerk, civic center, devolution]
   buyers: [city-manager, procurement, policy-maker]
 
 - id: national-government
@@ -52,7 +52,7 @@
   field: policing
   near: [courts, prisons]
   names: [police, law enforcement, police department, police force, policing, sheriffs office, public safety, police service, police agency, constabulary, sheriff, sheriffs department]
-  cues: [police, sheriff, sheriffs office, constabulary, highway patrol, state patrol, polizei, policia, politie, gendarmerie, garda, bureau of investigation]
+  cues: [police, sheriff, sheriffs office, constabulary, highway patrol, state patrol, polizei, policia, politie, gendarmerie, garda, bureau of investigation, law enforcement]
   terms: [body camera, criminal investigation, patrol, evidence management, forensics, crime prevention, "911 dispatch", custody suite, community policing, arrest, body worn video, license plate reader, anpr, computer aided dispatch, crime analysis, crime scene, crime reporting, homicide, organized crime, narcotics, counter terrorism, swat, use of force, de escalation, taser, body armor, patrol car, traffic enforcement, police academy, police reform, officer safety, officer wellness, chain of custody, cjis, warrant, missing persons, neighborhood policing, detectives, public order, gunshot detection]
   buyers: [procurement, police-chief]
 

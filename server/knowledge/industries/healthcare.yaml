@@ -166,7 +166,7 @@
   one: a health technology company
   field: digital health
   near: [software, medical-devices]
-  names: [health tech, healthtech, digital health, health technology, healthcare technology, health it, healthcare it, healthcare software, telehealth, telemedicine, femtech, ehealth, digital therapeutics, health software, medical software, health startup, healthcare startup, mhealth, healthcare ai, clinical software, consumer health and wellness]
+  names: [health tech, healthtech, digital health, health technology, healthcare technology, health it, healthcare it, healthcare software, telehealth, telemedicine, femtech, ehealth, digital therapeutics, health software, medical software, health startup, healthcare startup, mhealth, healthcare ai, clinical software, consumer health and wellness, hospital software]
   cues: [healthtech, health tech, digital health, telehealth, telemedicine, health technologies, ehealth, medical software, health informatics, health ai]
   hints: [health, care, med, doc]
   terms: [electronic health record, ehr, emr, remote patient monitoring, patient portal, virtual care, fhir, clinical decision support, medical scribe, health app, revenue cycle, hl7, interoperability, health data, patient app, symptom checker, online doctor, video consultation, virtual clinic, virtual ward, clinical documentation, ambient scribe, medical coding, revenue cycle management, practice management software, patient messaging, care navigation, digital front door, pacs, health information exchange, clinical ai, medical ai, digital biomarker, period tracking, wellness app, e triage, patient reported outcomes, electronic patient record, health analytics, nurse scheduling software]
@@ -178,7 +178,7 @@
   one: a medical device company
   field: medical devices
   near: [diagnostics, medical-supplies]
-  names: [medical devices, medtech, med tech, medical technology, medical equipment manufacturing, medical device company, device maker, device manufacturer, medical device maker, medical device manufacturer, surgical devices]
+  names: [medical devices, medtech, med tech, medical technology, medical equipment manufacturing, medical device company, device maker, device manufacturer, medical device maker, medical device manufacturer, surgical devices, dental implant maker]
   cues: [medical devices, medtech, medical technology, medical systems, medical instruments, medizintechnik, surgical instruments, implants, prosthetics, orthotics]
   hints: [medical, surgical, ortho, vascular, biomedical, neuro]
   terms: ["510 k", iso 13485, catheter, implant, stent, pacemaker, surgical robot, infusion pump, ventilator, hearing aid, ultrasound, glucose monitor, prosthesis, endoscope, fda clearance, eu mdr, premarket approval, de novo, design controls, class ii device, orthopedic implant, spinal implant, heart valve, neuromodulation, neurostimulation, surgical instrument, minimally invasive, laparoscopic, patient monitor, ecg, pulse oximeter, insulin pump, cpap, drug delivery device, autoinjector, guidewire, ablation, suture, orthotics, prosthetics, cochlear implant, biomaterial, post market surveillance, implantable]
@@ -190,7 +190,7 @@
   one: a medical supplier
   field: medical supply
   near: [medical-devices, pharmacies]
-  names: [medical supplies, medical distributor, medical supplier, medical distribution, durable medical equipment, dme, pharmaceutical wholesaler, dental supplier, healthcare distributor, group purchasing organization, medical equipment, medical supply company, medical wholesaler, drug wholesaler, gpo, wholesale drugs and sundries, pharmaceutical distributor]
+  names: [medical supplies, medical distributor, medical supplier, medical distribution, durable medical equipment, dme, pharmaceutical wholesaler, dental supplier, healthcare distributor, group purchasing organization, medical equipment, medical supply company, medical wholesaler, drug wholesaler, gpo, wholesale drugs and sundries, pharmaceutical distributor, dental supplies]
   cues: [medical supply, medical equipment, surgical supply, dental supply, medical products, healthcare supplies, medical distributors, home medical, sanitatshaus]
   hints: [medical, mobility]
   terms: [ppe, exam gloves, syringe, wound dressing, wheelchair, medical consumables, hospital bed, incontinence products, scrubs, oxygen concentrator, nitrile gloves, surgical mask, surgical gown, surgical drape, bandage, gauze, needles, iv set, sharps container, ostomy, mobility aids, walking frame, mobility scooter, stairlift, patient hoist, pressure mattress, exam table, procedure pack, first aid kit, compression stockings, nebulizer, home oxygen, dental consumables, disinfectant wipes, stethoscope, medical disposables, surgical supplies, hospital supplies, daily living aids, autoclave]

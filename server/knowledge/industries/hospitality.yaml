@@ -27,10 +27,10 @@
   one: "a restaurant, cafe or bar business"
   field: the restaurant trade
   near: [catering]
-  names: [restaurants, restaurant group, restaurant chain, fast food, qsr, quick service restaurant, fast casual, fine dining, casual dining, food truck, eatery, takeaway, food services and drinking places, restaurant company, restaurant operator, restaurant franchise, diner, bistro, pizzeria, steakhouse, burger chain, pizza chain, mobile food services, restaurant business, food service, food and beverage services]
+  names: [restaurants, restaurant group, restaurant chain, fast food, qsr, quick service restaurant, fast casual, fine dining, casual dining, food truck, eatery, takeaway, food services and drinking places, restaurant company, restaurant operator, restaurant franchise, diner, bistro, pizzeria, steakhouse, burger chain, pizza chain, mobile food services, restaurant business, food service, food and beverage services, farm to table, salad bar]
   cues: [restaurant, grill, bistro, trattoria, osteria, ristorante, restaurante, pizzeria, pizza, brasserie, steakhouse, diner, eatery, taqueria, sushi, burger, bbq, ramen, tacos, noodle, bar and grill, kitchen and bar, chophouse, izakaya, taverna, gasthaus, gaststatte, creperie, churrascaria, dhaba, curry house, smokehouse]
   hints: [kitchen, table, dining, eats, cantina]
-  terms: [menu, covers, food cost, table booking, tasting menu, drive thru, commercial kitchen, michelin star, takeout, ghost kitchen, wine list, cuisine, dine in, dining room, farm to table, small plates, prix fixe, a la carte, chefs table, menu development, menu engineering, restaurant pos, kitchen display, online ordering, table turn, prime cost, kitchen equipment, line cook, waitstaff, counter service, food hall, street food, dark kitchen, pizza, burgers, tacos, sushi, ramen, barbecue, fried chicken, supper club]
+  terms: [menu, covers, food cost, table booking, tasting menu, drive thru, commercial kitchen, michelin star, takeout, ghost kitchen, wine list, cuisine, dine in, dining room, small plates, prix fixe, a la carte, chefs table, menu development, menu engineering, restaurant pos, kitchen display, online ordering, table turn, prime cost, kitchen equipment, line cook, waitstaff, counter service, food hall, street food, dark kitchen, pizza, burgers, tacos, sushi, ramen, barbecue, fried chicken, supper club]
   buyers: [restaurant-manager, chef, food-beverage-manager, restaurateur]
 
 - id: cafes
@@ -78,7 +78,7 @@
   names: [travel and tourism, travel, tourism, travel agency, travel arrangements, leisure travel and tourism, travel tech, online travel agency, travel company, corporate travel, travel industry, travel brand, travel business, ota, travel management company, tmc, travel platform, tourism industry]
   cues: [travel, tourism, viajes, voyages, reisen, viaggi, turismo, reisburo]
   hints: [trip, getaways, destinations]
-  terms: [itinerary, flight booking, package holiday, gds, business travel, travel insurance, honeymoon, visa service, tourist, hotel booking, vacation package, holiday booking, trip planning, luxury travel, leisure travel, group travel, family travel, solo travel, student travel, wellness travel, sustainable tourism, travel booking, travel deals, travel guide, travel rewards, travel policy, metasearch, bed bank, air ticketing, atol, abta, travelers, city break, backpacking, digital nomad, holiday rental, destination, tailor made holidays, outbound travel, medical tourism]
+  terms: [itinerary, flight booking, package holiday, gds, business travel, travel insurance, honeymoon, visa service, tourist, hotel booking, vacation package, holiday booking, trip planning, luxury travel, leisure travel, group travel, family travel, solo travel, student travel, wellness travel, sustainable tourism, travel booking, travel deals, travel guide, travel rewards, travel policy, metasearch, bed bank, air ticketing, atol, abta, travelers, city break, backpacking, digital nomad, holiday rental, tailor made holidays, outbound travel, medical tourism]
 
 - id: tour-operators
   name: Tour operators

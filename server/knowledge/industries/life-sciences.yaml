@@ -28,10 +28,10 @@
   one: a biotech company
   field: biotechnology
   near: [pharma, diagnostics]
-  names: [biotech, biotechnology, biotechnology research, biotech company, therapeutics, synthetic biology, synbio, techbio, genomics, biotech startup, biotech firm, therapeutics company, genetics]
+  names: [biotech, biotechnology, biotechnology research, biotech company, therapeutics, synthetic biology, synbio, techbio, genomics, biotech startup, biotech firm, therapeutics company, genetics, protein design]
   cues: [biotech, biotechnology, therapeutics, biosciences, biologics, genomics, biotherapeutics, bio, biopharmaceuticals, bioworks]
   hints: [gene, cell, immuno, oncology, tx, genetics]
-  terms: [gene therapy, cell therapy, crispr, antibody, mrna, protein engineering, immunotherapy, drug candidate, car t, stem cell, precision fermentation, microbiome, gene editing, monoclonal antibody, antibody drug conjugate, bispecific, rna therapeutics, sirna, antisense, viral vector, aav, lipid nanoparticle, regenerative medicine, tissue engineering, organoid, protein design, protein degradation, enzyme engineering, strain engineering, immuno oncology, peptide, epigenetics, single cell, dna synthesis, cell line, recombinant protein, bioprocess, phage, longevity research, computational biology, platform therapeutics, exosome]
+  terms: [gene therapy, cell therapy, crispr, antibody, mrna, protein engineering, immunotherapy, drug candidate, car t, stem cell, precision fermentation, microbiome, gene editing, monoclonal antibody, antibody drug conjugate, bispecific, rna therapeutics, sirna, antisense, viral vector, aav, lipid nanoparticle, regenerative medicine, tissue engineering, organoid, protein degradation, enzyme engineering, strain engineering, immuno oncology, peptide, epigenetics, single cell, dna synthesis, cell line, recombinant protein, bioprocess, phage, longevity research, computational biology, platform therapeutics, exosome]
   buyers: [researcher, operations]
 
 - id: clinical-research

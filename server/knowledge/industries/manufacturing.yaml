@@ -3,7 +3,7 @@
   name: Manufacturing
   one: a manufacturer
   field: manufacturing
-  names: [manufacturing, manufacturer, factory, industrial company, industrials, advanced manufacturing, contract manufacturer, manufacturing company, heavy industry, oem, plant, manufacturing plant, production plant, manufacturing firm, manufacturing business, industrial manufacturing, industrial manufacturer, industrial sector, mill, manufacturing and robotics]
+  names: [manufacturing, manufacturer, factory, industrial company, industrials, advanced manufacturing, contract manufacturer, manufacturing company, heavy industry, oem, plant, manufacturing plant, production plant, manufacturing firm, manufacturing business, industrial manufacturing, industrial manufacturer, industrial sector, mill, manufacturing and robotics, design and manufacture, design and manufacturing]
   cues: [manufacturing, manufacturers, fabrik, fabrica, sanayi]
   hints: [industries, industrial, products, works, industrie]
   terms: [production line, shop floor, lean manufacturing, assembly line, oee, bill of materials, predictive maintenance, downtime, tooling, industry 4 0, quality inspection, factory floor, plant floor, production planning, production scheduling, mass production, batch production, made to order, contract manufacturing, smart factory, manufacturing execution, mrp, six sigma, kaizen, "5s", changeover, cycle time, scrap rate, first pass yield, statistical process control, root cause analysis, work instructions, machine monitoring, plant maintenance, additive manufacturing, "3d printing", reshoring, industrial components, subassembly, raw materials, machine guarding]
@@ -87,10 +87,10 @@
   one: a printing business
   field: printing
   near: [packaging]
-  names: [printing, printing services, print shop, commercial printer, printing company, signage company, commercial printing, printer, print company, sign company, sign shop, print house, screen printer]
-  cues: [printing, printers, print, signs, signage, litho, druckerei, imprimerie, imprenta, screen printing, reprographics]
+  names: [printing, printing services, print shop, commercial printer, printing company, commercial printing, printer, print company, print house, screen printer]
+  cues: [printing, printers, print, litho, druckerei, imprimerie, imprenta, screen printing, reprographics]
   hints: [graphics, press, ink, labels]
-  terms: [offset printing, digital print, large format, brochure, business cards, bookbinding, direct mail, flexo, vehicle wrap, prepress, banner, litho, letterpress, screen printing, wide format, print on demand, variable data, web to print, book printing, label printing, security printing, flyers, leaflets, posters, catalog printing, print finishing, die cutting, foil stamping, embossing, saddle stitch, perfect binding, signage, illuminated signs, channel letters, decals, window graphics, dye sublimation, t shirt printing, print run, pantone, mailing house]
+  terms: [offset printing, digital print, large format, brochure, business cards, bookbinding, direct mail, flexo, prepress, banner, litho, letterpress, screen printing, wide format, print on demand, variable data, web to print, book printing, label printing, security printing, flyers, leaflets, posters, catalog printing, print finishing, die cutting, foil stamping, embossing, saddle stitch, perfect binding, dye sublimation, t shirt printing, print run, pantone, mailing house]
 
 - id: textiles
   name: Textiles
@@ -196,3 +196,12 @@
   hints: [tile, clay, crystal]
   terms: [float glass, tempered glass, kiln, glaze, ceramic tile, tableware, refractory, sanitaryware, glass bottle, stoneware, flat glass, laminated glass, toughened glass, insulated glass, architectural glass, container glass, optical glass, smart glass, stained glass, borosilicate, glassblowing, glass furnace, cullet, glass fiber, low e, porcelain, bone china, earthenware, terracotta, clay, slip casting, technical ceramics, alumina, zirconia, sintering, crucible, firebrick, kaolin, vitreous enamel, handmade pottery]
   buyers: [plant-manager]
+
+- id: signage
+  name: Signs and displays
+  parent: printing
+  one: a sign maker
+  field: signs and displays
+  names: [signs and displays, sign company, sign shop, signage company, sign maker]
+  cues: [signs, signage, signworks, werbetechnik]
+  terms: [signage, illuminated signs, channel letters, monument sign, pylon sign, fascia sign, neon sign, wayfinding signs, digital signage, vehicle wrap, window graphics, vinyl lettering, sign installation, sign permit, ada signs, safety signs, wall graphics, lightbox, shopfront sign, decals]

@@ -62,7 +62,7 @@
   one: a membership association
   field: running a membership body
   near: [unions, economic-development]
-  names: [associations, trade association, professional association, industry association, professional body, trade body, membership organization, professional organizations, industry body, professional society, trade group, industry group, member organization, membership body, learned society, professional institute, business association, industry council]
+  names: [associations, trade association, professional association, industry association, professional body, trade body, membership organization, professional organizations, industry body, professional society, trade group, industry group, member organization, membership body, learned society, professional institute, business association, industry council, bar association]
   cues: [association, federation, society of, society for, chartered institute, royal college of, american college of, confederation, verband, asociacion, associazione, associacao, bar association, medical association, law society, rotary club]
   hints: [society, council, institute, guild, alliance, network]
   terms: [membership dues, annual conference, continuing professional development, member benefits, code of practice, member retention, industry standards, credentialing, member directory, member engagement, member recruitment, membership growth, member companies, member survey, local chapters, non dues revenue, association management, annual meeting, annual congress, cpd, continuing education, professional standards, professional certification, chartered status, code of conduct, special interest group, technical committee, industry advocacy, industry voice, member advocacy, position paper, affinity program, member magazine, member portal, peer network, fly in day, corporate membership, industry benchmarking, member forum]
@@ -89,7 +89,7 @@
   names: [religious organisations, church, religious institutions, faith based organization, congregation, mosque, synagogue, place of worship, faith community, diocese, parish, temple, faith group, religion, christian ministry, megachurch, religious group, faith based]
   cues: [church, diocese, archdiocese, cathedral, synagogue, mosque, masjid, islamic center, chapel, congregation, gurdwara, chabad, iglesia, igreja, kirche, eglise, parroquia, christian fellowship]
   hints: [parish, ministries, temple, baptist, fellowship, christian]
-  terms: [worship, sermon, pastoral care, tithe, bible study, liturgy, interfaith, youth ministry, missionary, prayer, sunday service, sunday school, congregants, parishioners, clergy, pastor, rabbi, imam, discipleship, evangelism, church planting, gospel, scripture, theology, seminary, baptism, sacrament, chaplaincy, spiritual formation, mission trip, worship music, church management, torah, shabbat, quran, ramadan, zakat, dharma, denomination, faith]
+  terms: [worship, sermon, pastoral care, tithe, bible study, liturgy, interfaith, youth ministry, missionary, prayer, sunday service, sunday school, congregants, parishioners, clergy, pastor, rabbi, imam, discipleship, evangelism, church planting, gospel, scripture, theology, seminary, baptism, sacrament, chaplaincy, spiritual formation, mission trip, worship music, church management, torah, shabbat, quran, ramadan, zakat, dharma, denomination]
   buyers: [clergy]
 
 - id: think-tanks

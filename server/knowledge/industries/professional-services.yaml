@@ -15,10 +15,10 @@
   one: a law practice
   field: legal practice
   near: [legal-tech]
-  names: [law firms, law practice, legal services, legal practice, solicitors firm, big law, biglaw, barristers chambers, legal industry, legal sector, offices of lawyers, magic circle, law, legal firm, law office, boutique law firm, alternative dispute resolution, solicitors, legal]
+  names: [law firms, law practice, legal services, legal practice, solicitors firm, big law, biglaw, barristers chambers, legal industry, legal sector, offices of lawyers, magic circle, legal firm, law office, boutique law firm, alternative dispute resolution, solicitors, law]
   cues: [law, law firm, law office, law group, legal, solicitors, attorneys, lawyers, barristers, advocates and solicitors, abogados, avocats, rechtsanwalte, advogados, advocaten, avvocati, studio legale, kanzlei, advokat, advokatbyra, kancelaria, notary, notaires, conveyancing, patent attorneys, advocacia, advokater, advocatenkantoor, hukuk, injury attorneys]
   hints: [llp, pllc, chambers, advocates, counsel, ip]
-  terms: [litigation, conveyancing, probate, personal injury, corporate law, intellectual property, employment law, family law, arbitration, legal advice, criminal defense, immigration law, commercial litigation, dispute resolution, class action, divorce, child custody, wills and trusts, patent prosecution, trademark registration, contract drafting, legal counsel, legal representation, legal opinion, medical malpractice, clinical negligence, white collar defense, bankruptcy law, real estate law, commercial law, tax law, labor law, securities law, shareholder agreement, visa application, pro bono, contingency fee, no win no fee, deposition, mediation, lawsuit, outside counsel]
+  terms: [litigation, conveyancing, probate, personal injury, corporate law, intellectual property, employment law, family law, arbitration, legal advice, criminal defense, immigration law, commercial litigation, dispute resolution, class action, divorce, child custody, wills and trusts, patent prosecution, trademark registration, contract drafting, legal counsel, legal representation, legal opinion, medical malpractice, clinical negligence, white collar defense, bankruptcy law, real estate law, commercial law, tax law, labor law, securities law, shareholder agreement, visa application, pro bono, contingency fee, no win no fee, deposition, mediation, lawsuit, outside counsel, legal]
   buyers: [lawyer, operations, it, legal-operations]
 
 - id: accounting-firms
@@ -39,10 +39,10 @@
   one: a consulting firm
   field: consulting
   near: [it-services, accounting-firms]
-  names: [consulting, consultancy, consulting firm, management consulting, management consultancy, strategy consulting, business consulting and services, advisory firm, mbb, operations consulting, hr consultancy, human resources services, strategic management services, consulting company, advisory boutique, boutique consultancy, strategy firm, business consultancy, human resources, program development]
+  names: [consulting, consultancy, consulting firm, management consulting, management consultancy, strategy consulting, business consulting and services, advisory firm, mbb, operations consulting, hr consultancy, human resources services, strategic management services, consulting company, advisory boutique, boutique consultancy, strategy firm, business consultancy]
   cues: [consulting, consultancy, consultants, consultoria, consultores, unternehmensberatung, conseil, consulenza, consult]
   hints: [advisory, advisors, strategy, associates, partners]
-  terms: [operating model, change management, digital transformation, cost reduction, commercial due diligence, post merger integration, organization design, turnaround, process improvement, growth strategy, corporate strategy, market entry, go to market strategy, business transformation, operational excellence, performance improvement, strategic planning, business case, benchmarking, lean six sigma, restructuring, pricing strategy, procurement consulting, supply chain consulting, hr consulting, risk consulting, economic consulting, public sector consulting, program management office, interim management, scenario planning, market sizing, business model design, case team, consulting engagement, org effectiveness, cost transformation, strategy execution, business advisory, fractional executive]
+  terms: [operating model, change management, digital transformation, cost reduction, commercial due diligence, post merger integration, organization design, turnaround, process improvement, growth strategy, corporate strategy, market entry, go to market strategy, business transformation, operational excellence, performance improvement, strategic planning, business case, benchmarking, lean six sigma, restructuring, pricing strategy, procurement consulting, supply chain consulting, hr consulting, risk consulting, economic consulting, public sector consulting, program management office, interim management, scenario planning, market sizing, business model design, case team, consulting engagement, org effectiveness, cost transformation, strategy execution, business advisory, fractional executive, human resources, program development]
   buyers: [consultant, operations]
 
 - id: staffing
@@ -51,10 +51,10 @@
   one: a staffing or recruitment firm
   field: recruitment
   near: [hr-tech]
-  names: [staffing and recruiting, staffing, staffing agency, staffing firm, recruitment agency, recruiting firm, recruiting agency, recruitment firm, employment agency, temp agency, labor hire, temporary help services, recruitment company, recruitment consultancy, recruiting company, staffing company, nursing agency, recruitment business, recruiting, recruitment, human resources services]
+  names: [staffing and recruiting, staffing, staffing agency, staffing firm, recruitment agency, recruiting firm, recruiting agency, recruitment firm, employment agency, temp agency, labor hire, temporary help services, recruitment company, recruitment consultancy, recruiting company, staffing company, nursing agency, recruitment business, human resources services]
   cues: [staffing, recruitment, recruiting, recruiters, personnel, labor hire, employment agency, resourcing, locums, talent solutions, zeitarbeit, uitzendbureau, temps, placement, personaldienstleistungen, manpower services]
   hints: [talent, people, workforce, careers, interim]
-  terms: [temporary staff, contract staffing, permanent placement, temp to hire, candidate sourcing, rpo, contingent workforce, locum, travel nursing, placement fee, temp staff, agency staff, agency workers, agency nurses, locum tenens, per diem staff, supply teacher, direct hire, contract to hire, contingency search, it staffing, healthcare staffing, light industrial staffing, seasonal workers, temporary workers, contractor placement, recruitment process outsourcing, vendor management system, umbrella company, ir35, bill rate, fill rate, candidate pipeline, talent pool, volume hiring, tech recruitment, graduate recruitment, outplacement, shift cover, job order]
+  terms: [temporary staff, contract staffing, permanent placement, temp to hire, candidate sourcing, rpo, contingent workforce, locum, travel nursing, placement fee, temp staff, agency staff, agency workers, agency nurses, locum tenens, per diem staff, supply teacher, direct hire, contract to hire, contingency search, it staffing, healthcare staffing, light industrial staffing, seasonal workers, temporary workers, contractor placement, recruitment process outsourcing, vendor management system, umbrella company, ir35, bill rate, fill rate, candidate pipeline, talent pool, volume hiring, tech recruitment, graduate recruitment, outplacement, shift cover, job order, recruiting, recruitment]
   buyers: [recruiter, operations]
 
 - id: executive-search
@@ -74,10 +74,10 @@
   one: a marketing or communications agency
   field: agency work
   near: [design-studios, marketing-tech]
-  names: [marketing agencies, advertising, advertising agency, ad agency, creative agency, digital agency, media agency, marketing and advertising, advertising services, marketing services, marketing firm, seo agency, growth agency, content agency, social media agency, marketing company, marketing consultancy, performance agency, ppc agency, ad firm, advertising firm, digital marketing, sales and marketing, full service agency, experiential agency]
+  names: [marketing agencies, advertising, advertising agency, ad agency, creative agency, digital agency, media agency, marketing and advertising, advertising services, marketing services, marketing firm, seo agency, growth agency, content agency, social media agency, marketing company, marketing consultancy, performance agency, ppc agency, ad firm, advertising firm, sales and marketing, full service agency, experiential agency]
   cues: [marketing, advertising, creative agency, digital agency, seo, werbeagentur, publicidad, publicite, media agency, brand agency]
   hints: [agency, creative, digital, media, brand, social]
-  terms: [ad campaign, media buying, paid social, ppc, search engine optimization, copywriting, influencer campaign, brand strategy, content marketing, out of home, billboard, seo, paid search, paid media, google ads, facebook ads, social media management, email marketing, lead generation, demand generation, performance marketing, conversion optimization, link building, media planning, tv commercial, creative campaign, integrated campaign, brand activation, experiential marketing, influencer marketing, affiliate marketing, inbound marketing, account based marketing, direct marketing, creative brief, agency of record, ad creative, brand campaign, local seo, promotional products, guerrilla marketing]
+  terms: [ad campaign, media buying, paid social, ppc, search engine optimization, copywriting, influencer campaign, brand strategy, content marketing, out of home, billboard, seo, paid search, paid media, google ads, facebook ads, social media management, email marketing, lead generation, demand generation, performance marketing, conversion optimization, link building, media planning, tv commercial, creative campaign, integrated campaign, brand activation, experiential marketing, influencer marketing, affiliate marketing, inbound marketing, account based marketing, direct marketing, creative brief, agency of record, ad creative, brand campaign, local seo, promotional products, guerrilla marketing, digital marketing]
   buyers: [marketing]
 
 - id: pr-agencies
@@ -96,10 +96,10 @@
   one: a design studio
   field: design practice
   near: [marketing-agencies, interior-design]
-  names: [design studios, design agency, design firm, design services, design consultancy, branding agency, branding studio, ux agency, product design firm, industrial design firm, design, graphic design, web design agency, creative studio, brand studio, ux studio, design practice, design company]
+  names: [design studios, design agency, design firm, design services, design consultancy, branding agency, branding studio, ux agency, product design firm, industrial design firm, web design agency, creative studio, brand studio, ux studio, design practice, design company]
   cues: [design studio, design agency, graphic design, branding, industrial design, web design, product design]
   hints: [design, studio, creative, graphics]
-  terms: [brand identity, logo, typography, packaging design, user experience, prototyping, illustration, wayfinding, service design, rebrand, visual identity, logo design, brand guidelines, brand naming, ui design, ux design, interaction design, web design, website design, app design, design system, design sprint, design thinking, wireframe, usability testing, industrial design, concept design, motion design, editorial design, exhibition design, environmental graphics, infographic, art direction, brand refresh, type design, print design, presentation design, human centered design, design research, iconography]
+  terms: [brand identity, logo, typography, packaging design, user experience, prototyping, illustration, wayfinding, service design, rebrand, visual identity, logo design, brand guidelines, brand naming, ui design, ux design, interaction design, web design, website design, app design, design system, design sprint, design thinking, wireframe, usability testing, industrial design, concept design, motion design, editorial design, exhibition design, environmental graphics, infographic, art direction, brand refresh, type design, print design, presentation design, human centered design, design research, iconography, design, graphic design]
   buyers: [designer]
 
 - id: market-research

@@ -30,7 +30,7 @@
   names: [fitness, gym, health club, fitness studio, wellness and fitness services, health wellness and fitness, yoga studio, leisure center, pilates studio, gym chain, fitness club, fitness center, fitness company, fitness brand, boutique fitness, wellness, fitness industry, climbing gym, martial arts school, fitness and wellness, recreational facilities and services]
   cues: [fitness, gym, crossfit, yoga, pilates, health club, leisure center, personal training, barre, martial arts, boxing, strength and conditioning, jiu jitsu, gimnasio, climbing, fitnessstudio, barbell, taekwondo, karate]
   hints: [fit, strength, wellness, performance]
-  terms: [gym membership, group class, workout, personal training, strength training, hiit, spin class, reformer, class booking, weight loss, yoga, pilates, barre, crossfit, bootcamp class, indoor cycling, zumba, boxing, kickboxing, martial arts, jiu jitsu, bouldering, weightlifting, powerlifting, bodybuilding, functional training, circuit training, cardio, free weights, group exercise, fitness class, fitness app, online coaching, gym floor, gym members, body composition, corporate wellness, swim lessons, class pack, exercise]
+  terms: [gym membership, group class, workout, personal training, strength training, hiit, spin class, reformer, class booking, weight loss, yoga, pilates, barre, crossfit, bootcamp class, indoor cycling, zumba, boxing, kickboxing, martial arts, jiu jitsu, bouldering, weightlifting, powerlifting, bodybuilding, functional training, circuit training, cardio, free weights, group exercise, fitness class, fitness app, online coaching, gym floor, gym members, body composition, corporate wellness, swim lessons, class pack]
   buyers: [gym-manager]
 
 - id: golf

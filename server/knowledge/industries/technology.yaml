@@ -15,7 +15,7 @@
   one: a software company
   field: the software business
   near: [it-services, internet-platforms]
-  names: [software, software company, saas, b2b saas, b2b software, enterprise software, computer software, software development, software publisher, software vendor, software as a service, vertical saas, business software, mobile app company, isv, software firm, software maker, software startup, software business, software platform, cloud software, software product, desktop computing software products, mobile computing software products, embedded software products, productivity tools, productivity software, enterprise applications, app developer, apps, saas platform]
+  names: [software, software company, saas, b2b saas, b2b software, enterprise software, computer software, software development, software publisher, software vendor, software as a service, vertical saas, business software, mobile app company, isv, software firm, software maker, software startup, software business, software platform, cloud software, software product, desktop computing software products, mobile computing software products, embedded software products, productivity tools, productivity software, enterprise applications, app developer, saas platform, app store, app maker]
   cues: [software, saas, softworks, logiciel]
   hints: [app, soft, io, labs, hq, platform, cloud, systems]
   terms: [crm, erp, web app, mobile app, desktop app, workflow automation, collaboration tool, project management tool, help desk software, no code, productivity app, e signature, accounting software, subscription software, multi tenant, annual recurring revenue, arr, product led growth, seat licence, low code, document management, content management system, cms, knowledge base, video conferencing, team chat, invoicing software, billing software, inventory software, scheduling software, booking software, field service software, procurement software, ticketing system, website builder, form builder, file sharing, note taking app, robotic process automation, rpa, intranet, itsm, cad software, plm, spend management, browser extension]
@@ -135,7 +135,7 @@
   one: an internet company
   field: consumer internet products
   near: [software, ecommerce]
-  names: [internet platforms, consumer internet, internet company, online marketplace, marketplace, social network, social media company, consumer app, consumer tech, technology information and internet, internet marketplace platform, social networking platform, internet publishing, creator economy, gig economy, internet, social media platform, social app, online platform, consumer startup, consumer software, sharing economy, delivery app, blogs, internet services, community and lifestyle]
+  names: [internet platforms, consumer internet, internet company, online marketplace, marketplace, social network, social media company, consumer app, consumer tech, technology information and internet, internet marketplace platform, social networking platform, internet publishing, creator economy, gig economy, internet, social media platform, social app, online platform, consumer startup, consumer software, sharing economy, delivery app, blogs, internet services, community and lifestyle, social media]
   cues: [marketplace]
   hints: [online, app, social, com]
   terms: [search engine, dating app, messaging app, classifieds, user generated content, content moderation, two sided marketplace, online community, news feed, review site, food delivery app, network effects, daily active users, photo sharing, video sharing, short form video, live streaming app, online dating, peer to peer marketplace, freelance marketplace, services marketplace, b2b marketplace, resale marketplace, take rate, gross merchandise value, gmv, buyers and sellers, price comparison, online directory, online forum, creator monetization, in app purchase, gig worker, on demand app, super app, social graph, community platform, web portal, matchmaking app, crowdsourcing]
@@ -159,10 +159,10 @@
   one: a semiconductor company
   field: semiconductors
   near: [electronics]
-  names: [semiconductors, chipmaker, chip maker, chip company, chip industry, semiconductor manufacturing, microelectronics, fabless, photonics, semis, chip startup, chip designer, chip foundry, wafer fab, nanotechnology, nanotechnology research, renewable energy semiconductor manufacturing]
+  names: [semiconductors, chipmaker, chip maker, chip company, chip industry, semiconductor manufacturing, microelectronics, fabless, photonics, semis, chip startup, chip designer, chip foundry, wafer fab, nanotechnology, nanotechnology research, renewable energy semiconductor manufacturing, chip design]
   cues: [semiconductor, microelectronics, microdevices, photonics, halbleiter]
   hints: [semi, silicon, micro, chip, nano]
-  terms: [microchip, wafer, asic, fpga, lithography, integrated circuit, system on chip, gpu, microcontroller, chip design, tape out, cleanroom, silicon carbide, silicon wafer, transistor, cmos, mems, gallium nitride, eda, ip core, risc v, chiplet, advanced packaging, dram, nand, memory chip, processor, ai accelerator, ai chip, analog chip, mixed signal, rfic, power semiconductor, photomask, euv, thin film deposition, plasma etch, wafer inspection, silicon photonics, laser diode, image sensor, process node, osat]
+  terms: [microchip, wafer, asic, fpga, lithography, integrated circuit, system on chip, gpu, microcontroller, tape out, cleanroom, silicon carbide, silicon wafer, transistor, cmos, mems, gallium nitride, eda, ip core, risc v, chiplet, advanced packaging, dram, nand, memory chip, processor, ai accelerator, ai chip, analog chip, mixed signal, rfic, power semiconductor, photomask, euv, thin film deposition, plasma etch, wafer inspection, silicon photonics, laser diode, image sensor, process node, osat]
   buyers: [procurement, engineer, plant-manager]
 
 - id: electronics
