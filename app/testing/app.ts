@@ -73,7 +73,7 @@ export const fill = async (label: string, text: string) =>
   tools().fireEvent.changeText(await eventually(() => screen().getByLabelText(label)), text);
 
 export const flip = async (name: string, value: boolean) =>
-  tools().fireEvent(await eventually(() => screen().getByRole("switch", { name })), "valueChange", value);
+  tools().fireEvent(await eventually(() => screen().getByLabelText(name)), "valueChange", value);
 
 export const pull = (testID: string) =>
   tools().act(async () => screen().getByTestId(testID).props.refreshControl.props.onRefresh());

@@ -38,6 +38,9 @@ const commands = {
       .sign(privateKey),
 };
 
+// The clock creeps forward, so that what is made later sorts later.
+setInterval(() => server?.clock.advance(1), 1);
+
 process.on("message", async ([name, argument]: [keyof typeof commands, never]) => {
   process.send?.({ result: await commands[name](argument) });
 });

@@ -7,16 +7,18 @@ import { SourceTag } from "./RecommendationCard";
 import { Tag } from "./Tag";
 import { Words } from "./Words";
 
+const LONG_NAME = 36;
+
 /** A card knows less of a person than their profile does, and stands in until that has loaded. */
 export function PersonHeader({ person }: { person: Partial<PersonSummary> & Pick<PersonSummary, "fullName"> }) {
   const { fullName, headline, currentRole, companyName, location } = person;
   const showsRole = currentRole && !headline?.includes(currentRole);
   return (
     <Column>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Avatar name={fullName} />
         <Column gap="none" fill>
-          <Words role="heading" variant="title" selectable>
+          <Words role="heading" variant={fullName.length > LONG_NAME ? "heading" : "title"} selectable>
             {fullName}
           </Words>
           {!!showsRole && <Words>{currentRole}</Words>}

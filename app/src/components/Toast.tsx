@@ -22,7 +22,7 @@ export function Toast({ text, actions, onHide }: Props) {
   }, [text, actions, onHide]);
 
   return (
-    <Row role="status" gap="xs" style={[styles.toast, actions.length === 0 && styles.untouchable]}>
+    <Row role="status" gap="xs" style={[styles.toast, actions.length === 0 && styles.plain]}>
       <Words numberOfLines={3} style={styles.text}>
         {text}
       </Words>
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     borderColor: colors.strongOutline,
     backgroundColor: colors.raised,
   },
-  untouchable: { pointerEvents: "none" },
+  // Leaves the add button in sight, and whatever lies beneath in reach.
+  plain: { marginRight: size.addButton + space.sm, pointerEvents: "none" },
   text: { flex: 1, marginVertical: space.sm },
 });

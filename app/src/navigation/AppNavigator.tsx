@@ -7,6 +7,7 @@ import { OnboardingScreen } from "@/screens/onboarding/OnboardingScreen";
 import { PersonScreen } from "@/screens/person/PersonScreen";
 import { SignInScreen } from "@/screens/sign-in/SignInScreen";
 import { useUser } from "@/stores/account";
+import { withdrawOffer } from "@/stores/toast-store";
 import { colors, fonts } from "@/theme";
 import { browserHistory } from "./browser-history";
 import type { StackRoutes } from "./routes";
@@ -42,7 +43,7 @@ export function AppNavigator() {
   const isOnboarded = user?.onboardingDone ?? false;
   const linking = useMemo(() => browserHistory(isOnboarded), [isOnboarded]);
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle} onStateChange={withdrawOffer}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {user && !isOnboarded && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}

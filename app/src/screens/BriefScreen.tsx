@@ -6,7 +6,7 @@ import { BriefCard } from "@/components/BriefCard";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ChipChoice } from "@/components/Chip";
-import { Busy } from "@/components/EmptyState";
+import { Awaiting, Busy } from "@/components/EmptyState";
 import { ErrorText } from "@/components/Field";
 import { Identity } from "@/components/Identity";
 import { Column, Row } from "@/components/Layout";
@@ -32,7 +32,8 @@ export function BriefScreen({ navigation, route }: ScreenProps<"Brief">) {
   const { personId, goalId } = route.params;
   const online = useOnline();
   const person = usePerson(personId).data;
-  const briefs = useResource("briefs", { id: personId }).data?.briefs ?? [];
+  const history = useResource("briefs", { id: personId });
+  const briefs = history.data?.briefs ?? [];
   const [meetingType, setMeetingType] = useState<MeetingType>("other");
   const [meetingDate, setMeetingDate] = useState<string>();
   const [shownId, setShownId] = useState<string>();
@@ -105,6 +106,7 @@ export function BriefScreen({ navigation, route }: ScreenProps<"Brief">) {
             <BriefCard brief={shown} actions={actionsFor(shown)} />
           </View>
         )}
+        {!history.data && online && <Awaiting what="past briefs" failure={history.failure} onRetry={history.reload} />}
         {briefs.length > 0 && (
           <Section title="History">
             {briefs.map((brief) => (

@@ -103,7 +103,8 @@ test("a sixth goal queued offline stays a draft with the archive prompt, and lat
   await rewordGoal("A sixth goal", "A sixth goal, reworded");
   await rewordGoal("Seed round", "A later edit to the first");
   await setConnected(true);
-  await see(/^Draft: A sixth goal/);
+  await see(/^Draft: /);
+  await see("A sixth goal, reworded");
   await eventually(async () =>
     expect(await goals()).toContainEqual(expect.objectContaining({ description: "A later edit to the first" })),
   );

@@ -4,6 +4,7 @@ import { asFailure, type Failure } from "@/logic/failure";
 import { type Cached, type Kind, peek, useCached } from "./cache-store";
 import { useConnection } from "./connection-store";
 import { load } from "./resources";
+import { toastFailure } from "./toast-store";
 
 const POLL_MS = 1000;
 
@@ -28,7 +29,7 @@ export function useResource<K extends Kind>(kind: K, options: Options<K> = {}): 
   const staleness = useConnection((state) => state.staleness);
   const [failed, setFailed] = useState<{ id: string; failure: Failure }>();
 
-  const reload = useCallback(
+  const fetchOnce = useCallback(
     () =>
       load(kind, id).then(
         () => setFailed(undefined),
@@ -43,7 +44,7 @@ export function useResource<K extends Kind>(kind: K, options: Options<K> = {}): 
     let stopped = false;
     let timer: ReturnType<typeof setTimeout>;
     async function ask() {
-      await reload();
+      await fetchOnce();
       const value = peek(kind, id);
       if (!stopped && value && pollWhile?.(value) && useConnection.getState().online) timer = setTimeout(ask, POLL_MS);
     }
@@ -52,7 +53,16 @@ export function useResource<K extends Kind>(kind: K, options: Options<K> = {}): 
       stopped = true;
       clearTimeout(timer);
     };
-  }, [isActive, staleness, reload, kind, id, pollWhile]);
+  }, [isActive, staleness, fetchOnce, kind, id, pollWhile]);
+
+  /** The user asked, so the wait shows, and a failure isn't hidden behind the cached answer. */
+  async function reload() {
+    setFailed(undefined);
+    await load(kind, id).catch((error) => {
+      setFailed({ id, failure: asFailure(error) });
+      if (data) toastFailure(error);
+    });
+  }
 
   return { data, failure: failed?.id === id ? failed.failure : undefined, reload };
 }

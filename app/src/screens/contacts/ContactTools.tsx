@@ -50,7 +50,7 @@ export function ContactTools() {
     <Column>
       <Card footer={<ActionBar divided={false} actions={actions} />} />
       {!online && (
-        <Words variant="note" tone="caution">{`${NEEDS_CONNECTION}. Only some contacts are on this device.`}</Words>
+        <Words variant="note" tone="caution">{`${NEEDS_CONNECTION} to import, enrich or search everyone.`}</Words>
       )}
       <AccessNotice whenDenied="Details from this phone's contacts are hidden until you turn it on." />
       <ImportStatus closable />

@@ -20,7 +20,7 @@ import { bookEntry, SEED_GOAL } from "../../../testing/people";
 import { phone } from "../../../testing/phone";
 
 async function syncAndOpenFeed() {
-  phone.book = [bookEntry("ann", "Ann Lee", "Venture Scout"), bookEntry("bo", "Bo Strand")];
+  phone.book = [{ ...bookEntry("ann", "Ann Lee", "Venture Scout"), company: "Acme" }, bookEntry("bo", "Bo Strand")];
   const otherPhone = await createAccount();
   await launch();
   await signIn();

@@ -53,6 +53,10 @@ export function GoalFeed({ goal, showsSaved }: { goal: LocalGoal; showsSaved: bo
 
   function header() {
     if (showsSaved || !feed.data || feed.data.emptyCause) return null;
+    if (feed.failure && online && cards.length > 0) {
+      const retry = { label: "Try again", busy: pull.busy, onPress: pull.run };
+      return <Notice icon="circle-alert" tone="danger" text={feed.failure.message} actions={[retry]} />;
+    }
     if (!lacksToday(feed.data, today())) {
       if (cards.length === 0) return null;
       return <Words variant="section" tone="quiet">{`Today · ${counted(cards.length, "person", "people")}`}</Words>;

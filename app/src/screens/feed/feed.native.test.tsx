@@ -38,7 +38,9 @@ test("check 6, dismiss exclusion: a dismissed person is absent from the next day
   await tap("Save reason");
   await eventually(async () => expect((await feed()).recommendations).toHaveLength(1));
 
-  await backend.advance(2 * DAY_MS);
+  // With a daily time of midnight, the next batch is due whenever this test runs.
+  await otherPhone("PATCH", "/me", { dailyTime: "00:00" });
+  await backend.advance(DAY_MS + 60 * 60 * 1000);
   await launch();
   await see(TOMAS.fullName);
   expect((await feed()).batchDate > firstDay).toBe(true);
@@ -89,7 +91,7 @@ test("check 7, change alert: a new role shows with its old one, why it matters, 
   await otherPhone("POST", "/goals", { title: "Seed round", description: SEED_GOAL });
   const contacts = [{ deviceContactId: "1", fullName: MIRA.fullName, emails: ["mira@northbeam.example"] }];
   await otherPhone("POST", "/contacts/sync", { installationId: "other", contacts });
-  await eventually(async () => expect((await otherPhone("GET", "/people/progress")).settled).toBe(1));
+  while ((await otherPhone("GET", "/people/progress")).settled === 0) await backend.advance(0);
   await backend.setProfiles([{ ...MIRA, currentRole: "CRO" }]);
   await backend.advance(8 * DAY_MS);
 

@@ -138,7 +138,10 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<"GoalEditor"
           body="What you changed here isn't saved yet."
           confirmLabel="Discard changes"
           cancelLabel="Keep editing"
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={() => {
+            setLeaving(undefined);
+            navigation.dispatch(leaving);
+          }}
           onClose={() => setLeaving(undefined)}
         />
       )}

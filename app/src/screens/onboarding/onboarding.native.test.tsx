@@ -4,6 +4,7 @@ import { backend } from "../../../testing/backend";
 import { bookEntry, MIRA, SEED_GOAL } from "../../../testing/people";
 import { phone } from "../../../testing/phone";
 
+// Android has no limited access to contacts.
 const testOnIos = Platform.OS === "ios" ? test : test.skip;
 
 async function reachContactsStep() {

@@ -11,13 +11,14 @@ import { Confirm } from "./Confirm";
 function DraftNotice({ draft }: { draft: Draft }) {
   const [asking, setAsking] = useState<"archive" | "discard">();
   const remedy = remedyFor(draft);
+  const content = describeEdit(draft.edit);
   const close = () => setAsking(undefined);
   const applyRemedy = () => remedyDraft(draft);
   return (
     <Notice
       icon="circle-alert"
       tone="attention"
-      title={`Draft: ${draft.subject}`}
+      title={content === draft.subject ? "Draft: new goal" : `Draft: ${draft.subject}`}
       text={draft.refusal.message}
       actions={[
         remedy && {
@@ -28,7 +29,7 @@ function DraftNotice({ draft }: { draft: Draft }) {
       ]}
     >
       <Words tone="quiet" selectable>
-        {describeEdit(draft.edit)}
+        {content}
       </Words>
       {asking === "archive" && <GoalLimitSheet onArchived={applyRemedy} onClose={close} />}
       {asking === "discard" && (
