@@ -13,7 +13,7 @@
   industries: [government]
   duty: draft and decide public policy
   leads: set policy and direct public money
-  terms: [legislation, rulemaking, public consultation, white paper, policy reform, ministerial briefing]
+  terms: [legislation, rulemaking, public consultation, white paper, policy reform, ministerial briefing, policy development, drafting regulations, policymaking, government policy, national strategy, green paper, cabinet paper, statutory guidance, advising ministers, spending review, executive order, policy implementation, regulatory reform, statutory instrument, legislative programme]
 
 - id: legislator
   name: Legislator
@@ -25,19 +25,19 @@
     - { industries: [national-government, politics], titles: [minister, representative, governor] }
   industries: [government]
   duty: make laws and speak for their voters
-  terms: [sponsoring a bill, constituency, select committee, appropriations, parliament]
+  terms: [sponsoring a bill, constituency, select committee, appropriations, parliament, constituents, lawmaking, caucus, backbench, hansard, private members bill, floor vote, house of commons, state legislature, senate committee, parliamentary questions, elected office, legislative session, lok sabha, passing laws]
 
 - id: councillor
   name: Councillor
   plural: councillors
   is: policy-maker
-  near: [legislator, city-manager]
-  titles: [councillor, councilor, council member, councilmember, councilman, councilwoman, city councillor, alderman, county commissioner, county supervisor, selectman, deputy mayor, sarpanch]
+  near: [legislator, city-manager, civil-servant]
+  titles: [councillor, councilor, council member, councilmember, councilman, councilwoman, city councillor, alderman, county commissioner, county supervisor, selectman, deputy mayor, sarpanch, conseiller municipal, concejal, stadtrat, city commissioner]
   heads: [mayor, council leader, leader of the council, bürgermeister, maire, alcalde]
   industries: [local-government]
   duty: vote on local budgets, plans and services
   leads: set a town's priorities and lead its council
-  terms: [city council, ordinance, ward, planning committee, local budget]
+  terms: [city council, ordinance, ward, planning committee, local budget, council meeting, town council, parish council, borough council, ward residents, scrutiny committee, council tax, local elections, zoning vote, resident casework, council motion, county board, local bylaws, portfolio holder, panchayat]
 
 - id: city-manager
   name: City manager
@@ -51,7 +51,7 @@
   industries: [local-government]
   duty: run a local authority's services and budget
   leads: recommend the contracts a council approves
-  terms: [municipal services, council agenda, capital improvement plan, municipal budget, icma]
+  terms: [municipal services, council agenda, capital improvement plan, municipal budget, icma, city operations, city departments, general fund, municipal government, city budget, council priorities, city hall, intergovernmental, bond measure, municipal administration, city services, town budget, local authority services, public works oversight, council services]
   buys: [government software, municipal services, permitting software, smart city technology]
 
 - id: civil-servant
@@ -66,7 +66,7 @@
   industries: [government]
   duty: run public programmes and services
   leads: direct a public service and its budget
-  terms: [public sector, government programme, public service delivery, interagency, public funds]
+  terms: [public sector, government programme, public service delivery, interagency, public funds, government department, federal agency, whitehall, state agency, ministerial submission, government scheme, fast stream, public service, ministerial correspondence, government grants, citizen services, benefits administration, cross government, executive agency, upsc]
 
 - id: regulator
   name: Regulator
@@ -80,7 +80,7 @@
   industries: [regulators]
   duty: license firms and enforce the rules on them
   leads: set supervisory priorities and approve sanctions
-  terms: [regulatory supervision, enforcement, licence application, regulatory sandbox, regulatory guidance]
+  terms: [regulatory supervision, enforcement, licence application, regulatory sandbox, regulatory guidance, prudential supervision, supervisory review, enforcement action, market surveillance, rulemaking, licensing decisions, regulated firms, thematic review, consumer protection, compliance inspections, consent order, market conduct, supervisory visit, regulatory oversight, civil penalties]
 
 - id: tax-officer
   name: Tax inspector
@@ -90,7 +90,7 @@
   titles: [tax inspector, revenue agent, revenue officer, tax examiner, tax collector, tax assessor, income tax officer, tax commissioner]
   industries: [government]
   duty: assess and collect taxes
-  terms: [tax audit, tax enquiry, tax assessment, tax collection, tax evasion]
+  terms: [tax audit, tax enquiry, tax assessment, tax collection, tax evasion, revenue collection, taxpayer compliance, tax administration, tax fraud, property assessment, tax arrears, taxpayer services, vat inspection, tax gap, excise duty, levies and liens, tax authority, compliance checks, assessment notice, revenue service]
 
 - id: economic-developer
   name: Economic development officer
@@ -104,7 +104,7 @@
       areas: [business development]
   duty: attract employers and help local firms grow
   leads: decide which businesses get public support
-  terms: [business incentives, business grants, job creation, enterprise zone, foreign direct investment]
+  terms: [business incentives, business grants, job creation, enterprise zone, foreign direct investment, business retention, tax abatement, opportunity zone, tax increment financing, downtown revitalisation, attracting employers, site selectors, local economy, growth hub, cluster development, business improvement district, fdi, relocation incentives, industrial park, small business support]
 
 - id: trade-adviser
   name: Trade adviser
@@ -113,7 +113,7 @@
   titles: [trade adviser, trade commissioner, international trade adviser, export adviser, commercial attaché, trade officer, international trade specialist, commercial counsellor]
   areas: [trade and investment, trade promotion, export promotion, international trade]
   duty: help companies enter foreign markets
-  terms: [trade mission, market entry, export support, overseas partner search, trade delegation]
+  terms: [trade mission, market entry, export support, overseas partner search, trade delegation, export plan, export readiness, export grants, helping exporters, market access barriers, country pavilion, buyer matchmaking, free trade agreement, soft landing, bilateral trade, export documentation, overseas markets, start exporting, commercial diplomacy, inbound delegation]
 
 - id: diplomat
   name: Diplomat
@@ -128,7 +128,7 @@
       areas: [political affairs]
   duty: represent their country abroad
   leads: speak for their government and lead its mission
-  terms: [embassy, bilateral relations, treaty, foreign policy, multilateral negotiation]
+  terms: [embassy, bilateral relations, treaty, foreign policy, multilateral negotiation, consulate, diplomatic mission, foreign ministry, public diplomacy, consular services, state visit, overseas posting, démarche, international relations, diplomatic protocol, security council, peace talks, foreign service, political reporting, diplomatic corps]
 
 - id: policy-analyst
   name: Policy analyst
@@ -141,17 +141,17 @@
       titles: [fellow, research fellow, researcher, analyst, scholar, research director, research associate, program director]
   duty: research public problems and propose policy
   leads: set the policy positions an organisation takes
-  terms: [policy brief, policy analysis, consultation response, evidence review, impact assessment]
+  terms: [policy brief, policy analysis, consultation response, evidence review, impact assessment, policy paper, policy recommendations, think tank, policy memo, legislative analysis, policy evaluation, evidence based policy, regulatory analysis, geopolitics, social policy, health policy, education policy, tech policy, policy options, mpp]
 
 - id: public-affairs
   name: Lobbyist
   plural: lobbyists
   near: [policy-analyst, public-relations, political-staffer]
   titles: [lobbyist, public affairs consultant, government relations consultant]
-  areas: [public affairs, government affairs, government relations, public policy, legislative affairs, external affairs, federal affairs, eu affairs, parliamentary affairs, lobbying]
+  areas: [public affairs, government affairs, government relations, public policy, legislative affairs, external affairs, federal affairs, eu affairs, parliamentary affairs, lobbying, state affairs, regulatory policy, institutional relations, affaires publiques, government engagement]
   duty: put an organisation's case to lawmakers
   leads: lead dealings with government and hire lobbyists
-  terms: [lobbying, legislative strategy, coalition building, bill tracking, political engagement]
+  terms: [lobbying, legislative strategy, coalition building, bill tracking, political engagement, lobby, advocacy strategy, political intelligence, legislative agenda, policymaker engagement, political action committee, fly-in, position paper, regulatory advocacy, grasstops, lobbying disclosure, influence policy, parliamentary engagement, government outreach, political monitoring]
   buys: [political monitoring, lobbying services]
 
 - id: political-staffer
@@ -162,7 +162,7 @@
   at:
     - { industries: [national-government, politics], titles: [special adviser, district director] }
   duty: brief politicians and manage who reaches them
-  terms: [constituent services, bill drafting, committee hearing, briefing note, capitol hill]
+  terms: [constituent services, bill drafting, committee hearing, briefing note, capitol hill, constituent casework, legislative portfolio, committee staff, floor speech, appropriations requests, member office, parliamentary questions, vote recommendations, district office, constituency office, hearing prep, legislative research, amendments drafting, congressional office, ministerial office]
 
 - id: political-campaigner
   name: Political consultant
@@ -174,5 +174,5 @@
       titles: [campaign manager, campaign director, field director, organiser, consultant, strategist]
   industries: [politics]
   duty: plan and run election campaigns
-  terms: [get out the vote, canvassing, voter file, polling, running for office]
+  terms: [get out the vote, canvassing, voter file, polling, running for office, gotv, election campaign, opposition research, ngp van, phone banking, voter outreach, ballot measure, voter registration, campaign finance, voter targeting, political ads, candidate recruitment, actblue, super pac, field programme]
   buys: [voter data, political advertising, campaign software]
