@@ -65,12 +65,18 @@ interface ListProps<T> extends Omit<FlatListProps<T>, "refreshing" | "onRefresh"
   clearsAddButton?: boolean;
 }
 
+/** A `gap` would go uncounted in the list's spacers, and make a long list jitter. */
+const Separator = () => <View style={styles.separator} />;
+
 export function PageList<T extends { id: string }>({ pull, clearsAddButton, ...list }: ListProps<T>) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={[styles.body, clearsAddButton && styles.clearsAddButton]}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.listHeader}
+      ListFooterComponentStyle={styles.listFooter}
       refreshControl={
         <RefreshControl
           refreshing={pull.busy}
@@ -102,6 +108,9 @@ const styles = StyleSheet.create({
   withBack: { paddingLeft: space.xs },
   pinned: { paddingHorizontal: space.lg, paddingBottom: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.outline },
-  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  separator: { height: space.md },
+  listHeader: { paddingBottom: space.md },
+  listFooter: { paddingTop: space.md },
   clearsAddButton: { paddingBottom: size.addButton + space.lg * 2 },
 });
