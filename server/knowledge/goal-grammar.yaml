@@ -11,16 +11,16 @@ want: [find, finding, meet, talk to, talk with, speak to, speak with, chat with,
 detail: [who, who's, who've, who'd, whose, that, which, with, w, knows, knowing, must, should, has, having, where, whoever,
   experienced in, specializing in, specializes in, focused on, familiar with, on, about, around, regarding, for, to]
 # Whom to leave out. The weak ones count only where the user is not describing themselves: "we have no CFO" excludes nobody.
-exclude: [don't want, dont want, do not want, don't need, dont need, do not need, not interested in, not looking for, not after,
+exclude: [can't be, cant be, cannot be, don't want, dont want, do not want, don't need, dont need, do not need, not interested in, not looking for, not after,
   except, excluding, exclude, other than, apart from, anyone but, anything but, rather than, instead of, avoid, skip, no more, please no,
   sick of, tired of, done with]
 weakExclude: [not, no, nor]
 # Words that neither ask nor exclude.
-aside: [used to sell, used to be, used to work, not necessarily, not just, not only, no need, not sure, no idea, no clue, no preference, doesn't have to, doesn't need to,
+aside: [can't find, cant find, cannot find, not selling, used to sell, used to be, used to work, not necessarily, not just, not only, no need, not sure, no idea, no clue, no preference, doesn't have to, doesn't need to,
   does not have to, don't have to, don't mind, dont mind, don't care, dont care, doesn't matter, no matter, not essential, not fussy, not picky,
   already have, already got, already know, not yet, no luck, no budget, no rush]
 # The start of a further ask.
-another: [also, plus, as well as, secondly, separately, additionally, and then]
+another: [and separately, also, plus, as well as, secondly, separately, additionally, and then]
 
 # Words for a person that make a role of an area of work: "a marketing person".
 personWords: [person, people, expert, folk, guy, pro, type, team, talent, hire, help, support, role, job, position, exec, executive, guru, whiz, wizard, department]

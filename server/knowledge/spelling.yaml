@@ -11,7 +11,14 @@ shortForms:
   avp: vp
   biz: business
   cofounder: co founder
+  clin: clinical
+  comms: communications
   coord: coordinator
+  ecomm: ecommerce
+  mech: mechanical
+  purch: purchasing
+  sci: science
+  uw: underwriter
   ctr: center
   defence: defense
   dept: department

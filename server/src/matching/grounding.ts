@@ -1,6 +1,6 @@
 import { MAX_REASON_LENGTH, MAX_REASONS, type Reason } from "@networking/core";
 import { employerNames } from "./knowledge/employers";
-import { industries } from "./knowledge/industries";
+import { industries, industryNames } from "./knowledge/industries";
 import { isKindOf, occupations, titlePhrases } from "./knowledge/occupations";
 import { allFields, fieldText, sourceOfField } from "./profile-fields";
 import { traitsWithoutVectors } from "./reading/profile";
@@ -32,10 +32,14 @@ function supportFor(profile: Profile, { description, criteria }: GoalQuery) {
   const known = [
     ...[...held, ...asked]
       .flatMap((id) => occupations.get(id) ?? [])
-      .flatMap(({ plural, duty, leads = "" }) => [plural, duty, leads]),
+      .flatMap(({ name, plural, duty, leads = "" }) => [name, plural, duty, leads]),
     ...[current, ...past]
       .flatMap((job) => job.industries.flatMap(([id]) => industries.get(id) ?? []))
       .flatMap(({ one, field }) => [one, field]),
+    ...goal
+      .flatMap((text) => industryNames.meaningsIn(tokenize(text)))
+      .flatMap((id) => industries.get(id) ?? [])
+      .flatMap(({ name, field }) => [name, field]),
   ];
   const facts = allFields(profile).map(([field, text]) =>
     /\.(start|end|date)$/.test(field) ? text.slice(0, 4) : text,

@@ -32,6 +32,14 @@ function isInTheRunning(ask: Ask, traits: Traits): boolean {
     jobs.some(
       (job) => holdsAny(job, ask.occupations).value > 0 || ask.companies.some((company) => isCompany(company, job)),
     ) ||
+    inIndustry(traits.current, ask.homes).value > 0 ||
+    ask.roles.some(
+      ({ plays }) =>
+        plays &&
+        traits.current.occupations.some(
+          ([id]) => id in plays.occupations && topics.every(({ sectors }) => sectors.length === 0),
+        ),
+    ) ||
     topics.some(
       ({ sectors, subjects }) =>
         inIndustry(traits.current, sectors).value > 0 ||

@@ -4,7 +4,7 @@ import { industries, isWithin } from "../knowledge/industries";
 import { occupations } from "../knowledge/occupations";
 import { isUnitWord } from "../respelling";
 import type { JobTraits, Traits } from "../traits";
-import { bestOf, between, either, type Finding } from "./finding";
+import { bestOf, between, either, type Finding, PARTLY_MET } from "./finding";
 import { findTopic, topicIn } from "./topic";
 import { WEIGHTS } from "./weights";
 
@@ -56,8 +56,11 @@ function findIndustry(topic: Topic, traits: Traits): EmployerFinding {
   );
   const byTitle =
     !isPlaced && homes.some((home) => topic.industries.some((wide) => isWithin(home, wide))) ? SHOWN_BY_TITLE : 0;
-  const isElsewhere = isPlaced && topic.industries.length > 0 && known.value === 0;
-  const value = Math.max(byTitle, either(known.value, text * WEIGHTS.sectorText * (isElsewhere ? 0.5 : 1)));
+  const isElsewhere = isPlaced && topic.industries.length > 0 && known.value < PARTLY_MET;
+  const value = Math.max(
+    byTitle,
+    either(known.value, text * WEIGHTS.sectorText * (isElsewhere ? 0.4 : isPlaced ? 0.75 : 1)),
+  );
   return isPlaced || value > WEIGHTS.unknownSector
     ? { ...found, value }
     : { ...found, value: between(WEIGHTS.unknownSector, value * 0.3), isUnknown: true };

@@ -1,10 +1,11 @@
 import type { Ask, WantedRole } from "../goal/asks";
 import type { RoleFunction } from "../knowledge/goal-kinds";
-import { isWithin } from "../knowledge/industries";
+import { industries, isWithin } from "../knowledge/industries";
 import { isKindOf, occupationLineage, occupations } from "../knowledge/occupations";
 import { LEVEL } from "../knowledge/seniority";
 import type { JobTraits, Passage, Traits } from "../traits";
-import { bestOf, between, either, type Finding, ramp } from "./finding";
+import { inIndustry } from "./employer";
+import { bestOf, between, either, type Finding, MET, ramp } from "./finding";
 import { sharedWords, similarity } from "./topic";
 import { WEIGHTS } from "./weights";
 
@@ -46,12 +47,18 @@ export const holdsAny = (job: JobTraits, wanted: readonly string[]) =>
     through: id,
   })) ?? { value: 0, through: undefined };
 
-const runsTheFirm = (job: JobTraits): boolean => job.occupations.some(([id]) => isKindOf(id, "chief-executive"));
+function speaksForFirm({ occupations: held, level }: JobTraits): boolean {
+  const isUnspecifiedLeader = level >= LEVEL.director && held.every(([, sure]) => sure < MET);
+  return isUnspecifiedLeader || held.some(([id]) => isKindOf(id, "chief-executive"));
+}
 
 /** Whoever runs a plumbing firm serves someone who asks for a plumber. */
 function ownsTrade(job: JobTraits, wanted: readonly string[]): number {
-  if (!runsTheFirm(job)) return 0;
-  const homes = wanted.flatMap((id) => occupations.get(id)?.industries ?? []);
+  if (!speaksForFirm(job)) return 0;
+  // A whole sector is too wide: whoever runs a healthcare company is no nurse.
+  const homes = wanted
+    .flatMap((id) => occupations.get(id)?.industries ?? [])
+    .filter((home) => industries.get(home)?.parent);
   return WEIGHTS.tradeOwner * (job.industries.find(([id]) => homes.some((home) => isWithin(id, home)))?.[1] ?? 0);
 }
 
@@ -72,10 +79,14 @@ function playsFunction(plays: RoleFunction, ask: Ask, job: JobTraits) {
   const options = [
     { value: byLevel, through: undefined },
     listed,
-    { ...counterpart, value: counterpart.value * authority },
+    { ...counterpart, value: counterpart.value * authority * (plays.id === "hiring-manager" ? authority : 1) },
     { ...buyer, value: buyer.value * authority * 0.92 },
   ];
-  return bestOf(options, (option) => option) ?? { value: byLevel, through: undefined };
+  const best = bestOf(options, (option) => option) ?? { value: byLevel, through: undefined };
+  if (plays.industries.length === 0) return best;
+  const isPlaced = (job.industries[0]?.[1] ?? 0) >= MET;
+  const inTrade = Math.max(inIndustry(job, plays.industries).value, isPlaced ? 0 : 0.5);
+  return { ...best, value: best.value * between(WEIGHTS.outsideTrade, inTrade) };
 }
 
 function holdsRole(role: WantedRole, ask: Ask, job: JobTraits, traits: Traits, texts: Passage[]) {
@@ -92,7 +103,9 @@ function holdsRole(role: WantedRole, ask: Ask, job: JobTraits, traits: Traits, t
   // "Nurse Recruiter" looks like "nurse" in every way but the one that counts.
   const isQualifier =
     held.through !== undefined && role.occupations.some((id) => closeness(held.through ?? "", id) === 1);
-  const byTitle = isQualifier ? 0 : Math.max(WEIGHTS.titleMeaning * alike, words > 0.99 ? 0.95 : 0);
+  const isKnownAsOther = role.occupations.length > 0 && job.occupations.some(([, sure]) => sure >= MET);
+  const trust = isKnownAsOther ? WEIGHTS.otherTitleMeaning : 1;
+  const byTitle = isQualifier ? 0 : trust * Math.max(WEIGHTS.titleMeaning * alike, words > 0.99 ? 0.95 : 0);
 
   const describes = (passage: Passage) =>
     passage.work.some((id) => role.occupations.some((wide) => isKindOf(id, wide)));

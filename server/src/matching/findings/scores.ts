@@ -2,14 +2,11 @@ import { exactFit, MIN_FIT, type Scores, STRONG_FIT } from "@networking/core";
 import type { Ask } from "../goal/asks";
 import type { Traits } from "../traits";
 import type { Findings } from "./assess";
-import { MET, PARTLY_MET } from "./finding";
+import { bounded, SHOWN_FROM, STRONG_FROM } from "./bounds";
 import FITTED from "./fitted-weights.json";
 import { isBare, type Signals, signalsOf } from "./signals";
 
-/** The log-odds of being a clear fit at which a card is worth showing, and at which it is worth acting on. */
-const SHOWN_FROM = -3;
-const STRONG_FROM = 0;
-/** How fast the fit nears 100 above that. */
+/** How fast the fit nears 100 above a strong one. */
 const STRONG_SLOPE = 0.5;
 
 /** Weights are fitted apart for each of these, since the same signal tells more where less else is known. */
@@ -52,25 +49,6 @@ function spread(sides: Scores, fit: number): Scores {
   const moved = (side: number) => (fit <= own ? (side * fit) / own : 1 - ((1 - side) * (100 - fit)) / (100 - own));
   const rounded = (side: number) => Math.round(1000 * moved(side)) / 1000 || 0;
   return { role: rounded(sides.role), experience: rounded(sides.experience), company: rounded(sides.company) };
-}
-
-/** Plain cases, which no fitted weight may overrule. */
-function bounded(odds: number, ask: Ask, findings: Findings, { hurts, helps }: Signals): number {
-  const { role, employer, place, stage, background } = findings;
-  const asked = [
-    ask.roles.length > 0 ? role : undefined,
-    employer,
-    place,
-    stage,
-    ...background.filter((_, at) => !ask.background[at]?.isIncidental),
-  ].filter((finding) => finding !== undefined);
-  const meetsAll =
-    asked.length > 0 && asked.every(({ value, isUnknown }) => value > 0.88 && !isUnknown) && role.rank > 0.88;
-  if (meetsAll && !hurts.stillInRole) return Math.max(odds, STRONG_FROM + 1 / (1 + Math.exp(STRONG_FROM - odds)));
-  // A nurse earns nothing for her hospital when the ask is hospital CIOs.
-  const hasNothingOfRole =
-    hurts.otherWork && role.value < PARTLY_MET && helps.pastRole < PARTLY_MET && helps.topicInOwnWords < MET;
-  return hasNothingOfRole ? Math.min(odds, SHOWN_FROM - 1) : odds;
 }
 
 export function scoresOf(ask: Ask, findings: Findings, traits: Traits): Scores {

@@ -1,12 +1,12 @@
 import type { Ask } from "../goal/asks";
 import type { Topic } from "../goal/topics";
-import { isKindOf, occupations } from "../knowledge/occupations";
+import { isKindOf } from "../knowledge/occupations";
 import type { Passage, Traits } from "../traits";
 import type { Findings } from "./assess";
 import { inIndustry } from "./employer";
-import { PARTLY_MET } from "./finding";
+import { PARTLY_MET, ramp } from "./finding";
 import { holdsAny } from "./role";
-import { findTopic, overallSimilarity, similarity } from "./topic";
+import { findTopic, overallSimilarity, sharedWords, similarity } from "./topic";
 
 const SURE = 0.75;
 /** Jobs whose holders may well do any other work too. */
@@ -52,20 +52,22 @@ export function signalsOf(ask: Ask, findings: Findings, traits: Traits) {
   const subject = Number(!named && ask.sectors.length > 0 && ask.sectorFocus > 0.8);
   const sector = Number(!named && ask.sectors.length > 0 && !subject);
   const kinship = holdsAny(job, ask.occupations).value;
+  // The fewer its words, the surer the parser is of a goal, and the more its chips can be trusted.
+  const plain = 1 - ramp(ask.wording.stems.length, 3, 16);
+  const fitsRole = trade ? kinship : role.value;
   const isOtherWork = ask.occupations.length > 0 && kinship < PARTLY_MET;
   const industry = inIndustry(
     job,
     ask.sectors.flatMap((topic) => topic.industries),
   ).value;
-  const homes = [
-    ...ask.occupations.flatMap((id) => occupations.get(id)?.industries ?? []),
-    ...ask.roles.flatMap(({ plays }) => plays?.industries ?? []),
-  ];
+  const { homes } = ask;
   const home = inIndustry(job, homes).value;
   const isPlaced = (job.industries[0]?.[1] ?? 0) >= SURE;
   const topics = background.map(({ value }) => value);
   const topicSectors = ask.background.flatMap((topic) => topic.sectors);
   const { wording } = ask;
+  // The sentence model finds a shared word alike even where the job or the employer is plainly something else.
+  const echo = most(passagesAbout("title", "company", "clients").map((passage) => sharedWords(wording, passage)));
 
   return {
     asked: {
@@ -80,11 +82,16 @@ export function signalsOf(ask: Ask, findings: Findings, traits: Traits) {
       place: Number(Boolean(place)),
       placeUnknown: Number(Boolean(place?.isUnknown)),
       stageUnknown: Number(Boolean(stage?.isUnknown)),
-      shortGoal: Number(wording.stems.length <= 4),
+      plainTrade: plain * trade,
+      plainEmployer: plain * (sector + subject),
+      plain,
     },
     helps: {
       role: trade * role.value,
       kinship,
+      plainRole: plain * trade * role.value,
+      plainKinship: plain * kinship,
+      plainSector: plain * (sector + subject) * (employer?.value ?? 0),
       playsPart: part * role.value,
       standing: (1 - trade - part) * role.value,
       home,
@@ -104,6 +111,10 @@ export function signalsOf(ask: Ask, findings: Findings, traits: Traits) {
       topicInOwnWords: shown(ask.background, ownWords),
       topicIndustry: (1 - trade) * inIndustry(job, topicSectors).value,
       roleAndTopic: role.value * most(topics),
+      roleAndLikeness: role.value * (overallSimilarity(wording, traits) ?? 0),
+      sectorInOwnWords: shown(ask.sectors, ownWords),
+      topicServed: shown(ask.background, clients),
+      readiness: ask.readiness ? shown([ask.readiness], passagesAbout("title", "duties", "activity")) : 0,
       ownInterest: findings.own?.value ?? 0,
       likeWording: overallSimilarity(wording, traits) ?? 0,
       likeChips: overallSimilarity(ask.gist, traits) ?? 0,
@@ -124,6 +135,16 @@ export function signalsOf(ask: Ask, findings: Findings, traits: Traits) {
       ),
       otherHome: Number(homes.length > 0 && home === 0 && isPlaced),
       sells: ask.kind.id === "supply" || kinship >= PARTLY_MET ? 0 : holdsSurely(SELLERS),
+      twin:
+        (trade + part) *
+        (1 - fitsRole) *
+        (ask.sectorFocus > 0.5 ? shown([...ask.background, ...ask.sectors], passagesAbout("title", "company")) : 0),
+      likeButOutsideRole: (trade + part) * (1 - fitsRole) * (overallSimilarity(wording, traits) ?? 0),
+      lacksRole: trade * Math.max(0, PARTLY_MET - Math.max(role.value, pastRole?.value ?? 0)),
+      plainLikeness: plain * (overallSimilarity(wording, traits) ?? 0),
+      echoOutsideRole: trade * echo * (1 - kinship),
+      echoOutsideSector: echo * (employer ? 1 - Math.max(industry, named * employer.value) : 0),
+      echoOutsideHome: homes.length > 0 ? echo * (1 - home) : 0,
       stillInRole: role.role?.isFormer ? role.value : 0,
       peerWork: holdsSurely(ask.peers.occupations),
       peerIndustry: Number(inIndustry(job, ask.peers.industries).value >= SURE),

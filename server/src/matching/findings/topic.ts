@@ -15,12 +15,16 @@ export function sharedWords({ stems }: Topic, passage: Passage): number {
   return sum;
 }
 
-export function similarity({ vector }: Topic, passage: Passage | undefined, { vectors }: Traits): number {
+export function similarity(
+  { vector }: Pick<Topic, "vector">,
+  passage: Passage | undefined,
+  { vectors }: Traits,
+): number {
   return vector && passage?.vector !== undefined && vectors.length > 0 ? cosine(vector, vectors, passage.vector) : 0;
 }
 
 /** The cosine between a topic and the whole profile; undefined without the sentence model. */
-export const overallSimilarity = ({ vector }: Topic, { vectors }: Traits): number | undefined =>
+export const overallSimilarity = ({ vector }: Pick<Topic, "vector">, { vectors }: Traits): number | undefined =>
   vector && vectors.length > 0 ? cosine(vector, vectors, 0) : undefined;
 
 export const inSector = (wanted: readonly string[], passage: Passage): string | undefined =>
@@ -39,9 +43,9 @@ export function topicIn(topic: Topic, passage: Passage, traits: Traits): number 
   return either(either(WEIGHTS.words * sharedWords(topic, passage) ** 1.5, sharedKnowledge(topic, passage)), meaning);
 }
 
-function weightOf({ about }: Passage): number {
-  if (about === "company" || about === "clients") return WEIGHTS.companyPassage;
-  return about === "past" ? WEIGHTS.pastPassage : about === "activity" ? ACTIVITY_PASSAGE : 1;
+function weightOf({ about, fields }: Passage): number {
+  if (about === "company" && fields.length === 1) return WEIGHTS.namePassage;
+  return about === "activity" ? ACTIVITY_PASSAGE : WEIGHTS[`${about}Passage`];
 }
 
 /** The passage that shows a topic best. */

@@ -10,13 +10,14 @@ import {
   type RoleFunction,
 } from "../knowledge/goal-kinds";
 import { industries } from "../knowledge/industries";
-import { purchases, titlePhrases, workTerms } from "../knowledge/occupations";
+import { occupations as occupationsById, purchases, titlePhrases, workTerms } from "../knowledge/occupations";
 import { type Place, readPlace } from "../knowledge/places";
 import { askedLevels, levelOf, rankWords } from "../knowledge/seniority";
 import { headCountIn, type Span, sizePhrases, stagesIn } from "../knowledge/stages";
 import { readTitle } from "../reading/title";
 import { companyKey, companyTokens } from "../respelling";
 import type { SentenceModel } from "../sentence-model/vectors";
+import { midSentence } from "../text/casing";
 import { isPlainWord, stemText } from "../text/english";
 import { type Token, textOf, tokenize } from "../text/words";
 import type { Reading } from "../traits";
@@ -24,6 +25,8 @@ import type { GoalQuery } from "../types";
 import { addChips, CHIP_LISTS, hasChip, mergeCriteria } from "./chips";
 import { type Draft, readGoal } from "./drafts";
 import { type Topic, toTopic } from "./topics";
+
+const MAX_CONTEXT = 4;
 
 export interface WantedRole {
   topic: Topic;
@@ -57,8 +60,9 @@ export interface Exclusion {
 export interface Ask {
   kind: GoalKind;
   roles: WantedRole[];
-  /** Those of all its roles. */
+  /** Those of all its roles, and the industries where such people work. */
   occupations: string[];
+  homes: string[];
   sectors: Topic[];
   companies: WantedCompany[];
   levels: { label: string; level: number }[];
@@ -66,10 +70,14 @@ export interface Ask {
   /** How far dealing with a wanted industry counts as being in it: fully for an investor, hardly for a customer. */
   sectorFocus: number;
   stage?: { label: string; stages?: Span; headCount?: Span };
-  background: (Topic & { isIncidental: boolean })[];
+  background: (Topic & { isIncidental: boolean; isSpecialty?: boolean })[];
   exclusions: Exclusion[];
   /** What the user sells or does, and the occupations that buy it or share it. */
   own?: Topic;
+  /** The same, phrase by phrase, for reasons to refer to. */
+  context: Topic[];
+  /** What a profile says of someone who is open to this kind of goal. */
+  readiness?: Topic;
   offer?: string;
   counterparts: string[];
   /** Who usually decides purchases in the wanted industries. */
@@ -182,7 +190,7 @@ function toExclusion(label: string): Exclusion {
 
 function toStage(label: string): Ask["stage"] {
   const tokens = tokenize(label);
-  const stages = stagesIn(tokens);
+  const stages = stagesIn(tokenize(label.replace(/(?<=series \w)(\W+|\s(?:or|to|and)\s)(?=[b-e]$)/i, " series ")));
   if (stages) return { label, stages: /later|\+|beyond|above/i.test(label) ? [stages[0], Infinity] : stages };
   return { label, headCount: sizePhrases.meaningsIn(tokens)[0] ?? headCountIn(label) };
 }
@@ -218,7 +226,9 @@ function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }:
     !["advice", "partner"].includes(kind) &&
     served.length > 0 &&
     !served.includes(kind);
-  const specialties = roles.flatMap(({ specialty }) => (specialty ? [{ ...specialty, isIncidental: false }] : []));
+  const specialties = roles.flatMap(({ specialty }) =>
+    specialty ? [{ ...specialty, isIncidental: false, isSpecialty: true }] : [],
+  );
   const trades = roles
     .filter(({ plays }) => !plays || !["sell", "job"].includes(plays.kind))
     .map(({ topic }) => topic.label);
@@ -230,7 +240,10 @@ function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }:
     kind: goalKinds[isStale ? (served[0] ?? "meet") : kind],
     sectorFocus: goalKinds[kind].sectorFocus,
     roles,
-    occupations: roles.flatMap(({ occupations }) => occupations),
+    occupations: roles.flatMap((role) => role.occupations),
+    homes: roles.flatMap(
+      (role) => role.plays?.industries ?? role.occupations.flatMap((id) => occupationsById.get(id)?.industries ?? []),
+    ),
     sectors,
     companies,
     levels: criteria.seniority.flatMap((label) => {
@@ -247,13 +260,19 @@ function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }:
     background: [...specialties, ...background],
     exclusions: criteria.exclude.map(toExclusion),
     own: own.length > 0 && !goalKinds[kind].usesContext ? toTopic(own.slice(0, 3).join(", ")) : undefined,
-    offer,
+    offer: offer && midSentence(offer),
+    context: own
+      .slice(0, MAX_CONTEXT)
+      .filter((label) => !hasChip(criteria.background, label))
+      .map((label) => toTopic(label))
+      .filter(({ sectors, subjects, namesTitle }) => !namesTitle && sectors.length + subjects.length > 0),
+    readiness: goalKinds[kind].signs ? toTopic(goalKinds[kind].signs) : undefined,
     counterparts,
     sectorBuyers: employerIndustries.flatMap((id) => industries.get(id)?.buyers ?? []),
     gist,
     wording: wording ? toTopic(wording) : gist,
     peers: {
-      occupations: ownTokens.flatMap((tokens) => readTitle(tokens, []).occupations.map(([id]) => id)),
+      occupations: own.flatMap((label) => toTopic(label).titles),
       industries: own.flatMap((label) => toTopic(label).industries),
     },
   };
@@ -267,9 +286,11 @@ export async function asksOf(goal: GoalQuery, model?: SentenceModel): Promise<As
         ...ask.roles.map(({ topic }) => topic),
         ...ask.sectors,
         ...ask.background,
+        ...ask.context,
         ask.gist,
         ask.wording,
         ask.own ?? [],
+        ask.readiness ?? [],
       ].flat(),
     )
     .filter(({ label }) => label);
@@ -277,6 +298,11 @@ export async function asksOf(goal: GoalQuery, model?: SentenceModel): Promise<As
     topics.map(({ label }) => label),
     true,
   );
-  for (const [at, topic] of topics.entries()) topic.vector = vectors?.[at];
+  for (const [at, topic] of topics.entries()) {
+    topic.vector = vectors?.[at];
+    // A chip always starts with a capital; one inside the goal's own sentence shows a name.
+    if (/[^.!?]\s$/.test(goal.description.slice(0, Math.max(0, goal.description.indexOf(topic.label)))))
+      topic.said = topic.label;
+  }
   return asks;
 }

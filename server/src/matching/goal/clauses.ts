@@ -24,6 +24,7 @@ export interface Clause {
 const ARTICLES = wordSet(["a", "an", "some"]);
 const FINITE_VERBS = wordSet(["is", "are", "was", "were", "has", "have", "got", "just", "keeps", "left", "quit"]);
 const CONJUNCTIONS = wordSet(["so", "but", "and", "please", "definitely"]);
+const NOUN_LEADS = wordSet(["of", "on", "about", "the"]);
 const QUESTION_WORDS = wordSet(["who", "which", "whoever"]);
 const TRADE_PHRASES: PhraseTable<unknown>[] = [sectorTerms, workTerms];
 const NAMES: PhraseTable<unknown>[] = [titlePhrases, functionTitles, employerNames, stagePhrases];
@@ -65,7 +66,9 @@ function follow(cue: Cue, { about }: Clause, tokens: Token[], at: number): Claus
     case "want":
       return isBound ? undefined : "wanted";
     case "kind":
-      if (isBound && about !== "detail") return undefined;
+      // "A book on debt" asks for no loan.
+      if ((isBound && about !== "detail") || (isSelf && !isFresh && NOUN_LEADS.has(tokens[at - 1]?.key ?? "")))
+        return undefined;
       return isBound || (isAsking && at > 0 && /^(who|that|would)/.test(key)) ? "detail" : "wanted";
     case "detail":
       if (about === "offer" && key === "to") return "wanted";

@@ -3,7 +3,7 @@ import { alumniWords, formerWords, functionTitles, goalKinds, type KindId, leftW
 import { sectorTerms } from "../knowledge/industries";
 import { occupations, titlePhrases, workTerms } from "../knowledge/occupations";
 import { subjectTerms } from "../knowledge/subjects";
-import { midSentence } from "../reasons/wording";
+import { midSentence } from "../text/casing";
 import { isPlainWord } from "../text/english";
 import { isParted, splitBefore, textOf } from "../text/words";
 import { addChips, emptyCriteria, toChip } from "./chips";
@@ -27,7 +27,7 @@ import { isEnglish, mendSpelling } from "./spelling";
 
 const MAX_CONTEXT_CHIPS = 3;
 /** Kinds of goal that look beyond the place where the user says they are. */
-const LOOKS_AFAR: KindId[] = ["raise", "press", "interview", "supply", "partner", "sell"];
+const LOOKS_AFAR: KindId[] = ["raise", "press", "interview", "sell"];
 
 /** One ask of a goal, in chips, with what the goal says of the user. */
 export interface Draft {
@@ -84,7 +84,8 @@ function toCriteria(group: Group, kind: KindId, own: Mention[]): Criteria {
       else if (type === "stage" && (kind === "raise" || isEmployer)) criteria.stage ??= toChip(label);
       else if (type === "size") {
         const isPrecise = /\d/.test(label) && !/\d/.test(criteria.stage ?? "");
-        if (sectorFocus < 0.9 && isEmployer && (!criteria.stage || isPrecise)) criteria.stage = toChip(label);
+        if (sectorFocus < 0.9 && (isEmployer || isPrecise) && (!criteria.stage || isPrecise))
+          criteria.stage = toChip(label);
       } else if (
         type === "company" &&
         (clause.about === "wanted" ||
@@ -109,7 +110,7 @@ function toCriteria(group: Group, kind: KindId, own: Mention[]): Criteria {
 }
 
 /** Whom to look for where the goal names no role, or only a vague one such as "buyers". */
-function addUsualRoles(criteria: Criteria, group: Group, kind: KindId): void {
+function addUsualRoles(criteria: Criteria, group: Group, kind: KindId, own: Mention[]): void {
   const named = wantedRoles(group);
   const isVague = named.length > 0 && kind === "exit" && !named.some(kindOfRole);
   if (isVague) criteria.roles = [];
@@ -117,9 +118,13 @@ function addUsualRoles(criteria: Criteria, group: Group, kind: KindId): void {
   addChips(criteria.roles, goalKinds[kind].roles);
   if (criteria.roles.length + criteria.companies.length + criteria.industries.length > 0) return;
   // "Help with GDPR" needs those whose work that is.
-  const topics = mentionsOf(about(group.clauses, "wanted", "detail"), "topic");
+  const asked = mentionsOf(group.clauses, "topic");
+  const topics = asked.length > 0 ? asked : own.filter(({ type }) => type === "topic");
   const doers = new Set(topics.flatMap(({ tokens }) => workTerms.meaningsIn(tokens)));
-  if (doers.size <= 3 && group.clauses.some(({ opener }) => /^(help|need|hire|hiring|advice)/.test(opener))) {
+  if (
+    doers.size <= 3 &&
+    group.clauses.some(({ opener }) => /^(help|need|hire|hiring|advice|who (can|do|should))/.test(opener))
+  ) {
     addChips(
       criteria.roles,
       [...doers].flatMap((id) => occupations.get(id)?.name ?? []),
@@ -161,7 +166,7 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
   const own = mentionsOf(context, "role", "industry", "topic");
   const criteria = toCriteria(group, kind, own);
   const isAsking = hasCriteria(criteria) || cuedKind(all) !== undefined || about(all, "offer").length > 0;
-  if (isAsking) addUsualRoles(criteria, group, kind);
+  if (isAsking) addUsualRoles(criteria, group, kind, own);
 
   const incidental: string[] = [];
   const hasSubject = criteria.industries.length + criteria.background.length + criteria.companies.length > 0;
@@ -172,7 +177,7 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
     !hasSubject &&
     !hasSpecialty &&
     (goalKinds[kind].usesContext || !criteria.roles.some((role) => !goalKinds[kind].roles.includes(role)));
-  if (needsSubject && (isAsking || all.some(({ isExplicit }) => isExplicit))) {
+  if (needsSubject && (isAsking || (all.some(({ isExplicit }) => isExplicit) && own.length > 1))) {
     addChips(
       incidental,
       labelsOf(
@@ -201,7 +206,13 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
     criteria,
     incidental,
     own: labelsOf(own),
-    offer: mentionsOf(about(all, "offer"), "industry", "topic")[0]?.label,
+    offer: mentionsOf(
+      all.filter(
+        (clause, at) => clause.about === "offer" || (/^(my|our)$/.test(clause.opener) && all[at - 1]?.opener === "for"),
+      ),
+      "industry",
+      "topic",
+    )[0]?.label,
     wording: wordingOf(group, all, text),
     takesAlumni: all.some(({ tokens }) => tokens.some(({ key }) => alumniWords.has(key))),
   };

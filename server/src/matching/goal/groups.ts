@@ -62,8 +62,15 @@ export function markScene(clauses: ReadClause[]): void {
 
   // "Postdoc in immunology. Hiring managers at ..." opens with the user's own job.
   const [opening] = clauses;
-  const seeksHirer = mentionsOf(clauses.slice(1), "role").some((role) => kindOfRole(role) === "job");
-  if (opening && seeksHirer && !mentionsOf([opening], "role").some(isPlural)) opening.about = "own";
+  const seeksHirer =
+    cuedKind(clauses) === "job" || mentionsOf(clauses.slice(1), "role").some((role) => kindOfRole(role) === "job");
+  if (
+    opening &&
+    seeksHirer &&
+    clauses.slice(1).some((clause) => clause.about === "wanted" && (clause.isExplicit || clause.opener === "")) &&
+    !mentionsOf([opening], "role").some(isPlural)
+  )
+    opening.about = "own";
 }
 
 /** In "post supervisors or post houses" the organisation is an ask of its own, not the supervisors' employer. */
@@ -123,7 +130,8 @@ export function kindOf(group: Group, all: ReadClause[]): KindId {
     goalKinds[cued].servedBy.length > 0 &&
     !["advice", "partner", "exit"].includes(cued);
   if (cued && !isOccasion && !(byRole && ["advice", "hire"].includes(cued))) return cued;
-  if (byRole && !(byRole === "advice" && isSelling && roles.every(isPlural))) return byRole;
+  const isCustomer = isSelling && roles.every(isPlural) && (byRole === "advice" || byRole === "supply");
+  if (byRole && !isCustomer) return byRole;
   const namesEmployers =
     mentionsOf(group.clauses, "size", "company").length > 0 || mentionsOf(group.clauses, "industry").some(isPlural);
   if (roles.length === 0 && mentionsOf(group.clauses, "stage").length > 0 && !(isSelling && namesEmployers))

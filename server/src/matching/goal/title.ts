@@ -1,5 +1,5 @@
 import { type Criteria, MAX_GOAL_TITLE } from "@networking/core";
-import { midSentence } from "../reasons/wording";
+import { midSentence } from "../text/casing";
 import { capitalize } from "../text/words";
 
 /** A short goal is its own best title; a long one is named by whom it needs. */

@@ -16,10 +16,12 @@ const kindSchema = z.strictObject({
   offers: phrasesSchema,
   roles: phrasesSchema,
   servedBy: phrasesSchema,
+  signs: z.string().optional(),
   sectorFocus: z.number(),
   usesContext: z.boolean().default(false),
   favoursSeniors: z.boolean().default(false),
-  says: z.strictObject({ fits: z.string(), helps: z.string(), knows: z.string() }),
+  aims: phrasesSchema,
+  says: z.record(z.enum(["fits", "helps", "knows", "seasoned"]), z.string()),
 });
 export type GoalKind = z.infer<typeof kindSchema>;
 

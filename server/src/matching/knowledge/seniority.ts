@@ -28,5 +28,8 @@ export function levelOf(tokens: readonly Token[]): number | undefined {
   if (levels.length === 0) return undefined;
   const lowest = Math.min(...levels);
   const highest = Math.max(...levels);
-  return lowest < LEVEL.staff ? Math.max(lowest, highest - 3) : highest;
+  // In "Director of Student Support" the junior word is what the job deals with.
+  if (lowest >= LEVEL.staff || (levels[0] ?? 0) >= LEVEL.director) return highest;
+  const isDeputy = tokens[0]?.key === "assistant" && highest >= LEVEL.senior;
+  return isDeputy ? Math.max(LEVEL.senior, highest - 2) : Math.max(lowest, highest - 3);
 }

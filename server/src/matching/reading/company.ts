@@ -9,8 +9,8 @@ import {
   sectorTerms,
 } from "../knowledge/industries";
 import { companyTokens, isUnitWord } from "../respelling";
-import { isEnglishWord } from "../text/english";
-import { type Token, tokenize, wordSet } from "../text/words";
+import { isEnglishWord, isPlainWord } from "../text/english";
+import { isParted, type Token, tokenize, wordSet } from "../text/words";
 import type { Reading } from "../traits";
 import { strongest } from "./readings";
 
@@ -69,19 +69,31 @@ function readName(name: Token[]): Reading[] {
   return hits.flatMap(({ meanings }) =>
     meanings.map(({ id, sure }): Reading => {
       if (sure && headIds.some((headId) => isWithin(id, headId))) return [id, SURENESS.cue];
-      return [id, head && !headIds.some((headId) => isWithin(id, headId)) ? SURENESS.qualifier : SURENESS.hint];
+      if (head && !headIds.some((headId) => isWithin(id, headId))) return [id, SURENESS.qualifier];
+      // A hint that several industries share says less of each.
+      return [id, SURENESS.hint / Math.sqrt(Math.min(4, meanings.length))];
     }),
   );
 }
 
+/** In "Hospital billing software" the last name says what the company is; after "of", names are its products. */
 function readDescription(itself: Token[]): Reading[] {
-  const names = industryNames.scan(itself);
+  const terms = sectorTerms.scan(itself);
+  const names = industryNames
+    .scan(itself)
+    .filter(
+      ({ from, to }) => !terms.some((term) => term.from <= from && term.to >= to && term.to - term.from > to - from),
+    );
+  const isQualifier = (to: number) =>
+    itself[to] !== undefined &&
+    !isParted(itself[to]) &&
+    !isPlainWord(itself[to].key) &&
+    terms.some((term) => term.from >= to && term.from <= to + 1);
   return [
-    ...names.flatMap(({ to, meanings }, at) => {
-      const qualifiesNext = (names[at + 1]?.from ?? Infinity) <= to;
-      return meanings.map((id): Reading => [id, qualifiesNext ? SURENESS.hint : SURENESS.described]);
-    }),
-    ...sectorTerms.meaningsIn(itself).map((id): Reading => [id, SURENESS.term]),
+    ...names.flatMap(({ to, meanings }) =>
+      meanings.map((id): Reading => [id, isQualifier(to) ? SURENESS.term : SURENESS.described]),
+    ),
+    ...terms.flatMap(({ meanings }) => meanings.map((id): Reading => [id, SURENESS.term])),
   ];
 }
 
@@ -101,7 +113,9 @@ export function wellKnownEmployer(name: string, shown: readonly string[] = []): 
 
 export function readCompany({ name, industry = "", description = "" }: Omit<CompanyFacts, "news">): CompanyReading {
   const words = tokenize(description);
-  const marker = words.findIndex(({ key }, at) => at > 0 && CLIENT_MARKERS.has(key) && words[at - 1]?.key !== "not");
+  const marker = words.findIndex(
+    ({ key, gap }, at) => at > 0 && gap !== "-" && CLIENT_MARKERS.has(key) && words[at - 1]?.key !== "not",
+  );
   const itself = marker < 0 ? words : words.slice(0, marker);
   const label = tokenize(industry);
   const named = industryNames.meaningsIn(label);
@@ -109,11 +123,11 @@ export function readCompany({ name, industry = "", description = "" }: Omit<Comp
   const employer = wellKnownEmployer(name, labelled);
   const stated = employer ? [...labelled, employer.industry] : labelled;
 
-  const inferred = [...(employer ? [] : readName(companyTokens(name))), ...readDescription(itself)].map(
+  const inferred = [...(employer ? [] : readName(tokenize(name))), ...readDescription(itself)].map(
     ([id, sureness]): Reading => {
       if (stated.length === 0) return [id, sureness];
       if (stated.some((wide) => isWithin(id, wide))) return [id, Math.min(SURENESS.refined, sureness + 0.25)];
-      return [id, sureness * (stated.some((other) => areRelated(id, other)) ? 0.9 : 0.6)];
+      return [id, sureness * (stated.some((other) => areRelated(id, other)) ? 0.85 : 0.35)];
     },
   );
   return {

@@ -2,6 +2,7 @@ import { formerWords } from "../knowledge/goal-kinds";
 import { industryLineage, isWithin } from "../knowledge/industries";
 import { isKindOf, occupations, type TitleMeaning, titlePhrases } from "../knowledge/occupations";
 import { LEVEL, levelOf, rankWords } from "../knowledge/seniority";
+import { isGrammarWord } from "../text/english";
 import type { PhraseHit } from "../text/phrase-table";
 import { isParted, splitBefore, type Token, tokenize, wordSet } from "../text/words";
 import type { Reading } from "../traits";
@@ -93,8 +94,9 @@ function weightOf(mention: Mention, all: Mention[], tokens: Token[]): number {
     return all.indexOf(first) < all.indexOf(second) && step <= 1 && !isParted(second.tokens[0] as Token);
   };
   if (mention.isBareRank) {
+    const beside = (other: Mention) => isSpecific(other) && (runsInto(other, mention) || runsInto(mention, other));
+    if (all.some(beside)) return 0;
     if (rivals.length === 0) return 1;
-    if (rivals.some((rival) => runsInto(rival, mention) || runsInto(mention, rival))) return 0;
     return levelOf(mention.tokens) === LEVEL.chief ? 0.8 : QUALIFIER;
   }
   const isJoinedTo = (rival: Mention) => {
@@ -105,11 +107,15 @@ function weightOf(mention: Mention, all: Mention[], tokens: Token[]): number {
   if (rivals.some((rival) => runsInto(mention, rival) && (mention.form === "area" || rival.form !== "area"))) {
     return QUALIFIER;
   }
-  if (rivals.some(isJoinedTo)) return 1;
+  const joined = rivals.find(isJoinedTo);
+  if (joined) return weightOf(joined, all, tokens);
   // "Recruiter, Nurses" recruits them; "Nurse, Author" is both, but less surely the second.
   const isListedAfter = (rival: Mention) =>
     rival.form !== "area" && all.indexOf(rival) < all.indexOf(mention) && isSpecific(mention);
-  if (mention.form !== "area") return rivals.some(isListedAfter) ? QUALIFIER : 1;
+  const next = tokens[position(mention.tokens.at(-1)) + 1];
+  const qualifiesNoun = next && !isParted(next) && !isGrammarWord(next.key) && rankWords.exact([next]).length === 0;
+  const followsTitle = tokens.slice(1, position(mention.tokens[0]) + 1).some(isParted) && all.indexOf(mention) > 0;
+  if (mention.form !== "area") return rivals.some(isListedAfter) || (qualifiesNoun && followsTitle) ? QUALIFIER : 1;
   const outranks = (rival: Mention) => {
     const isLater = all.indexOf(rival) > all.indexOf(mention);
     if (isLater) return rival.form !== "area" && tokens[position(mention.tokens.at(-1)) + 1]?.key !== "and";

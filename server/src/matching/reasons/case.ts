@@ -1,18 +1,18 @@
-import { MAX_REASON_LENGTH, type Reason } from "@networking/core";
 import type { Findings } from "../findings/assess";
 import { bestOf, MET } from "../findings/finding";
-import { inSector, sharedWords, topicIn } from "../findings/topic";
+import { inSector, sharedWords, similarity, topicIn } from "../findings/topic";
 import type { Ask } from "../goal/asks";
 import type { Topic } from "../goal/topics";
-import { fieldText, sourceOfField } from "../profile-fields";
 import type { Passage, Traits } from "../traits";
 import type { Profile } from "../types";
-import { excerpt } from "./wording";
+import { nameOf, quoted } from "./wording";
 
-/** A quote cut shorter than this says too little. */
-const MIN_QUOTE_ROOM = 45;
 /** From here up a passage has enough to do with a topic to be quoted for it. */
-const BEARS_ON = 0.5;
+const BEARS_ON = 0.6;
+/** The same for a passage that is like the goal as a whole. */
+const BEARS_ON_IF_ALIKE = 0.35;
+/** From this cosine up, a passage is about the same thing as the goal. */
+const ALIKE = 0.3;
 
 /** One person, one ask, and what was found. */
 export interface Case {
@@ -20,63 +20,51 @@ export interface Case {
   profile: Profile;
   traits: Traits;
   findings: Findings;
+  isStrong: boolean;
 }
 
-/** A reason with how much it would tell the user, from 0 to 1. */
-export interface Draft extends Reason {
-  weight: number;
-}
-
+/** What joins a passage to a topic of the ask. */
 export interface Link {
   topic: Topic;
   passage: Passage;
   value: number;
-  /** The passage holds the topic's own words, or plainly lies in the industry that it names. */
+  /** The passage holds the topic's own words. */
   isExact: boolean;
+  /** The topic as a sentence may name it. */
+  name: string;
 }
 
+export const passagesAbout = ({ traits }: Case, ...subjects: Passage["about"][]): Passage[] =>
+  traits.passages.filter(({ about }) => subjects.includes(about));
+
+export const isLikeGoal = ({ ask, traits }: Case, passage: Passage | undefined): boolean =>
+  similarity(ask.wording, passage, traits) >= ALIKE;
+
 /** The topic of the ask that these passages show best, if any. */
-export function linkIn(
-  { ask, traits }: Case,
-  passages: readonly Passage[],
-  topics?: readonly Topic[],
-): Link | undefined {
-  const link = bestOf(topics ?? [...ask.background, ...ask.sectors], (topic) =>
+export function linkIn(about: Case, passages: readonly Passage[], topics?: readonly Topic[]): Link | undefined {
+  const { ask, traits, isStrong } = about;
+  if (!topics)
+    return (
+      linkIn(about, passages, ask.sectorFocus > 0.5 ? [...ask.background, ...ask.sectors] : ask.background) ??
+      (isStrong || passages.some((one) => isLikeGoal(about, one)) ? linkIn(about, passages, ask.context) : undefined)
+    );
+  const link = bestOf(topics, (topic) =>
     bestOf(passages, (passage) => {
-      const isExact =
-        sharedWords(topic, passage) > 0.99 ||
-        (topic.namedShare > 0.99 && passage.about === "company" && Boolean(inSector(topic.industries, passage)));
+      const words = sharedWords(topic, passage);
+      const isExact = words > 0.99;
+      // Half of a phrase is no link: a school does not relate to "failing school".
+      const isBridged =
+        passage.subjects.some((subject) => topic.subjects.includes(subject)) ||
+        (topic.namedShare > 0.99 && inSector(topic.industries, passage));
+      if (
+        !isExact &&
+        !isBridged &&
+        (passage.about === "company" ? ask.sectorFocus < 1 || words > 0 : similarity(topic, passage, traits) < ALIKE)
+      )
+        return undefined;
       return { topic, passage, isExact, value: Math.max(topicIn(topic, passage, traits), isExact ? MET : 0) };
     }),
   );
-  return link && link.value >= BEARS_ON ? link : undefined;
-}
-
-interface Claim extends Omit<Draft, "text" | "evidence"> {
-  /** Fields that the sentence rests on, quoted whole. */
-  fields: (string | undefined)[];
-  /** A field to quote a part of, where the sentence has `{quote}`. */
-  quoted?: { field: string; topic?: Topic };
-  /** Wordings from the fullest to the shortest. The first that fits is used. */
-  wordings: (string | false | undefined)[];
-}
-
-export function draft({ profile }: Case, { fields, quoted, wordings, ...rest }: Claim): Draft | undefined {
-  const cite = (field: string, quote = fieldText(profile, field)?.trim()) =>
-    quote ? [{ field, quote, source: sourceOfField(profile, field) }] : [];
-  const evidence = fields.flatMap((field) => (field ? cite(field) : []));
-  const source = quoted && fieldText(profile, quoted.field);
-  const fitting = wordings.flatMap((wording) => {
-    if (!wording) return [];
-    if (!quoted) return wording.length <= MAX_REASON_LENGTH ? [{ ...rest, text: wording, evidence, isCut: false }] : [];
-    const room = MAX_REASON_LENGTH - wording.length + "{quote}".length - 2;
-    if (!source || room < Math.min(MIN_QUOTE_ROOM, source.length)) return [];
-    const { quote, shown } = excerpt(source, room, quoted.topic);
-    const text = wording.replace("{quote}", () => shown);
-    return quote
-      ? [{ ...rest, text, evidence: [...cite(quoted.field, quote), ...evidence], isCut: shown.includes("…") }]
-      : [];
-  });
-  const { isCut: _, ...chosen } = fitting.find(({ isCut }) => !isCut) ?? fitting.at(-1) ?? { isCut: false };
-  return "text" in chosen ? chosen : undefined;
+  if (!link || link.value < (isLikeGoal(about, link.passage) ? BEARS_ON_IF_ALIKE : BEARS_ON)) return undefined;
+  return { ...link, name: link.isExact ? quoted(link.topic) : nameOf(link.topic) };
 }

@@ -1,127 +1,160 @@
 import { inIndustry } from "../findings/employer";
 import { MET, PARTLY_MET } from "../findings/finding";
-import { similarity } from "../findings/topic";
-import { industries } from "../knowledge/industries";
+import type { Topic } from "../goal/topics";
+import { industries, isWithin } from "../knowledge/industries";
 import { occupations } from "../knowledge/occupations";
-import { type Case, type Draft, draft, linkIn } from "./case";
-import { consequence, midSentence } from "./wording";
+import { midSentence } from "../text/casing";
+import { type Case, isLikeGoal, linkIn, passagesAbout } from "./case";
+import { compose, type Draft, QUOTE } from "./compose";
+import { aimsOf, consequences, quoted } from "./wording";
 
-/** From this cosine up, a company's description is about the same thing as the ask. */
-const ALIKE = 0.3;
+const KIND = "company";
 
 function namedReason(about: Case, name: string): Draft | undefined {
-  const { employer, role } = about.findings;
+  const { ask, profile, findings } = about;
+  const { employer, role } = findings;
   if (employer?.how !== "named" || employer.value < MET) return undefined;
-  const title = about.profile.currentRole;
-  const so =
-    about.ask.kind.id === "meet"
-      ? "so could be your way in"
-      : consequence(about.ask, role.value >= MET && role.role ? "fits" : "helps");
-  return draft(about, {
-    kind: "company",
+  const which = role.role && role.value >= MET ? "fits" : "helps";
+  const yours = name.toLowerCase().includes(employer.criterion.toLowerCase())
+    ? "a company you named"
+    : `which is ${employer.criterion} or a part of it`;
+  return compose(about, {
+    kind: KIND,
     criterion: employer.criterion,
     basis: "stated",
-    weight: role.role ? 0.7 : 1,
-    fields: ["company.name", "currentRole"],
-    wordings: [
-      title && !role.role && `Works at ${name}, which you named, as ${title}, ${so}.`,
-      `Works at ${name}, which you named, ${so}.`,
+    weight: role.role ? 0.55 : 1,
+    fields: ["company.name", !role.role && "currentRole"],
+    facts: [
+      !role.role && profile.currentRole && `Works as ${profile.currentRole} at ${name}, ${yours}`,
+      `Works at ${name}, ${yours}`,
     ],
+    endings: ask.kind.id === "meet" ? ["so could be your way in"] : consequences(about, which, { role: role.role }),
   });
 }
 
-/** What the company says of itself, or failing that its industry, held against the goal's sector, topics and stage. */
-function businessReason(about: Case, name: string): Draft | undefined {
-  const { ask, profile, traits, findings } = about;
-  const { employer, stage } = findings;
-  const own = traits.passages.filter((passage) => passage.about === "company" || passage.about === "clients");
-  const isInSector = employer?.how === "industry" && !employer.isUnknown && employer.value >= PARTLY_MET;
-  const link = linkIn(about, own, ask.sectorFocus > 0.5 ? undefined : ask.background);
-  const topic = isInSector && !(link?.isExact && employer.value < MET) ? employer.topic : link?.topic;
-  const isExact =
-    topic === link?.topic && link?.isExact
-      ? true
-      : isInSector &&
-        employer.value >= MET &&
-        inIndustry(traits.current, topic?.industries ?? []).value >= MET &&
-        (topic?.namedShare ?? 0) > 0.99;
-  const hasStage = stage && stage.value >= MET && stage.passage && own.includes(stage.passage);
-  const homes = ask.roles.flatMap((role) => role.occupations.flatMap((id) => occupations.get(id)?.industries ?? []));
-  const home = inIndustry(traits.current, homes);
-  const isAlike = similarity(ask.gist, own[0], traits) >= ALIKE;
-  if (!topic && !hasStage && home.value < MET && !isAlike) return undefined;
+/** Why the company's business matters: the strongest of its sector, its topics, its stage and its trade. */
+function bearingOf(
+  about: Case,
+): { criterion: string; weight: number; endings: string[]; topic?: Topic; industry?: string } | undefined {
+  const { ask, traits, findings, isStrong } = about;
+  const { employer, stage, role } = findings;
+  const own = passagesAbout(about, "company", "clients");
+  const hasStage = stage?.passage !== undefined && stage.value >= MET && own.includes(stage.passage);
+  const withStage = (ending: string) =>
+    hasStage ? [`${ending} and your stage, ${midSentence(stage.criterion)}`, ending] : [ending];
+  const bonus = hasStage ? 0.15 : 0;
 
-  const sector =
-    topic &&
-    (isExact
-      ? `a match for your focus on ${midSentence(topic.label)}`
-      : `close to your focus on ${midSentence(topic.label)}`);
-  const stageMatch = hasStage && `a match for your stage, ${midSentence(stage.criterion)}`;
-  const trade = `a business in the field you asked about`;
-  const bearing = sector && hasStage ? `${sector} and at your stage` : sector || stageMatch || trade;
-  const criterion = topic?.label ?? (hasStage ? stage.criterion : findings.role.criterion || ask.gist.label);
-  const weight = topic || hasStage ? (isExact ? 0.8 : 0.6) + (hasStage ? 0.15 : 0) : 0.3;
-  const common = { kind: "company" as const, criterion };
-  if (profile.company?.description) {
-    return draft(about, {
-      ...common,
-      basis: "stated",
-      weight,
-      fields: ["company.name"],
-      quoted: { field: "company.description", topic },
-      wordings: [
-        `Works at ${name} ({quote}), ${bearing}.`,
-        `${name}: {quote}, ${bearing}.`,
-        `The company's profile reads {quote}, ${bearing}.`,
-      ],
-    });
+  const topic = employer?.how === "industry" ? employer.topic : undefined;
+  const placed = inIndustry(traits.current, topic?.industries ?? []);
+  const link = linkIn(about, own, ask.sectorFocus > 0.5 ? undefined : ask.background);
+  if (topic && placed.value >= MET && !link?.isExact) {
+    const field = industries.get(
+      topic.industries.find((wide) => isWithin(placed.through ?? "", wide)) ?? placed.through ?? "",
+    )?.field;
+    const endings = [
+      `so should know ${field}, the sector of the ${quoted(topic)} in your goal`,
+      `so should know ${field}, the sector in your goal`,
+    ].slice(topic.namedShare > 0.99 ? 1 : 0);
+    return { criterion: topic.label, weight: 0.6 + bonus, endings, topic, industry: placed.through };
   }
-  const label = profile.company?.industry;
-  const industry = industries.get((isInSector ? employer.through : home.through) ?? "");
-  const isSure = traits.current.industries.some(([id, sureness]) => id === industry?.id && sureness >= PARTLY_MET);
+  const shown =
+    link ?? linkIn(about, own.slice(0, 1), employer?.how === "industry" && employer.value >= MET ? ask.sectors : []);
+  if (shown) {
+    const endings = withStage(`which ${shown.isExact ? "matches" : "relates to"} your interest in ${shown.name}`);
+    return {
+      criterion: shown.topic.label,
+      weight: (shown.isExact ? 0.8 : 0.3 + 0.45 * shown.value) + bonus,
+      endings,
+      topic: shown.topic,
+    };
+  }
+  if (hasStage)
+    return {
+      criterion: stage.criterion,
+      weight: 0.65,
+      endings: [`which matches your stage, ${midSentence(stage.criterion)}`],
+    };
+
+  const home = inIndustry(traits.current, ask.homes);
+  const plural = occupations.get(role.role?.occupations[0] ?? "")?.plural;
+  const isRelevant =
+    isLikeGoal(about, own[0]) && (isStrong || role.value >= PARTLY_MET) && Boolean(about.profile.company?.description);
+  if (isRelevant)
+    return {
+      criterion: role.criterion || ask.gist.label,
+      weight: 0.4,
+      endings: aimsOf(about, { role: role.role }).map((aim) => `a business relevant to ${aim}`),
+      topic: ask.wording,
+    };
+  if (home.value < MET || !plural || (!isStrong && role.value < MET)) return undefined;
+  return {
+    criterion: role.criterion,
+    weight: 0.22,
+    endings: [`the kind of place to find the ${plural} you need`],
+    industry: home.through,
+  };
+}
+
+/** What the company says of itself, or failing that its industry, held against the goal. */
+function businessReason(about: Case, name: string): Draft | undefined {
+  const { profile, traits } = about;
+  const bearing = bearingOf(about);
+  if (!bearing) return undefined;
+  const { topic, industry, ...claim } = bearing;
+  const { description, industry: label } = profile.company ?? {};
+  if (description) {
+    const facts = [`Works at ${name} (${QUOTE})`, `The employer's profile reads ${QUOTE}`];
+    const excerpt = { field: "company.description", topic };
+    return compose(about, { ...claim, kind: KIND, basis: "stated", fields: ["company.name"], excerpt, facts });
+  }
+  const one = industries.get(industry ?? "")?.one;
+  const isWellKnown = traits.current.employers.length > 0;
   const what = label
     ? `listed under ${label}`
-    : industry && isSure
-      ? `${traits.current.employers.length > 0 ? "known as" : "which by its name is likely"} ${industry.one}`
-      : topic && "going by its name";
-  if (!what) return undefined;
-  return draft(about, {
-    ...common,
+    : one && (isWellKnown ? `generally known as ${one}` : `likely ${one} going by its name`);
+  return compose(about, {
+    ...claim,
+    kind: KIND,
     basis: label ? "stated" : "typical",
-    weight: weight * 0.7,
+    weight: claim.weight * 0.75,
     fields: ["company.name", "company.industry"],
-    wordings: [
-      `Works at ${name}, ${what}${what.startsWith("going") ? "" : ":"} ${bearing}.`,
-      `Works at ${name}, likely ${bearing}.`,
-    ],
+    facts: [what ? `Works at ${name}, ${what}` : `Works at ${name}`],
+    endings: what
+      ? claim.endings
+      : claim.endings.map((ending) =>
+          ending.replace(/^which (matches|relates to) your interest in (.*)/, "whose name suggests work related to $2"),
+        ),
   });
 }
 
 function circumstanceReason(about: Case, name: string): Draft | undefined {
   const { ask, profile, findings } = about;
   const { place, stage } = findings;
-  const common = { kind: "company" as const, basis: "stated" as const };
+  const common = { kind: KIND, basis: "stated" } as const;
   const field = ask.stage?.headCount ? "sizeRange" : "fundingStage";
   const listed = profile.company?.[field];
   if (stage && stage.value >= MET && !stage.passage && !stage.through && listed) {
-    const fact = field === "sizeRange" ? `${listed} staff, the size` : `${listed}, the stage`;
-    const wordings = [`${name} is listed at ${fact} you asked for.`];
-    return draft(about, {
+    const facts = [`Works at ${name}, listed at ${listed}${field === "sizeRange" ? " staff" : ""}`];
+    const endings = [`which matches the “${midSentence(stage.criterion)}” in your goal`];
+    return compose(about, {
       ...common,
       criterion: stage.criterion,
-      weight: 0.28,
+      weight: 0.26,
       fields: ["company.name", `company.${field}`],
-      wordings,
+      facts,
+      endings,
     });
   }
   if (!place || place.isUnknown || place.passage || place.value < 0.95) return undefined;
-  const wordings = [`Works for ${name} from ${profile.location}, inside the area in your goal.`];
-  return draft(about, {
+  const facts = [`Works for ${name} from ${profile.location}`];
+  const endings = [...aimsOf(about, { role: findings.role.role }).map((aim) => `so is in the right area for ${aim}`)];
+  return compose(about, {
     ...common,
     criterion: place.criterion,
-    weight: 0.2,
+    weight: 0.24,
     fields: ["company.name", "location"],
-    wordings,
+    facts,
+    endings,
   });
 }
 

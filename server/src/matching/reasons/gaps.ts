@@ -1,6 +1,7 @@
 import { type Finding, MET, PARTLY_MET } from "../findings/finding";
+import { midSentence } from "../text/casing";
 import type { Case } from "./case";
-import { midSentence } from "./wording";
+import { quoted } from "./wording";
 
 const anyOf = (labels: string[]): string =>
   labels.slice(0, 3).join(" or ") + (labels.length > 3 ? " or the others" : "");
@@ -12,7 +13,10 @@ function roleGap({ ask, findings: { role, pastRole } }: Case): string | undefine
   if (role.role && role.value < MET) {
     if (pastRole && pastRole.value >= MET)
       return pastRole.role?.isFormer ? undefined : "Held this role before, not now";
-    return role.role.plays ? "May not be the one who decides" : `Role is near “${role.criterion}”, not the same`;
+    if (role.role.plays) return "May not be the right person there";
+    return role.value >= PARTLY_MET
+      ? `Role is close to ${quoted(role.role.topic)}, not the same`
+      : `Title doesn't show ${quoted(role.role.topic)}`;
   }
   const asksRank = ask.levels.length > 0 || role.role?.level !== undefined;
   return asksRank && role.rank < 0.85 ? "Seniority differs from what you asked for" : undefined;
@@ -23,7 +27,7 @@ function employerGap({ ask, findings: { employer } }: Case): string | undefined 
   if (employer.how === "past") return `No longer at ${employer.criterion}`;
   if (ask.companies.length > 0)
     return employer.isUnknown ? "Company not known" : `Not at ${anyOf(ask.companies.map(({ label }) => label))}`;
-  const sectors = anyOf(ask.sectors.map(({ label }) => midSentence(label)));
+  const sectors = anyOf(ask.sectors.map(quoted));
   if (employer.isUnknown) return "Company's industry not known";
   return employer.value >= PARTLY_MET ? `Only a partial match for ${sectors}` : `No sign of ${sectors}`;
 }
@@ -45,11 +49,10 @@ function stageGap({ ask, findings: { stage } }: Case): string | undefined {
 
 /** The criteria that are unmet or unknown. */
 export function gapsOf(about: Case): string[] {
-  const missing = about.findings.background.filter(
-    ({ value }, at) => value < PARTLY_MET && !about.ask.background[at]?.isIncidental,
+  const missing = about.ask.background.filter(
+    ({ isIncidental }, at) => !isIncidental && (about.findings.background[at]?.value ?? 0) < PARTLY_MET,
   );
-  const topics =
-    missing.length > 0 ? `No sign of ${anyOf(missing.map(({ criterion }) => midSentence(criterion)))}` : undefined;
+  const topics = missing.length > 0 ? `No sign of ${anyOf(missing.map(quoted))}` : undefined;
   return [roleGap(about), employerGap(about), topics, placeGap(about), stageGap(about)].filter(
     (gap) => gap !== undefined,
   );

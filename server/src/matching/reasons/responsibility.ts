@@ -2,98 +2,121 @@ import { MET, PARTLY_MET } from "../findings/finding";
 import { occupations } from "../knowledge/occupations";
 import { LEVEL } from "../knowledge/seniority";
 import { fieldText } from "../profile-fields";
-import { type Case, type Draft, draft, linkIn } from "./case";
-import { consequence, midSentence } from "./wording";
+import { type Case, isLikeGoal, linkIn, passagesAbout } from "./case";
+import { compose, type Draft, QUOTE } from "./compose";
+import { consequences, quoted, type Slant } from "./wording";
 
 /** Kinds of goal where only someone senior can say yes. */
 const NEEDS_AUTHORITY = new Set(["raise", "sell", "partner", "sponsor", "job"]);
 
-export function subjectOf({ ask }: Case) {
-  const isSectorSubject = ask.sectorFocus > 0.5;
-  return ask.background.find(({ isIncidental }) => !isIncidental) ?? (isSectorSubject ? ask.sectors[0] : undefined);
+interface Post {
+  title: string;
+  titleField: string;
+  /** The title with the employer, where there is one. */
+  post: string;
+  criterion: string;
+  endings(slant?: Slant): string[];
 }
 
-/** What the person does now, in their own words where the profile has them, or else as their title usually means. */
+/** What the person does now, in the profile's own words. */
+function statedDuties(about: Case, { title, titleField, criterion, endings }: Post): Draft | undefined {
+  const { ask, findings, isStrong } = about;
+  const duties = passagesAbout(about, "duties");
+  const link = linkIn(about, duties);
+  const showsRole = findings.role.role !== undefined && findings.role.value >= MET;
+  const passage =
+    link?.passage ??
+    duties.find((one) => (showsRole && (isStrong || !findings.role.role?.plays)) || isLikeGoal(about, one));
+  const field = passage?.fields[0];
+  if (!field) return undefined;
+  const bearing = link && `which ${link.isExact ? "covers" : "relates to"} ${link.name}`;
+  const linked = endings({ subject: null }).map(
+    (ending) => bearing && `${bearing}${ending.startsWith("which") ? ending.replace("which", " and") : `, ${ending}`}`,
+  );
+  return compose(about, {
+    kind: "responsibility",
+    criterion: link?.topic.label ?? criterion,
+    basis: "stated",
+    weight: link ? 0.55 + 0.45 * link.value : isLikeGoal(about, passage) ? 0.75 : 0.5,
+    fields: [titleField],
+    excerpt: { field, topic: link?.topic ?? ask.wording },
+    facts: [`As ${title}, lists ${QUOTE}`, `Lists ${QUOTE} as current work`],
+    endings:
+      link && ask.kind.id !== "hire" && ask.kind.id !== "meet"
+        ? [...endings({ subject: link.topic }).slice(0, -1), ...linked]
+        : link
+          ? [...linked, `${bearing} in your goal`]
+          : endings(),
+  });
+}
+
+/** What someone with this title usually does. */
+function usualDuties(about: Case, { title, titleField, post, criterion, endings }: Post): Draft | undefined {
+  const { ask, traits, findings, isStrong } = about;
+  const { role } = findings;
+  const titleLink = linkIn(about, passagesAbout(about, "title"), [...ask.background, ...ask.sectors]);
+  const isInsider = findings.employer !== undefined && findings.employer.value >= MET && !findings.employer.isUnknown;
+  const serves = role.role?.plays
+    ? role.value >= MET && (isInsider || isStrong || role.through !== undefined)
+    : role.role
+      ? role.value >= PARTLY_MET || (isInsider && role.value >= 0.2)
+      : isInsider && ask.kind.id !== "meet";
+  if (!serves && !titleLink) return undefined;
+
+  const id = role.through ?? traits.current.occupations[0]?.[0];
+  const isSure = traits.current.occupations.some(([held, sure]) => held === id && sure >= MET);
+  const occupation = isSure && serves ? occupations.get(id ?? "") : undefined;
+  const duty = (traits.current.level >= LEVEL.director && occupation?.leads) || occupation?.duty;
+  const bare = [`Works as ${post}`, `Works as ${title}`];
+  const common = {
+    kind: "responsibility",
+    basis: "typical",
+    fields: [titleField, post !== title && "company.name"],
+  } satisfies Partial<Parameters<typeof compose>[1]>;
+  if (!serves && titleLink) {
+    const ending = `a title that ${titleLink.isExact ? "names" : "suggests work on"} ${titleLink.name} from your goal`;
+    return compose(about, {
+      ...common,
+      criterion: titleLink.topic.label,
+      weight: 0.45 * titleLink.value,
+      facts: bare,
+      endings: [ending],
+    });
+  }
+  const isUnlisted = !duty && role.role && !role.role.plays && role.value < MET;
+  return compose(about, {
+    ...common,
+    criterion,
+    weight: (role.role && !role.role.plays ? 0.62 : 0.45) * role.value,
+    facts: duty ? [`As ${post}, would usually ${duty}`, `As ${title}, would usually ${duty}`, ...bare] : bare,
+    endings: isUnlisted ? [`a title close to the ${quoted(role.role?.topic ?? ask.gist)} in your goal`] : endings(),
+  });
+}
+
 export function responsibilityReasons(about: Case): (Draft | undefined)[] {
   const { ask, profile, traits, findings } = about;
-  const { role } = findings;
+  const { role, employer } = findings;
   const titleField = role.passage?.fields[0];
   const title = titleField && fieldText(profile, titleField)?.trim();
-  if (!title || role.value < PARTLY_MET * 0.75) return [];
+  if (!title) return [];
   const company = traits.current.companyKey && profile.company?.name;
-  const post = company ? `${title} at ${company}` : title;
-  const criterion =
-    role.criterion ||
-    findings.employer?.criterion ||
-    findings.background[0]?.criterion ||
-    findings.place?.criterion ||
-    "";
-  const isRecruiter = role.role?.plays?.id === "hiring-manager" && role.value >= MET;
-  const hasSay = !NEEDS_AUTHORITY.has(ask.kind.id) || traits.current.level >= LEVEL.senior || isRecruiter;
-  const fits = role.value * role.rank >= MET && hasSay && (findings.employer?.value ?? 1) >= PARTLY_MET;
-  const so = consequence(ask, fits ? "fits" : "helps", subjectOf(about));
-  const common = { kind: "responsibility" as const, criterion };
-  const reasons: (Draft | undefined)[] = [];
-
-  const duties = traits.passages.filter(({ about }) => about === "duties");
-  const link = linkIn(about, duties) ?? (ask.own && linkIn(about, duties, [ask.own]));
-  const described = link?.passage ?? (role.role && role.value >= PARTLY_MET ? duties[0] : undefined);
-  const field = described?.fields[0];
-  if (field) {
-    const isOwn = link?.topic === ask.own;
-    const bearing = link && !isOwn && `work ${link.isExact ? "on" : "close to"} ${midSentence(link.topic.label)}`;
-    const sowith = consequence(ask, fits ? "fits" : "helps", link?.topic && !isOwn ? undefined : subjectOf(about));
-    reasons.push(
-      draft(about, {
-        ...common,
-        criterion: link && !isOwn ? link.topic.label : criterion,
-        basis: "stated",
-        weight: link ? 0.55 + 0.45 * link.value : 0.65 * role.value,
-        fields: [titleField],
-        quoted: { field, topic: link?.topic ?? role.role?.topic },
-        wordings: [
-          bearing && `As ${title}, lists {quote}: ${bearing}, ${sowith}.`,
-          `As ${title}, lists {quote}, ${so}.`,
-          `Lists {quote} as current work, ${so}.`,
-        ],
-      }),
-    );
-  }
-
-  const [first] = traits.current.occupations;
-  const id = role.through ?? first?.[0];
-  const isSure = traits.current.occupations.some(([held, strength]) => held === id && strength >= MET);
-  const occupation = isSure ? occupations.get(id ?? "") : undefined;
-  const isTitleTelling =
-    role.role !== undefined || ask.kind.id !== "meet" || Boolean(linkIn(about, role.passage ? [role.passage] : []));
-  const typical = { ...common, basis: "typical" as const, fields: [titleField, company && "company.name"] };
-  if (occupation && isTitleTelling) {
-    const leads = traits.current.level >= LEVEL.director && occupation.leads;
-    const usually = leads ? `people in that seat usually ${leads}` : `${occupation.plural} usually ${occupation.duty}`;
-    const briefly = `such people usually ${leads || occupation.duty}`;
-    reasons.push(
-      draft(about, {
-        ...typical,
-        weight: (role.role ? 0.6 : 0.35) * role.value,
-        wordings: [
-          `Is ${post}; ${usually}, ${so}.`,
-          `Is ${post}; ${briefly}, ${so}.`,
-          `Is ${title}; ${usually}, ${so}.`,
-          `Works as ${post}, ${so}.`,
-          `Works as ${title}, ${so}.`,
-        ],
-      }),
-    );
-  } else if (role.role) {
-    const likeness = role.role.plays
-      ? ""
-      : ` a title ${role.value >= MET ? "that matches" : "close to"} “${criterion}”,`;
-    const wordings = [
-      `Works as ${post},${likeness} ${so}.`,
-      `Works as ${title},${likeness} ${so}.`,
-      `Works as ${title}, ${so}.`,
-    ];
-    reasons.push(draft(about, { ...typical, weight: 0.5 * role.value, wordings }));
-  }
-  return reasons;
+  const hasSay =
+    !NEEDS_AUTHORITY.has(ask.kind.id) ||
+    traits.current.level >= LEVEL.senior ||
+    (role.role?.plays !== undefined && role.value >= 0.8);
+  const isPlaced = !employer || employer.isUnknown || employer.value >= PARTLY_MET || ask.sectorFocus > 0.8;
+  const fits =
+    (role.value * role.rank >= MET || (about.isStrong && role.rank >= MET && role.value >= PARTLY_MET)) &&
+    hasSay &&
+    isPlaced;
+  const named = employer?.how === "named" && employer.value >= MET ? employer.criterion : undefined;
+  const post: Post = {
+    title,
+    titleField,
+    post: company ? `${title} at ${company}` : title,
+    criterion:
+      role.criterion || employer?.criterion || findings.background[0]?.criterion || findings.place?.criterion || "",
+    endings: (slant) => consequences(about, fits ? "fits" : "helps", { role: role.role, company: named, ...slant }),
+  };
+  return [statedDuties(about, post), usualDuties(about, post)];
 }

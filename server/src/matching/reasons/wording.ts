@@ -1,20 +1,22 @@
 import type { Job } from "@networking/core";
-import type { Ask } from "../goal/asks";
+import { MET, PARTLY_MET } from "../findings/finding";
+import type { Ask, WantedRole } from "../goal/asks";
 import type { Topic } from "../goal/topics";
-import { employerNames } from "../knowledge/employers";
+import { industries } from "../knowledge/industries";
 import { occupations } from "../knowledge/occupations";
-import { placeNames } from "../knowledge/places";
-import { isEnglishWord, stemText } from "../text/english";
-import { tokenize } from "../text/words";
+import { midSentence } from "../text/casing";
+import type { Case } from "./case";
 
-export const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"];
+const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"];
 
-/** A chip as it stands inside a sentence: only names and acronyms keep their capital. */
-export function midSentence(label: string): string {
-  const first = tokenize(label).slice(0, 1);
-  const isName =
-    !isEnglishWord(first[0]?.key ?? "") && placeNames.exact(first).length + employerNames.exact(first).length > 0;
-  return isName || /^\S*.\p{Lu}|^.[-\d\s]/u.test(label) ? label : label.charAt(0).toLowerCase() + label.slice(1);
+/** A chip can be any words at all, and in quotation marks it fits any sentence. */
+export const quoted = ({ said }: Topic): string => `“${said}”`;
+
+/** An industry's own name where the chip names nothing else, and otherwise the user's words. */
+export function nameOf(topic: Topic): string {
+  const [only, other] = topic.industries;
+  const name = topic.namedShare > 0.99 && !other && industries.get(only ?? "")?.name;
+  return name ? midSentence(name) : quoted(topic);
 }
 
 /** "Seed" and "Seed stage" both read "seed round" after "your". */
@@ -25,17 +27,69 @@ function roundOf(stage: string): string {
     : `${midSentence(name)} round`;
 }
 
-/** The clause that says why a fact matters for this kind of goal, with the goal's own words filled in. */
-export function consequence(ask: Ask, which: keyof Ask["kind"]["says"], subject?: Topic): string {
-  const [wanted] = ask.roles.flatMap((role) => role.occupations);
-  const values: Record<string, string | undefined> = {
-    stage: ask.stage?.stages && /seed|series/i.test(ask.stage.label) ? roundOf(ask.stage.label) : undefined,
-    offer: ask.offer && `your ${midSentence(ask.offer)}`,
-    subject: subject && midSentence(subject.label),
-    wanted: ask.roles.length === 1 ? occupations.get(wanted ?? "")?.plural : undefined,
+const withArticle = (noun: string): string =>
+  `${/^([aeio]|u(?!ni|s[ea]|ti|r[ao])|[AEFHILMNORSX][A-Z&])/.test(noun) ? "an" : "a"} ${noun}`;
+
+function rolePhrases(role: WantedRole | undefined) {
+  if (!role || role.plays) return {};
+  const label = role.topic.said;
+  const known = role.occupations.length === 1 ? occupations.get(role.occupations[0] ?? "") : undefined;
+  const isPlural = /([^s]s|people)( of .*)?$/.test(label);
+  const isTitle = role.topic.namesTitle || role.level !== undefined;
+  return {
+    aRole: isTitle && !isPlural ? withArticle(label) : isPlural ? label : known && withArticle(midSentence(known.name)),
+    roles: isPlural ? label : (known?.plural ?? (isTitle ? withArticle(label) : undefined)),
   };
-  return ask.kind.says[which].replace(/\{(\w+)\|([^}]*)\}/g, (_, name: string, usual: string) => values[name] ?? usual);
 }
+
+export interface Slant {
+  role?: WantedRole;
+  /** The topic to name; `null` where the sentence has named one already. */
+  subject?: Topic | null;
+  company?: string;
+}
+
+/** What the user is after, as a sentence can name it, from the most specific wording to the shortest. */
+export function aimsOf({ ask, findings }: Case, { role, subject, company }: Slant): string[] {
+  const [sector] = ask.sectors;
+  // A topic that the profile does not show must not be claimed for the person.
+  const shown = ask.background.filter(
+    ({ isSpecialty, namesTitle }, at) =>
+      !namesTitle && (!isSpecialty || ask.kind.id === "supply") && (findings.background[at]?.value ?? 0) >= PARTLY_MET,
+  );
+  const usual =
+    shown[0] ??
+    (ask.sectorFocus > 0.5 && (findings.employer?.value ?? 0) >= PARTLY_MET ? findings.employer?.topic : undefined);
+  const topic = subject === null ? undefined : (subject ?? usual);
+  const isOneSector =
+    sector &&
+    ask.sectors.length === 1 &&
+    subject !== null &&
+    (ask.kind.id === "raise" || (findings.employer?.value ?? 0) >= MET);
+  const values: Record<string, string | undefined> = {
+    ...rolePhrases(role ?? ask.roles[0]),
+    stage:
+      ask.stage?.stages && /^(pre.?)?seed|^series \w$/i.test(ask.stage.label) ? roundOf(ask.stage.label) : undefined,
+    offer: ask.offer && `your ${ask.offer}`,
+
+    subject: topic && nameOf(topic),
+    sector:
+      isOneSector && sector.namedShare > 0.99 && (ask.kind.id !== "raise" || sector.stems.length === 1)
+        ? ask.kind.id === "raise"
+          ? sector.said
+          : nameOf(sector)
+        : undefined,
+    sectors: isOneSector && sector.label.endsWith("s") ? sector.said : undefined,
+    company,
+  };
+  return ask.kind.aims
+    .filter((aim) => [...aim.matchAll(/\{(\w+)\}/g)].every(([, name = ""]) => values[name]))
+    .map((aim) => aim.replace(/\{(\w+)\}/g, (_, name: string) => values[name] ?? ""));
+}
+
+/** Clauses that say why a fact matters for this goal. */
+export const consequences = (about: Case, which: keyof Ask["kind"]["says"], slant: Slant): string[] =>
+  aimsOf(about, slant).map((aim) => about.ask.kind.says[which].replace("{aim}", () => aim));
 
 const monthsOf = (date: string): number => Number(date.slice(0, 4)) * 12 + (Number(date.slice(5, 7)) || 1);
 
@@ -45,35 +99,3 @@ export function yearsIn({ start, end }: Job): number {
 }
 
 export const inYears = (years: number): string => `${NUMBER_WORDS[years - 1] ?? years} years`;
-
-export interface Excerpt {
-  /** An unbroken run of whole words from the text. */
-  quote: string;
-  /** The same in quotation marks, showing where it was cut short. */
-  shown: string;
-}
-
-/** The part of a text that says most about a topic, within `room` characters. */
-export function excerpt(text: string, room: number, topic?: Topic): Excerpt {
-  const relevance = (part: string) => {
-    const stems = stemText(tokenize(part));
-    return (topic?.stems ?? []).reduce((sum, [stem, share]) => sum + (stems.includes(stem) ? share : 0), 0);
-  };
-  const trim = (part: string) => part.trim().replace(/[\s.,;:!–—-]+$/, "");
-  let quote = trim(text);
-  for (const boundary of [/(?<=[a-z\d)]{2}[.!?])\s+(?=\p{Lu})|\n+/u, /;\s+/]) {
-    if (quote.length <= room && !quote.includes("\n")) break;
-    const parts = quote.split(boundary).map(trim).filter(Boolean);
-    quote = parts.reduce((best, part) => (relevance(part) > relevance(best) ? part : best), parts[0] ?? "");
-  }
-  if (quote.length <= room) return { quote, shown: `“${quote}”` };
-
-  const words = [...quote.matchAll(/\S+/g)];
-  const windows = words.map(({ index }) => {
-    const end = words.findLast((word) => word.index + word[0].length - index <= room - 2);
-    return { index, text: trim(quote.slice(index, end ? end.index + end[0].length : index)) };
-  });
-  const best = windows.reduce((most, window) => (relevance(window.text) > relevance(most.text) ? window : most));
-  const cut = trim(best.text.replace(/(\s(and|or|of|for|to|the|a|an|in|with|at|on|from|&))+$/i, ""));
-  return { quote: cut, shown: `“${best.index > 0 ? "…" : ""}${cut}${quote.endsWith(cut) ? "" : "…"}”` };
-}

@@ -16,7 +16,11 @@ const spelling = readKnowledge(
   "spelling.yaml",
   z.strictObject({ shortForms: z.record(z.string(), z.string()), keepPlural: phrasesSchema }),
 );
-const shortForms = new Map(Object.entries(spelling.shortForms));
+const foreignWords = Object.entries(readKnowledge("foreign-titles.yaml", z.record(z.string(), phrasesSchema)));
+const shortForms = new Map([
+  ...Object.entries(spelling.shortForms),
+  ...foreignWords.flatMap(([english, words]) => words.map((word) => [word, english] as const)),
+]);
 const keepPlural = new Set(spelling.keepPlural);
 
 const WORD = /(?:\p{L}\.){2,}|[\p{L}\p{N}\p{M}]+(?:['’]\p{L}+)?(?:\+\+|#)?|&/gu;

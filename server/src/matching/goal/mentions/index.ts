@@ -18,14 +18,18 @@ function claimStage(claims: Claims, from: number): void {
   const to = claims.endOf(stagePhrases, from);
   // Farms have seed too.
   if (!to || (to - from === 1 && !ABOUT_MONEY.test(claims.text))) return;
-  claims.claim("stage", from, claims.key(to) === "or" && claims.key(to + 1) === "later" ? to + 2 : to);
+  const isRange =
+    /^[b-e]$/.test(claims.key(to)) ||
+    (/^(or|to|and)$/.test(claims.key(to)) && /^([b-e]|later)$/.test(claims.key(to + 1)));
+  claims.claim("stage", from, isRange ? to + (claims.key(to).length === 1 ? 1 : 2) : to);
 }
 
 function claimHeadCount(claims: Claims, at: number): void {
   if (!HEAD_COUNT_WORDS.has(claims.key(at)) || !/^\d+$/.test(claims.key(at - 1))) return;
   let from = at - 1;
   while (claims.isFree(from - 1) && /^(\d+|to|under|over|than|fewer|less|more)$/.test(claims.key(from - 1))) from--;
-  claims.claim("size", from, at + 1);
+  const sign = /[<>]\s*$/.exec(claims.tokens[from]?.gap ?? "")?.[0] ?? "";
+  claims.claim("size", from, at + 1, sign + claims.raw(from, at + 1));
 }
 
 function claimSizeOrLevel(claims: Claims, from: number): void {
