@@ -78,6 +78,7 @@ export function ContactsScreen() {
       }
     >
       <PageList
+        key={id}
         testID="contacts"
         data={people}
         pull={useTask(reload)}

@@ -47,6 +47,7 @@ export function FeedScreen() {
       pinned={
         <ChipChoice
           label="Goal"
+          wrap={goals.length === 1}
           options={goals.map((option) => ({ value: option.id, label: goalTitle(option) }))}
           value={goal.id}
           onChange={chooseGoal}

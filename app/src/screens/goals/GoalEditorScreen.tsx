@@ -105,7 +105,10 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<"GoalEditor"
               />
             )}
             {!saved.unsynced && !hasCriteria(values.criteria) && <Notice tone="caution" text={NOT_UNDERSTOOD} />}
-            <CriteriaEditor criteria={values.criteria} onChange={(criteria) => change({ criteria })} />
+            {/* A chip added before the first parse would replace all that the parse finds. */}
+            {(!saved.unsynced || hasCriteria(saved.criteria)) && (
+              <CriteriaEditor criteria={values.criteria} onChange={(criteria) => change({ criteria })} />
+            )}
           </Section>
         )}
         <ToggleRow
