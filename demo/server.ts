@@ -57,10 +57,10 @@ async function importLastWeek(settings: Settings): Promise<void> {
   }
 }
 
-/** The real server on a fictional network, in a folder that goes when the server stops. */
+/** The real server on a fictional network, in a folder that goes when the process ends. */
 export async function startDemoServer(operatorSettings: Settings): Promise<RunningServer> {
   const folder = mkdtempSync(join(tmpdir(), "networking-demo-"));
-  const removeFolder = () => rmSync(folder, { recursive: true, force: true });
+  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
   const DIRECTORY_FILE = join(folder, "directory.jsonl");
   const settings = {
     ...operatorSettings,
@@ -69,13 +69,7 @@ export async function startDemoServer(operatorSettings: Settings): Promise<Runni
     DATABASE_URL: undefined,
     PROFILE_PROVIDER_URL: undefined,
   };
-  try {
-    writeFileSync(DIRECTORY_FILE, directoryFile(directoryAt("today")));
-    await importLastWeek(settings);
-    const { url, stop } = await startServer(settings, DEMO_ACCOUNT);
-    return { url, stop: () => stop().finally(removeFolder) };
-  } catch (error) {
-    removeFolder();
-    throw error;
-  }
+  writeFileSync(DIRECTORY_FILE, directoryFile(directoryAt("today")));
+  await importLastWeek(settings);
+  return startServer(settings, DEMO_ACCOUNT);
 }

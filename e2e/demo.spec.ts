@@ -5,8 +5,8 @@ import { Phone } from "./phone";
 
 test("the demo is marked as fictional, and shows contacts, new people and updates", async ({ newPage }) => {
   const server = await startDemoServer(readSettings({ PORT: "0", SENTENCE_MODEL: "off", LOG_LEVEL: "warn" }));
+  const phone = new Phone(await newPage(Intl.DateTimeFormat().resolvedOptions().timeZone), server.url);
   try {
-    const phone = new Phone(await newPage(Intl.DateTimeFormat().resolvedOptions().timeZone), server.url);
     await phone.launch();
     await expect(phone.text("Everyone here is fictional")).toBeVisible();
     await phone.tap("Enter the demo");
@@ -26,6 +26,7 @@ test("the demo is marked as fictional, and shows contacts, new people and update
       await expect(phone.text(new RegExp(`^${kind}`)).first()).toBeAttached();
     }
   } finally {
+    await phone.page.context().close();
     await server.stop();
   }
 });

@@ -48,7 +48,12 @@ async function startWorld(options: TestOptions, newPage: (timeZone: string) => P
   return {
     newPhone,
     addUser,
-    close: server.close,
+
+    async close(): Promise<void> {
+      // The server waits for the browsers' open connections.
+      for (const page of pages) await page.context().close();
+      await server.close();
+    },
 
     async signedIn(user: UserOptions = {}) {
       const api = await addUser(user);

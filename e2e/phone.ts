@@ -110,6 +110,8 @@ export class Phone {
     for (let step = 1; step <= 10; step++) {
       await input.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: at(step) });
     }
+    // A finger lifted at speed starts a fling, and Chromium takes the next tap for stopping it.
+    await this.page.waitForTimeout(300);
     await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 

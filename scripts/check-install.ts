@@ -1,11 +1,12 @@
 // Installs the package outside the checkout, from a tarball and from git, and uses the command that each gives.
 // The git install takes the last commit, without uncommitted changes.
 import assert from "node:assert/strict";
-import { execSync } from "node:child_process";
+import { exec } from "node:child_process";
 import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, relative } from "node:path";
 import { pathToFileURL } from "node:url";
+import { promisify } from "node:util";
 import { connectionsFile } from "../harness/files";
 import { startServerProcess } from "../harness/server-process";
 import { COMMAND } from "./package.mjs";
@@ -23,17 +24,12 @@ async function checkInstall(source: string, folder: string): Promise<void> {
   writeFileSync(join(folder, "package.json"), "{}");
   // `npm run` hands its own settings down, and a user's shell has none of them.
   const env = Object.fromEntries(Object.entries(process.env).filter(([key]) => !/^(npm_|INIT_CWD$)/.test(key)));
-  const shell = (line: string, settings = {}) =>
-    execSync(line, {
-      cwd: folder,
-      env: { ...env, ...settings },
-      encoding: "utf8",
-      stdio: ["ignore", "pipe", "inherit"],
-    });
+  const shell = async (line: string, settings = {}) =>
+    (await promisify(exec)(line, { cwd: folder, env: { ...env, ...settings } })).stdout;
   const command = `"${join(folder, "node_modules", ".bin", name)}"`;
 
-  shell(`npm install "${source}"`);
-  assert.match(shell(`${command} --help`), /serve.*backup.*restore.*reset-password/s);
+  await shell(`npm install "${source}"`);
+  assert.match(await shell(`${command} --help`), /serve.*backup.*restore.*reset-password/s);
 
   const server = await startServerProcess([join(folder, "node_modules", name, relative(ROOT, COMMAND)), "serve"]);
   try {
@@ -54,9 +50,12 @@ async function checkInstall(source: string, folder: string): Promise<void> {
     assert.equal(recommendations[0]?.person.fullName, INVESTOR.fullName);
 
     const { DATA_DIR, DATABASE_URL } = server.env;
-    shell(`${command} backup backup.sqlite`, { DATA_DIR, DATABASE_URL });
+    await shell(`${command} backup backup.sqlite`, { DATA_DIR, DATABASE_URL });
     assert.ok(existsSync(join(folder, "backup.sqlite")));
-    assert.match(shell(`${command} reset-password operator@example.com`, { DATA_DIR, DATABASE_URL }), /New password/);
+    assert.match(
+      await shell(`${command} reset-password operator@example.com`, { DATA_DIR, DATABASE_URL }),
+      /New password/,
+    );
   } finally {
     await server.stop();
   }
@@ -68,5 +67,7 @@ process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));
 
 npm(["pack", "--silent", "--pack-destination", scratch]);
 const [tarball = ""] = readdirSync(scratch);
-await checkInstall(join(scratch, tarball), join(scratch, "from-tarball"));
-await checkInstall(`git+${pathToFileURL(ROOT)}`, join(scratch, "from-git"));
+await Promise.all([
+  checkInstall(join(scratch, tarball), join(scratch, "from-tarball")),
+  checkInstall(`git+${pathToFileURL(ROOT)}`, join(scratch, "from-git")),
+]);
