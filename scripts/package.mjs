@@ -19,7 +19,7 @@ export async function bundleServer() {
     bundle: true,
     platform: "node",
     format: "esm",
-    target: "node20",
+    target: "node20.19",
     packages: "external",
     alias: { "@networking/core": "./core/src/index.ts" },
     logLevel: "warning",
