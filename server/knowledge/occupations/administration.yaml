@@ -42,7 +42,7 @@
   name: Project manager
   plural: project managers
   near: [programme-manager, agile-coach]
-  titles: [project manager, project coordinator, project lead, project leader, project director, project officer, delivery manager, delivery lead, it project manager, technical project manager, digital project manager, projektleiter, projektmanager, chef de projet, jefe de proyecto, gerente de proyectos, projectleider, project administrator, head of delivery, head of projects, director of projects]
+  titles: [project manager, project coordinator, project lead, project leader, project director, project officer, delivery manager, delivery lead, it project manager, technical project manager, digital project manager, projektleiter, projektmanager, chef de projet, jefe de proyecto, gerente de proyectos, projectleider, project administrator, head of delivery, head of projects, director of projects, delivery head]
   areas: [project management, project delivery, pmo, project management office]
   duty: deliver projects on time and on budget
   leads: own project delivery and how it is staffed

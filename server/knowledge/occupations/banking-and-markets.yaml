@@ -9,6 +9,7 @@
   at:
     - industries: [banking]
       titles: [branch manager, vice president, assistant vice president, probationary officer, member service representative]
+      areas: [deposits]
   industries: [banking]
   duty: look after customers' accounts and borrowing
   leads: run a banking business and its client book

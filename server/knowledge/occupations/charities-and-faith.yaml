@@ -96,7 +96,7 @@
   name: Community organiser
   plural: community organisers
   near: [campaigner, volunteer-manager]
-  titles: [community organiser, community leader, outreach coordinator, community liaison, community development worker, community development officer]
+  titles: [community organiser, community leader, outreach coordinator, community liaison, community development worker, community development officer, stakeholder engagement manager]
   areas: [community engagement, community outreach, community organising, community partnerships, civic engagement]
   duty: bring residents together around local needs
   terms: [grassroots, neighbourhood groups, public meeting, mutual aid, door knocking, tenant organising, resident engagement, community meeting, base building, community groups, listening campaign, community consultation, local residents, power mapping, neighbourhood association, community events, community coalition, participatory budgeting, asset based community, outreach events]

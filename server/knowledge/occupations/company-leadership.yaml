@@ -4,8 +4,8 @@
   name: Chief executive
   plural: chief executives
   near: [operations]
-  titles: [company leader, business leader, general manager, gm, country manager, country head, country director, managing partner, business unit head, business head, division president, regional president, deputy ceo, deputy chief executive, site general manager, co-ceo, managing principal]
-  heads: [ceo, chief executive, chief executive officer, president, managing director, executive director, director general, secretary general, geschäftsführer, geschäftsführerin, directeur général, directrice générale, pdg, amministratore delegato, consejero delegado, gerente general, algemeen directeur, verkställande direktör, chairman and managing director, director gerente, diretor executivo, daglig leder, toimitusjohtaja, prezes, vorstandsvorsitzender, gérant, directora general, diretor geral, administrerende direktør, cmd]
+  titles: [company leader, business leader, general manager, gm, country manager, country head, country director, managing partner, business unit head, business head, division president, regional president, deputy ceo, deputy chief executive, site general manager, co-ceo, managing principal, country lead]
+  heads: [ceo, chief executive, chief executive officer, president, managing director, executive director, director general, secretary general, geschäftsführer, geschäftsführerin, directeur général, directrice générale, pdg, amministratore delegato, consejero delegado, gerente general, algemeen directeur, verkställande direktör, chairman and managing director, director gerente, diretor executivo, daglig leder, toimitusjohtaja, prezes, vorstandsvorsitzender, directora general, diretor geral, administrerende direktør, vorstand]
   areas: [general management]
   at:
     - industries: [technology, manufacturing, construction, retail, wholesale, transport, food-drink, consumer-goods, energy, marketing-agencies, media]

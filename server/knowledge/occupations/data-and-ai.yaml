@@ -64,7 +64,7 @@
   name: Data leader
   plural: data leaders
   near: [data-scientist, data-engineer, data-analyst]
-  titles: [data leader, head of data, director of data, data director, vice president of data, vice president data, data steward, data manager]
+  titles: [data leader, head of data, director of data, data director, vice president of data, vice president data, data steward, data manager, data lead, data owner]
   heads: [chief data officer, chief analytics officer, chief data and analytics officer, cdao]
   areas: [data and analytics, data strategy, data governance, data management, master data, data quality, data and ai, data and insights, enterprise data]
   duty: make company data trusted and usable

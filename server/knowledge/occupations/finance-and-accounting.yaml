@@ -5,7 +5,7 @@
   plural: finance leaders
   near: [accountant]
   titles: [finance leader, finance manager, financial manager, finance officer, finance professional, financial director, fd, bursar, kaufmännischer leiter, directeur financier, directeur administratif et financier, director financiero, finanzleiter, daf, responsable financier, gerente financiero, finance executive]
-  heads: [cfo, chief financial officer, chief finance officer, finance director]
+  heads: [cfo, chief financial officer, chief finance officer, finance director, chief financial and operating officer]
   areas: [finance, finance and administration, finance and operations, finance operations, financial management, group finance, finance transformation]
   duty: manage budgets, cash and financial reporting
   leads: control the budget and approve major spending
@@ -70,7 +70,7 @@
   name: Accountant
   plural: accountants
   near: [bookkeeper, finance]
-  titles: [accountant, cpa, accounts executive, accounts manager, accounts officer, certified public accountant, chartered accountant, certified accountant, management accountant, financial accountant, cost accountant, fund accountant, project accountant, acca, expert comptable, comptable, contador, commercialista, contadora, contabilista, boekhouder, revisor, bilanzbuchhalter, aca, fcca]
+  titles: [accountant, cpa, accounts executive, accounts manager, accounts officer, certified public accountant, chartered accountant, certified accountant, management accountant, financial accountant, cost accountant, fund accountant, project accountant, acca, expert comptable, comptable, contador, commercialista, contadora, contabilista, boekhouder, revisor, bilanzbuchhalter, aca, fcca, head of accounts, articled assistant]
   areas: [accounting, accountancy, general ledger, business services and outsourcing, comptabilité, contabilidad, rechnungswesen]
   at:
     - industries: [accounting-firms]

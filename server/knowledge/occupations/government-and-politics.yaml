@@ -134,7 +134,7 @@
   name: Policy analyst
   plural: policy analysts
   near: [policy-maker, public-affairs, economist]
-  titles: [policy analyst, policy adviser, policy officer, policy researcher, policy fellow, policy expert, geopolitical analyst, political risk analyst]
+  titles: [policy analyst, policy adviser, policy officer, policy researcher, policy fellow, policy expert, geopolitical analyst, political risk analyst, legislative analyst]
   areas: [policy, policy research, policy and research]
   at:
     - industries: [think-tanks]

@@ -207,7 +207,7 @@
   plural: fund managers
   is: investor
   near: [equity-analyst, trader]
-  titles: [fund manager, portfolio manager, hedge fund manager, asset manager, money manager, public markets investor]
+  titles: [fund manager, portfolio manager, hedge fund manager, asset manager, money manager, public markets investor, head of equities]
   areas: [portfolio management, investment management, public equities, multi asset]
   at:
     - industries: [hedge-funds, asset-management]

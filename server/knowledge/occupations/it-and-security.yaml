@@ -4,9 +4,9 @@
   name: IT manager
   plural: IT managers
   near: [information-security, engineering-leader, cloud-engineer]
-  titles: [it manager, it leader, it professional, it person, it consultant, technology consultant, it officer, it business partner, it engineer, head of technology, technology director, director of technology, dsi, it leiter, vcio, responsable informatique, mis manager]
+  titles: [it manager, it leader, it professional, it person, it consultant, technology consultant, it officer, it business partner, it engineer, head of technology, technology director, director of technology, dsi, it leiter, vcio, responsable informatique, mis manager, applications manager, service owner, incident manager]
   heads: [cio, chief information officer, chief digital and information officer, cdio]
-  areas: [it, information technology, ict, information systems, it operations, it infrastructure, it services, technology, technology operations, enterprise technology, business systems, enterprise applications, digital workplace, it service management, informatique, corporate it, information services, management information systems]
+  areas: [it, information technology, ict, information systems, it operations, it infrastructure, it services, technology, technology operations, enterprise technology, business systems, enterprise applications, digital workplace, it service management, informatique, corporate it, information services, management information systems, systèmes d'information]
   industries: [it-services]
   duty: run the systems and devices that staff rely on
   leads: own the IT budget and choose its vendors

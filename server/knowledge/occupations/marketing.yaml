@@ -4,7 +4,7 @@
   name: Marketer
   plural: marketers
   near: [public-relations, sales]
-  titles: [marketer, marketeer, marketing leader, marketing consultant, marketing strategist, marketing executive, marketing coordinator, fractional cmo, responsable marketing, marketingleiter]
+  titles: [marketer, marketeer, marketing leader, marketing consultant, marketing strategist, marketing executive, marketing coordinator, fractional cmo, responsable marketing, marketingleiter, campaign manager]
   heads: [cmo, chief marketing officer]
   areas: [marketing, marketing communications, marcom, marcomms, marketing and communications, b2b marketing, consumer marketing, integrated marketing, marketing strategy, mercadeo, mercadotecnia]
   at:
@@ -72,7 +72,7 @@
   plural: digital marketers
   is: marketing
   near: [performance-marketing, seo, social-media]
-  titles: [digital marketer, online marketer, digital strategist, digital manager, head of digital, website manager, web manager]
+  titles: [digital marketer, online marketer, digital strategist, digital manager, head of digital, website manager, web manager, digital director, digital lead]
   areas: [digital marketing, online marketing, internet marketing, digital engagement, digital campaigns, marketing digital]
   duty: win customers through search, social and email
   leads: own online channels and their agencies
@@ -119,7 +119,7 @@
   plural: social media managers
   is: marketing
   near: [content-marketing, community-manager, influencer-marketing]
-  titles: [social media manager, social media strategist, social strategist, social media editor, head of social]
+  titles: [social media manager, social media strategist, social strategist, social media editor, head of social, social lead]
   areas: [social media, social media marketing, organic social, social content]
   duty: run a brand's social accounts day to day
   terms: [instagram, tiktok, social listening, reels, follower growth, linkedin posts, hootsuite, sprout social, social channels, social calendar, engagement rate, short form video, hashtag, social campaigns, viral content, facebook page, pinterest, social presence, scheduling posts, social posts, social accounts]
@@ -142,7 +142,7 @@
   plural: email marketers
   is: marketing
   near: [marketing-operations, digital-marketing]
-  titles: [email marketer, crm manager, crm executive, head of crm, loyalty manager]
+  titles: [email marketer, crm manager, crm executive, head of crm, loyalty manager, crm lead, email specialist]
   areas: [email marketing, lifecycle marketing, crm marketing, retention marketing, customer marketing, loyalty, direct marketing]
   duty: bring customers back with email and loyalty offers
   terms: [klaviyo, braze, mailchimp, drip campaign, deliverability, loyalty programme, email flows, email campaigns, abandoned cart, win back, welcome series, push notifications, sms campaigns, iterable, customer.io, email automation, nurture sequence, repeat purchase, rfm, list segmentation, rewards programme, customer lifetime value]

@@ -10,7 +10,7 @@
   at:
     - { industries: [law-firms], areas: [immigration] }
   duty: win visas, residence and citizenship for clients
-  terms: [visa, green card, h-1b, o-1 visa, sponsor licence, asylum, work permit, citizenship]
+  terms: [visa, green card, h-1b, o-1 visa, sponsor licence, asylum, work permit, citizenship, eb-1, eb-2 niw, eb-5, l-1 visa, e-2 visa, uscis, deportation, removal defence, naturalisation, skilled worker visa, indefinite leave, visa sponsorship, spouse visa, perm labour certification, visa appeal]
 
 - id: immigration-adviser
   name: Immigration adviser
@@ -18,7 +18,7 @@
   near: [immigration-lawyer, global-mobility]
   titles: [immigration adviser, immigration consultant, migration agent, visa consultant, immigration specialist]
   duty: prepare visa and residence applications
-  terms: [visa application, skilled migration, permanent residence, express entry, student visa]
+  terms: [visa application, skilled migration, permanent residence, express entry, student visa, oisc, rcic, mara agent, work visa, partner visa, points test, provincial nominee, golden visa, residence permit, visa processing, study permit, digital nomad visa, visa refusal, citizenship by investment, emigrating]
 
 - id: family-lawyer
   name: Family lawyer
@@ -30,7 +30,7 @@
   at:
     - { industries: [law-firms], areas: [family, divorce, matrimonial] }
   duty: handle divorce, custody and family finances
-  terms: [divorce, child custody, prenup, alimony, child support, adoption order]
+  terms: [divorce, child custody, prenup, alimony, child support, adoption order, separation agreement, prenuptial agreement, spousal support, child arrangements, financial remedy, parenting plan, restraining order, cohabitation, paternity, marital assets, visitation rights, collaborative divorce, custody dispute, surrogacy agreement, postnuptial]
 
 - id: estates-lawyer
   name: Estate planning lawyer
@@ -42,7 +42,7 @@
   at:
     - { industries: [law-firms], areas: [private client, private wealth, wills] }
   duty: draw up wills and trusts and settle estates
-  terms: [last will, living trust, power of attorney, inheritance tax, probate, guardianship]
+  terms: [last will, living trust, power of attorney, inheritance tax, probate, guardianship, will drafting, wills and trusts, revocable trust, irrevocable trust, estate tax, estate administration, contested will, advance directive, medicaid planning, special needs trust, conservatorship, intestacy, asset protection trust, inheritance dispute, court of protection]
 
 - id: criminal-lawyer
   name: Criminal defence lawyer
@@ -54,7 +54,7 @@
   at:
     - { industries: [law-firms], areas: [crime, criminal, white collar, investigations] }
   duty: defend people accused of crimes
-  terms: [criminal charge, bail, plea bargain, dui, sentencing, police interview]
+  terms: [criminal charge, bail, plea bargain, dui, sentencing, police interview, felony, misdemeanour, arrested, arraignment, expungement, drink driving, drug charges, assault charge, crown court, acquittal, criminal appeal, extradition, police station advice, criminal record, dwi]
 
 - id: injury-lawyer
   name: Personal injury lawyer
@@ -64,7 +64,7 @@
   titles: [personal injury lawyer, personal injury attorney, personal injury solicitor, injury lawyer, injury attorney, medical malpractice attorney, clinical negligence solicitor, workers compensation attorney, accident lawyer]
   areas: [personal injury, clinical negligence, medical malpractice, medical negligence]
   duty: win compensation for injured people
-  terms: [accident claim, no win no fee, wrongful death, contingency fee, mass tort]
+  terms: [accident claim, no win no fee, wrongful death, contingency fee, mass tort, car accident, slip and fall, injury claim, catastrophic injury, birth injury, truck accident, pain and suffering, premises liability, workplace injury, asbestos claim, compensation claim, whiplash, malpractice claim, product liability, injured clients]
 
 - id: barrister
   name: Barrister
@@ -75,17 +75,17 @@
   at:
     - { industries: [courts], titles: [advocate] }
   duty: argue cases in court and give legal opinions
-  terms: [court advocacy, cross examination, pleadings, counsel's opinion, appeal hearing]
+  terms: [court advocacy, cross examination, pleadings, counsel's opinion, appeal hearing, inns of court, pupillage, oral advocacy, skeleton argument, direct access barrister, court of appeal, high court, written opinions, trial advocacy, writ petition, appellate advocacy, taking silk, court appearances, barristers chambers, advocacy in court]
 
 - id: prosecutor
   name: Prosecutor
   plural: prosecutors
   is: lawyer
   near: [criminal-lawyer]
-  titles: [prosecutor, district attorney, assistant district attorney, state attorney, state's attorney, us attorney, united states attorney, crown prosecutor, public prosecutor, procurator fiscal, staatsanwalt]
+  titles: [prosecutor, district attorney, assistant district attorney, state attorney, state's attorney, us attorney, united states attorney, crown prosecutor, public prosecutor, procurator fiscal, staatsanwalt, ausa, county prosecutor, procureur]
   heads: [attorney general, director of public prosecutions]
   duty: bring criminal cases on behalf of the state
-  terms: [indictment, grand jury, charging decision, criminal trial, prosecution]
+  terms: [indictment, grand jury, charging decision, criminal trial, prosecution, prosecuting, felony trials, plea negotiation, search warrant, victim witness, homicide cases, crown prosecution, public corruption, asset forfeiture, criminal cases, sentencing recommendation, special victims, charging advice, organised crime cases, convictions]
 
 - id: judge
   name: Judge
@@ -97,7 +97,7 @@
     - { industries: [courts], titles: [justice, recorder, sheriff] }
   industries: [courts]
   duty: hear cases and hand down rulings
-  terms: [judgment, judiciary, courtroom, sentencing, case law]
+  terms: [judiciary, courtroom, sentencing, case law, presiding over, judicial opinions, bench trial, court rulings, judicial appointment, hearing appeals, jury instructions, appellate court, family court, tribunal hearings, written judgments, judicial ethics, trial court, court orders, on the bench, inquest]
 
 - id: court-officer
   name: Court clerk
@@ -107,7 +107,7 @@
   at:
     - { industries: [courts], titles: [clerk, registrar, associate, usher] }
   duty: keep cases and court records moving
-  terms: [court filing, docket, hearing list, transcript, service of process]
+  terms: [court filing, docket, hearing list, service of process, court records, case docketing, e-filing, jury management, court calendar, bench memo, court transcript, subpoena, serving papers, clerkship, deposition transcript, court fees, writ enforcement, case listing, courtroom support, court registry]
 
 - id: mediator
   name: Mediator
@@ -116,7 +116,7 @@
   titles: [mediator, arbitrator, conciliator, adjudicator, family mediator, ombudsman, ombudsperson]
   areas: [mediation, alternative dispute resolution, conflict resolution]
   duty: settle disputes without a trial
-  terms: [arbitration, settlement conference, neutral evaluation, cofounder dispute, conciliation]
+  terms: [arbitration, settlement conference, neutral evaluation, cofounder dispute, conciliation, workplace mediation, commercial mediation, divorce mediation, resolving disputes, out of court, arbitral award, ciarb, cedr, neutral third party, restorative justice, expert determination, facilitated negotiation, arbitral tribunal, partner dispute, settle a dispute]
 
 - id: paralegal
   name: Paralegal
@@ -124,7 +124,7 @@
   near: [lawyer]
   titles: [paralegal, legal assistant, legal secretary, legal executive, legal administrator, legal researcher, barristers clerk, litigation assistant]
   duty: prepare documents and research for lawyers
-  terms: [legal research, document review, case file, court bundle, cilex]
+  terms: [legal research, document review, case file, court bundle, cilex, discovery requests, cite checking, trial preparation, bates stamping, e-filing, legal filing, client intake, drafting pleadings, trial binder, disclosure review, legal forms, closing binders, matter opening, docketing, legal correspondence]
 
 - id: legal-operations
   name: Legal operations manager
@@ -138,7 +138,7 @@
       areas: [innovation, knowledge management]
   duty: run the systems and budgets of a legal team
   leads: choose the legal team's software and vendors
-  terms: [matter management, e-billing, contract automation, legal spend, document automation]
+  terms: [matter management, e-billing, contract automation, legal spend, document automation, cloc, ironclad, clm, outside counsel management, legal intake, legal workflow, imanage, legal vendors, alternative fee arrangements, legal tech stack, legal process, law firm billing, technology assisted review, legal knowledge management, legal analytics]
   buys: [legal software, contract management software, e-discovery, practice management software]
 
 - id: notary
@@ -147,7 +147,7 @@
   near: [lawyer, conveyancer]
   titles: [notary, notary public, notaire, notar, notario, notaio, commissioner for oaths, loan signing agent]
   duty: witness and certify legal documents
-  terms: [notarisation, apostille, affidavit, legalisation, certified copy]
+  terms: [notarisation, apostille, affidavit, legalisation, certified copy, notarise, notarised documents, witnessing signatures, statutory declaration, mobile notary, loan signing, jurat, notarial deed, remote notarisation, document authentication, sworn statement, notarial certificate, power of attorney, document attestation, administering oaths]
 
 - id: conveyancer
   name: Conveyancer
@@ -156,4 +156,4 @@
   titles: [conveyancer, licensed conveyancer, conveyancing solicitor, escrow officer, title officer, title agent, title examiner]
   areas: [conveyancing, escrow]
   duty: handle the legal transfer of homes
-  terms: [title search, exchange of contracts, land registry, title insurance, stamp duty]
+  terms: [title search, exchange of contracts, land registry, title insurance, stamp duty, property searches, completion date, title deeds, leasehold, freehold, transfer of equity, closing documents, title commitment, property settlement, pexa, lease extension, deed recording, house purchase, escrow account, property transfer]
