@@ -4,7 +4,7 @@
   name: Software engineer
   plural: software engineers
   near: [engineering-leader]
-  titles: [software engineer, software developer, developer, programmer, coder, swe, sde, software development engineer, full stack developer, full stack engineer, fullstack developer, fullstack engineer, application developer, founding engineer, member of technical staff, tech lead, technical lead, analyst programmer, dev, softwareentwickler, développeur, desarrollador, ingénieur logiciel, sw engineer, sw developer, smts, desenvolvedor, programador, entwickler, ingeniero de software, sviluppatore, software craftsman, software consultant]
+  titles: [software engineer, software developer, developer, programmer, coder, swe, sde, software development engineer, full stack developer, full stack engineer, fullstack developer, fullstack engineer, application developer, founding engineer, member of technical staff, tech lead, technical lead, analyst programmer, dev, softwareentwickler, développeur, desarrollador, ingénieur logiciel, sw engineer, sw developer, desenvolvedor, programador, entwickler, ingeniero de software, sviluppatore, software craftsman, software consultant]
   areas: [software engineering, software development, application development, full stack]
   at:
     - industries: [software, internet-platforms, fintech, crypto, it-services, cybersecurity, edtech, health-tech, proptech]
