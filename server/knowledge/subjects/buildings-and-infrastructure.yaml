@@ -8,7 +8,7 @@
 - name: holiday lets
   terms: [short-term rental, vacation rental, holiday let, airbnb host, vrbo, superhost, serviced apartment, glamping, campground, rv park, holiday park, guesty]
 - name: shared-building management
-  terms: [homeowners association, hoa, strata management, block management, leasehold, condo board, body corporate, community association, reserve study, service charge, owners corporation, right to manage]
+  terms: [homeowners association, strata management, block management, leasehold, condo board, body corporate, community association, reserve study, service charge, owners corporation, right to manage, hoa management, hoa board]
 - name: industrial property
   terms: [industrial real estate, logistics property, self-storage, industrial park, last-mile facility, tilt-up, outdoor storage, flex industrial, big box warehouse, build-to-suit, industrial leasing, industrial estate]
 - name: retail property
@@ -51,3 +51,37 @@
   terms: [garden design, landscape design, hardscape, turfgrass, lawn care, greenkeeping, planting design, grounds maintenance, xeriscape, artificial turf, tree surgery, native planting]
 - name: property investment vehicles
   terms: [reit, real estate syndication, cap rate, argus enterprise, core-plus, real estate fund, property fund, real estate acquisitions, ground lease, ccim, sale-leaseback, property syndicate]
+- name: school and civic buildings
+  terms: [school construction, k-12 construction, school design, campus planning, education architecture, civic buildings, library design, school facilities, higher education construction, courthouse design, campus architecture, school bond]
+- name: stadiums and leisure buildings
+  terms: [stadium, sports arena, sports facility, leisure center, recreation center, aquatic center, sports architecture, playground, skate park, sports complex, athletic fields, ymca facilities]
+- name: hotel and restaurant interiors
+  terms: [hospitality design, restaurant design, hotel design, hotel renovation, commercial kitchen design, restaurant build-out, property improvement plan, os&e, bar design, hotel development, restaurant fit-out, hotel refurbishment]
+- name: land development
+  terms: [land development, land acquisition, subdivision, master-planned community, strategic land, land assembly, lot development, land promotion, infill development, site acquisition, land banking, raw land]
+- name: luxury homes
+  terms: [luxury real estate, luxury homes, prime residential, super-prime, waterfront property, luxury listings, country house, high-end residential, penthouse, home staging, second homes, luxury property]
+- name: property surveys and valuation
+  terms: [property valuation, real estate appraisal, home inspection, building survey, red book valuation, uspap, mai appraiser, party wall, property condition assessment, snagging, homebuyer report, commercial appraisal]
+- name: land surveying
+  terms: [land surveying, topographic survey, boundary survey, alta survey, total station, cadastral, geomatics, hydrographic survey, utility locating, ground penetrating radar, setting out, laser scanning]
+- name: building permits
+  terms: [building permit, building code, building control, plan review, permit expediting, building regulations, certificate of occupancy, code enforcement, plan check, building inspector, code consulting, approved inspector]
+- name: demolition and access
+  terms: [demolition, scaffolding, rope access, temporary works, tower crane, shoring, soft strip, site clearance, falsework, concrete cutting, architectural salvage, mast climber]
+- name: electrical installation
+  terms: [rewiring, electrical installation, master electrician, niceic, 18th edition, eicr, arc flash, panel upgrade, national electrical code, journeyman electrician, switchboard, ibew]
+- name: plumbing
+  terms: [plumbing, plumber, pipefitting, water heater, backflow, drain cleaning, gas safe, legionella, medical gas, repiping, hydronic, underfloor heating]
+- name: floors and finishes
+  terms: [flooring, terrazzo, tiling, drywall, plastering, countertop, painting and decorating, carpet, drylining, worktop, screed, house painting]
+- name: lifts
+  terms: [elevator maintenance, escalator, vertical transportation, lift maintenance, elevator modernization, lift engineer, elevator mechanic, passenger lift, loler, lift installation, elevator installation, platform lift]
+- name: swimming pools
+  terms: [pool construction, pool maintenance, hot tub, pool service, pool builder, sauna, pool chemicals, gunite, swimming pool, cold plunge, natural pool, pool design]
+- name: parking
+  terms: [parking garage, car park, parking management, parking enforcement, anpr, valet parking, curb management, parking lot, license plate recognition, parking operator, parking meter, parking structure]
+- name: commercial cleaning
+  terms: [janitorial, commercial cleaning, contract cleaning, office cleaning, window cleaning, deep cleaning, pressure washing, custodial services, bicsc, carpet cleaning, soft fm, day porter]
+- name: flexible offices
+  terms: [coworking, co-working, flex space, serviced office, flexible workspace, hot desking, managed office, shared office, desk booking, virtual office, flex office, shared workspace]

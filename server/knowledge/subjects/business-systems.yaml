@@ -41,3 +41,17 @@
   terms: [bim, revit, navisworks, archicad, tekla, clash detection, iso 19650, virtual design construction, building information modeling, civil 3d, point cloud, vdc]
 - name: construction planning and costing
   terms: [primavera, procore, quantity takeoff, cost estimating, quantity surveying, earned value, critical path method, preconstruction, bluebeam, value engineering, project controls, cost planning]
+- name: storage and virtualisation
+  terms: [vmware, vsphere, hyper-v, nutanix, veeam, netapp, storage area network, proxmox, hyperconverged, backup and recovery, ceph, server virtualization]
+- name: supplier risk
+  terms: [third-party risk, vendor risk, tprm, supplier risk, supply chain resilience, dual sourcing, supply chain risk, supplier due diligence, supply disruption, component shortage, supplier qualification, resilinc]
+- name: security awareness
+  terms: [security awareness, phishing, social engineering, knowbe4, email security, dmarc, proofpoint, mimecast, human risk, security training, security culture, cyber hygiene]
+- name: records management
+  terms: [records management, document management, information governance, opentext, imanage, retention schedule, laserfiche, enterprise content management, document control, digital preservation, m-files, document scanning]
+- name: laboratory systems
+  terms: [laboratory information management, electronic lab notebook, benchling, labware, lab automation, liquid handling, lab informatics, tecan, opentrons, labvantage, sample management, biobank]
+- name: enterprise architecture
+  terms: [enterprise architecture, togaf, archimate, leanix, application rationalization, it strategy, business architecture, capability mapping, it roadmap, zachman, it governance, cobit]
+- name: digital government
+  terms: [govtech, digital government, government digital service, e-government, 18f, citizen services, permitting software, tyler technologies, accela, digital public infrastructure, open data, public sector digital]

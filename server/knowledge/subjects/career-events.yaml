@@ -12,7 +12,7 @@
 - name: buying a small business
   terms: [search fund, entrepreneurship through acquisition, self-funded searcher, buy a business, buying a business, bought a business, acquisition entrepreneur, seller financing, seller note, independent sponsor, bizbuysell, management buy-in]
 - name: turnarounds
-  terms: [turnaround, turned around, turn around, returned to profit, return to profitability, restored profitability, back to profit, loss-making, chief restructuring officer, 13-week cash flow, distressed business, business recovery, cash crisis, struggling business, operational restructuring]
+  terms: [turnaround, turned around, returned to profit, return to profitability, restored profitability, back to profit, loss-making, chief restructuring officer, 13-week cash flow, distressed business, business recovery, cash crisis, struggling business, operational restructuring, business turnaround]
 - name: rapid scaling
   terms: [hypergrowth, hyper-growth, blitzscaling, scale-up, scaling up, scaled the company, scaled the team, scaled from, rapid growth, tripled revenue, doubled headcount, inc 5000, fast 500, growing pains]
 - name: bootstrapping
@@ -22,7 +22,7 @@
 - name: co-founding
   terms: [technical co-founder, open to co-founding, co-founding, co-founder matching, seeking co-founder, entrepreneur in residence, founder in residence, exploring startup ideas, entrepreneur first, next venture, south park commons, co-found]
 - name: open to work
-  terms: [open to work, opentowork, open to opportunities, seeking new opportunities, between roles, job seeker, actively looking, available immediately, recently laid off, seeking next role, next challenge, open to offers]
+  terms: [open to work, opentowork, open to opportunities, seeking new opportunities, between roles, job seeker, actively looking, available immediately, recently laid off, seeking next role, open to offers, looking for work, seeking employment]
 - name: fractional work
   terms: [fractional, fractional cfo, fractional cmo, fractional cto, fractional coo, part-time cfo, virtual cfo, outsourced cfo, portfolio career, vciso, part-time executive, portfolio fd]
 - name: interim management
@@ -56,7 +56,7 @@
 - name: factory start-ups
   terms: [greenfield plant, plant start-up, new factory, factory build, production ramp, plant commissioning, line transfer, plant relocation, gigafactory, greenfield facility, manufacturing scale-up, plant expansion]
 - name: crisis communications
-  terms: [crisis communications, crisis comms, crisis management, reputation management, issues management, pr crisis, crisis pr, reputational risk, damage control, holding statement, media storm, bad press]
+  terms: [crisis communications, crisis management, reputation management, issues management, pr crisis, crisis pr, reputational risk, damage control, holding statement, media storm, bad press]
 - name: product recalls
   terms: [product recall, food recall, recall management, mock recall, field safety notice, market withdrawal, cpsc, safety recall, field corrective action, contamination incident, recall readiness, recall crisis]
 - name: layoffs
@@ -66,7 +66,7 @@
 - name: organisational change
   terms: [change management, prosci, adkar, kotter, organization design, target operating model, culture change, transformation office, reorganization, business transformation, organizational development, change leadership]
 - name: writing a book
-  terms: [published author, bestselling author, book deal, book proposal, ghostwriter, ghostwriting, wrote a book, writing a book, debut author, query letter, first book, author of]
+  terms: [published author, bestselling author, book deal, book proposal, ghostwriter, ghostwriting, wrote a book, writing a book, debut author, query letter, first book, wrote the book, book manuscript]
 - name: startup failure
   terms: [failed startup, startup failure, wound down, wind-down, winding down, out of runway, startup post-mortem, company shutdown, closed my business, failed founder, startup pivot, business failure]
 - name: university spin-outs
@@ -81,3 +81,33 @@
   terms: [cost reduction, cost cutting, cut costs, zero-based budgeting, cost takeout, margin improvement, spend analysis, should-cost, cost transformation, overhead reduction, profit improvement, cost-out]
 - name: running for office
   terms: [ran for office, run for office, running for office, political campaign, canvassing, gotv, actblue, ngp van, voter outreach, ballot initiative, parliamentary candidate, election campaign, winred]
+- name: first-time leadership
+  terms: [first-time manager, first-time ceo, new managers, manager training, first 90 days, emerging leaders, stepping into management, ic to manager, supervisor training, high-potential program, new ceo, frontline leadership]
+- name: making partner
+  terms: [made partner, making partner, equity partner, partner track, partnership track, lateral partner, salaried partner, promoted to partner, partner promotion, partner buy-in, portable book, partner compensation]
+- name: going freelance
+  terms: [freelance, freelancer, freelancing, self-employed, solopreneur, independent consultant, went independent, going solo, sole trader, upwork, ir35, side hustle]
+- name: starting a practice
+  terms: [private practice, solo practice, practice owner, practice ownership, own practice, practice acquisition, practice start-up, practice transition, solo practitioner, practice buy-in, practice sale, squat practice]
+- name: leaving clinical work
+  terms: [non-clinical career, leaving medicine, physician entrepreneur, former nurse, former physician, clinician turned, doctor turned, nurse turned, clinical entrepreneur, clinician founder, left clinical practice, nurse entrepreneur]
+- name: leaving teaching
+  terms: [former teacher, ex-teacher, teacher turned, transitioning teacher, leaving teaching, left teaching, former educator, educator turned, left the classroom, former headteacher, teacher transition, leaving the classroom]
+- name: moving abroad
+  terms: [relocation services, expat, expatriate, moved abroad, moving abroad, international assignment, overseas posting, working abroad, golden visa, emigrated, overseas secondment, living abroad]
+- name: job searching
+  terms: [resume writing, cv writing, interview coaching, salary negotiation, career coaching, job search, mock interview, linkedin profile, interview prep, offer negotiation, resume review, case interview]
+- name: serial founding
+  terms: [serial entrepreneur, serial founder, repeat founder, second-time founder, 2x founder, 3x founder, 4x founder, two-time founder, three-time founder, multiple exits, two exits, three exits]
+- name: advisory boards
+  terms: [advisory board, startup advisor, board advisor, strategic advisor, advisory shares, advisory roles, advises startups, advising startups, advisor to founders, board observer, advises founders, advisory council]
+- name: teaching on the side
+  terms: [guest lecturer, adjunct, visiting lecturer, guest lecture, executive in residence, professor of practice, visiting professor, executive education, industry fellow, visiting faculty, part-time lecturer, sessional lecturer]
+- name: facilitation
+  terms: [workshop facilitation, facilitator, design sprint, liberating structures, lego serious play, strategy offsite, board retreat, graphic facilitation, team building, design thinking, strategic planning retreat, world cafe]
+- name: business operating systems
+  terms: [okr, eos implementer, entrepreneurial operating system, balanced scorecard, eos integrator, rockefeller habits, operating cadence, 4dx, strategy execution, operating rhythm, open-book management, v2mom]
+- name: joint ventures
+  terms: [joint venture, strategic alliance, alliance management, co-development, teaming agreement, jv partner, consortium agreement, joint development agreement, oem partnership, co-marketing, strategic partnerships, jv formation]
+- name: building communities
+  terms: [community building, community manager, online community, discord server, meetup organizer, user group, community-led growth, slack community, cmx, ambassador program, mighty networks, alumni network]

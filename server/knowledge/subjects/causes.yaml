@@ -48,11 +48,11 @@
 - name: democracy
   terms: [voting rights, voter registration, civic engagement, election administration, redistricting, citizens assembly, participatory budgeting, election observation, open government, civic tech, campaign finance, electoral reform]
 - name: campaigning
-  terms: [community organizing, grassroots, coalition building, movement building, activism, advocacy campaign, mutual aid, digital organizing, climate justice, environmental justice, nationbuilder, direct action]
+  terms: [community organizing, coalition building, movement building, activism, advocacy campaign, mutual aid, digital organizing, climate justice, environmental justice, nationbuilder, direct action, grassroots organizing]
 - name: access to justice
   terms: [legal aid, pro bono, access to justice, law center, legal clinic, public interest law, tenant rights, self-represented litigants, eviction defense, impact litigation, poverty law, right to counsel]
 - name: churches
-  terms: [church planting, congregation, parish, diocese, youth ministry, worship leader, evangelical, seminary, discipleship, missionary, chaplaincy, christian ministry]
+  terms: [church planting, congregation, diocese, youth ministry, worship leader, evangelical, seminary, discipleship, missionary, chaplaincy, christian ministry, parish church]
 - name: faith communities
   terms: [interfaith, faith-based, mosque, synagogue, gurdwara, hindu temple, jewish community, muslim community, buddhist, faith leaders, multifaith, faith communities]
 - name: major gifts
@@ -76,4 +76,20 @@
 - name: membership bodies
   terms: [membership growth, member engagement, association management, member retention, asae, membership organization, chapter relations, member benefits, professional body, non-dues revenue, trade body, learned society]
 - name: foreign affairs
-  terms: [foreign policy, geopolitics, diplomacy, national security, political risk, foreign service, international relations, arms control, counterterrorism, embassy, nonproliferation, geopolitical risk]
+  terms: [foreign policy, geopolitics, diplomacy, national security, political risk, foreign service, international relations, arms control, counterterrorism, nonproliferation, geopolitical risk, diplomat]
+- name: emergency services
+  terms: [911 dispatch, computer-aided dispatch, psap, first responder, paramedic, firefighter, ambulance service, ng911, public safety, body-worn camera, fire department, emergency dispatch]
+- name: parks
+  terms: [parks and recreation, national park, park ranger, public lands, trail building, green space, state park, park conservancy, urban parks, nature reserve, open space preservation, greenway trail]
+- name: parenting
+  terms: [parenting, parent coaching, home visiting, family support, new parents, fatherhood, single parents, family hub, positive parenting, triple p, health visiting, parent education]
+- name: housing policy
+  terms: [housing policy, yimby, rent control, zoning reform, housing affordability, housing crisis, missing middle, renters rights, gentrification, housing supply, fair housing, tenant organizing]
+- name: diaspora communities
+  terms: [diaspora, immigrant communities, latino community, hispanic community, aapi, asian american, latinx, south asian community, newcomer services, immigrant integration, migrant communities, multicultural communities]
+- name: rural communities
+  terms: [rural development, rural communities, appalachia, rural economy, small town revitalization, village hall, rural broadband, rural policy, usda rural, remote communities, rural affairs, rural poverty]
+- name: cooperatives
+  terms: [cooperative development, food co-op, housing cooperative, community shares, community ownership, community wealth building, platform cooperative, solidarity economy, community energy, mutual society, member-owned, community-owned]
+- name: arts funding
+  terms: [arts council, arts funding, cultural policy, creative industries, creative economy, arts patron, arts philanthropy, arts administration, national portfolio organization, cultural strategy, creative placemaking, arts grants]

@@ -2,7 +2,7 @@
 - name: reading and writing
   terms: [phonics, science of reading, early literacy, dyslexia, orton-gillingham, reading intervention, structured literacy, guided reading, english language arts, reading specialist, literacy coach, reading recovery]
 - name: mathematics teaching
-  terms: [algebra, calculus, numeracy, math teacher, math education, maths mastery, math curriculum, math tutor, nctm, dyscalculia, mathematics education]
+  terms: [algebra, calculus, numeracy, math teacher, math education, maths mastery, math curriculum, math tutor, nctm, dyscalculia, mathematics education, math coach, gcse maths, teaching mathematics]
 - name: science teaching
   terms: [stem education, ngss, science teacher, physics teacher, chemistry teacher, biology teacher, science fair, science curriculum, stem outreach, science education, steam education, science olympiad]
 - name: learning to code
@@ -12,7 +12,7 @@
 - name: arts teaching
   terms: [music education, music teacher, art teacher, drama teacher, teaching artist, arts education, abrsm, band director, piano lessons, suzuki method, youth orchestra, el sistema]
 - name: English as a second language
-  terms: [esl, tefl, tesol, celta, ielts, toefl, english learners, esol, eal, bilingual education, dual language, language school]
+  terms: [esl, tefl, tesol, celta, ielts, toefl, english learners, esol, bilingual education, dual language, language school, eal teacher]
 - name: special education
   terms: [special education, special needs, iep, senco, ehcp, 504 plan, learning disabilities, inclusive education, special school, learning support, mtss, learning differences]
 - name: early years
@@ -39,3 +39,17 @@
   terms: [workforce development, wioa, reskilling, upskilling, job training, employability, trade school, adult education, microcredential, tafe, further education, community college]
 - name: academic publishing
   terms: [peer review, open access, scholarly publishing, journal editor, academic journal, university press, preprint, research integrity, scholarly communication, bibliometrics, monograph, open science]
+- name: tutoring
+  terms: [tutoring, private tutor, high-dosage tutoring, kumon, mathnasium, homework help, 11 plus, exam preparation, tuition center, online tutor, gcse revision, learning loss]
+- name: curriculum and exams
+  terms: [curriculum design, curriculum development, formative assessment, common core, standardized testing, exam board, instructional materials, scheme of work, competency-based education, proctoring, awarding body, standards alignment]
+- name: classroom technology
+  terms: [google classroom, chromebook, student information system, powerschool, instructional technology, blended learning, adaptive learning, interactive whiteboard, schoology, classroom technology, personalized learning, nearpod]
+- name: gifted education
+  terms: [gifted education, gifted and talented, twice-exceptional, gifted students, math olympiad, more able pupils, honors program, academic enrichment, gifted children, mathcounts, advanced learners, nagc]
+- name: university accreditation
+  terms: [aacsb, regional accreditation, sacscoc, higher learning commission, institutional effectiveness, qaa, teqsa, institutional research, program accreditation, wscuc, abet accreditation, equis accreditation]
+- name: academic careers
+  terms: [tenure track, tenure review, faculty development, doctoral supervision, dissertation, phd application, academic job market, faculty affairs, phd supervisor, thesis advisor, promotion and tenure, doctoral training]
+- name: libraries
+  terms: [public library, school library, cataloging, cataloguing, interlibrary loan, mlis, information literacy, library services, collection development, marc21, storytime, academic library]

@@ -61,3 +61,23 @@
   terms: [marine conservation, coral reef, ocean plastic, blue economy, marine protected area, mangrove, seagrass, blue carbon, oceanography, marine biology, marine mammal, ocean conservation]
 - name: wildfire
   terms: [wildfire, bushfire, prescribed burn, wildland fire, fuels reduction, defensible space, forest fire, hotshot crew, cal fire, fire ecology, wildland urban interface, controlled burn]
+- name: renewable site development
+  terms: [site origination, land origination, landowner agreements, greenfield development, ready-to-build, renewables development, development consent order, energy siting, renewable permitting, notice to proceed, solar lease, wind lease]
+- name: clean energy incentives
+  terms: [inflation reduction act, investment tax credit, production tax credit, 45x, tax credit transfer, feed-in tariff, contracts for difference, renewable energy certificate, srec, loan programs office, 48c, renewables obligation]
+- name: energy buying
+  terms: [energy procurement, energy broker, utility bill, energy management, iso 50001, esos, submetering, energy costs, demand charges, retail energy, energy bills, certified energy manager]
+- name: industrial heat
+  terms: [industrial decarbonization, waste heat recovery, process heat, cogeneration, industrial heat, steam system, hard-to-abate, heat battery, industrial electrification, pinch analysis, chp plant, fuel switching]
+- name: thermal power
+  terms: [gas turbine, combined cycle, steam turbine, ccgt, peaker, coal plant, power station, genset, diesel generator, hrsg, backup generator, standby power]
+- name: power line work
+  terms: [lineman, lineworker, overhead lines, vegetation management, storm restoration, utility pole, cable jointing, outage management, undergrounding, distribution automation, pole attachment, live line]
+- name: water networks
+  terms: [water mains, leak detection, sewer, pump station, water metering, combined sewer overflow, lead service line, cipp lining, epanet, water distribution, awwa, septic]
+- name: rubbish collection
+  terms: [waste collection, landfill, transfer station, waste hauling, skip hire, dumpster, curbside collection, refuse collection, solid waste, junk removal, roll-off, kerbside]
+- name: community consent
+  terms: [social license, community benefit agreement, public consultation, fpic, stakeholder consultation, community liaison, equator principles, involuntary resettlement, just transition, local opposition, public participation, iap2]
+- name: fuel retail
+  terms: [forecourt, gas station, petrol station, c-store, truck stop, fuel card, propane, heating oil, fuel distribution, lpg, fuel retail, nacs show]

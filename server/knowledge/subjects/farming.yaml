@@ -4,17 +4,17 @@
 - name: rice and pulses
   terms: [rice farming, rice paddy, rice mill, basmati, paddy rice, lentil, chickpea, pulse crops, dry beans, faba bean, field peas, rice grower]
 - name: field vegetables
-  terms: [potato, onion, carrot, brassica, leafy greens, vegetable grower, market garden, fresh produce, sugar beet, lettuce, packhouse, vegetable farm]
+  terms: [potato, brassica, leafy greens, vegetable grower, market garden, fresh produce, sugar beet, lettuce, packhouse, vegetable farm, onion grower, carrot grower]
 - name: tree fruit
-  terms: [apple orchard, stone fruit, citrus, avocado, cherries, top fruit, tree fruit, pomology, mango, kiwifruit, apple grower, table grapes, fruit grower]
+  terms: [apple orchard, stone fruit, citrus, avocado, top fruit, tree fruit, pomology, kiwifruit, apple grower, table grapes, fruit grower, mango grower, cherry orchard]
 - name: berries
-  terms: [strawberry, blueberry, raspberries grower, soft fruit, cranberry, berry farm, berry grower, caneberry, blackcurrant, polytunnel, u-pick, berry production]
+  terms: [strawberry, blueberry, soft fruit, cranberry, berry farm, berry grower, caneberry, blackcurrant, polytunnel, u-pick, berry production, raspberry grower]
 - name: nuts and olives
   terms: [almond, pistachio, walnut grower, hazelnut, pecan, macadamia, cashew, tree nut, olive oil, olive grove, peanut, evoo]
 - name: vineyards
   terms: [viticulture, vineyard, grape grower, wine grapes, canopy management, grapevine, viticulturist, phylloxera, terroir, vine pruning, winegrower, veraison]
 - name: tropical crops
-  terms: [palm oil, sugarcane, sugar cane, rubber plantation, banana, coconut, cassava, rspo, tea estate, sugar mill, oil palm, shea butter]
+  terms: [palm oil, sugarcane, sugar cane, rubber plantation, coconut, cassava, rspo, tea estate, sugar mill, oil palm, shea butter, banana plantation]
 - name: indoor growing
   terms: [vertical farming, hydroponic, controlled environment agriculture, glasshouse, greenhouse grower, aquaponics, indoor farming, grow lights, microgreens, aeroponic, greenhouse production, commercial greenhouse]
 - name: flowers and nursery stock
@@ -36,7 +36,7 @@
 - name: beef cattle
   terms: [beef cattle, cow-calf, feedlot, cattle ranch, ranching, suckler, grass-fed beef, wagyu, feedyard, stocker cattle, seedstock, cattle]
 - name: sheep and goats
-  terms: [sheep, lambing, goat, ewe, merino, shearing, wool grower, small ruminant, alpaca, hill farm, sheep farm, prime lamb]
+  terms: [sheep, lambing, merino, shearing, wool grower, small ruminant, alpaca, hill farm, sheep farm, prime lamb, dairy goat, goat farm, breeding ewes]
 - name: pigs
   terms: [swine, pig farm, hog farm, pork production, farrowing, piglet, sow herd, piggery, african swine fever, pork producer, pig production, wean-to-finish]
 - name: poultry
@@ -63,3 +63,21 @@
   terms: [farm credit, crop insurance, ag lending, farm bill, farm subsidy, countryside stewardship, farmland, eqip, agricultural lending, farm succession, farm loan, common agricultural policy]
 - name: pets
   terms: [dog training, dog grooming, pet food, small animal, companion animal, canine, feline, doggy daycare, pet treats, dog walking, pet sitting, pet insurance]
+- name: farm machinery
+  terms: [tractor, combine harvester, farm equipment, farm machinery, baler, crop sprayer, seed drill, agritechnica, isobus, ag equipment, tillage equipment, farm implements]
+- name: grain handling
+  terms: [grain storage, grain drying, grain merchandising, grain marketing, grain bin, grain origination, grain handling, oilseed crushing, gafta, mycotoxin, grain terminal, grain silo]
+- name: livestock health
+  terms: [animal health, large animal, farm vet, livestock vaccine, bovine, foot and mouth, farm biosecurity, veterinary pharmaceuticals, production animal, anthelmintic, bluetongue, livestock disease]
+- name: livestock breeding
+  terms: [livestock genetics, artificial insemination, genomic selection, breed society, bull stud, pedigree herd, sexed semen, breeding values, animal breeding, sire selection, rare breeds, livestock auction]
+- name: farm labour
+  terms: [h-2a, farm labor, seasonal worker scheme, farmworker, harvest crew, gangmaster, fruit picking, farm workers, agricultural labor, picking crew, palm scheme, farm labor contractor]
+- name: cotton and fibre crops
+  terms: [cotton farming, cotton gin, cotton grower, better cotton, flax, jute, sisal, natural fibers, sericulture, kenaf, cotton ginning, bamboo fiber]
+- name: produce trade
+  terms: [globalgap, produce buyer, fruit export, ripening, controlled atmosphere, postharvest, grower-shipper, produce distributor, phytosanitary, produce wholesale, fruit importer, produce broker]
+- name: sawmills and pulp
+  terms: [sawmill, lumber, kiln drying, plywood, wood pellet, pulp mill, paper mill, hardwood, softwood, kraft pulp, oriented strand board, tissue converting]
+- name: veterinary referral care
+  terms: [veterinary surgery, emergency vet, veterinary oncology, exotic pets, veterinary dentistry, veterinary specialist, animal hospital, veterinary referral, veterinary imaging, avian medicine, veterinary dermatology, pet hospital]

@@ -78,8 +78,30 @@
 - name: catastrophe cover
   terms: [catastrophe modeling, cat bond, parametric insurance, flood insurance, property catastrophe, insurance-linked securities, nat cat, treaty reinsurance, retrocession, business interruption, wildfire insurance, catastrophe risk]
 - name: specialty insurance
-  terms: [lloyd's market, managing general agent, mga, coverholder, surplus lines, captive insurance, delegated authority, london market, marine insurance, cargo insurance, fronting carrier, risk retention group]
+  terms: [lloyd's market, managing general agent, coverholder, surplus lines, captive insurance, delegated authority, london market, marine insurance, cargo insurance, fronting carrier, risk retention group, specialty insurance]
 - name: surety
   terms: [surety, surety bond, performance bond, bid bond, payment bond, bonding capacity, builders risk, construction insurance, ocip, contractor bond, wrap-up insurance, subcontractor default]
 - name: employee benefits
   terms: [employee benefits, group health, self-funded plan, stop-loss insurance, open enrollment, benefits broker, ichra, voluntary benefits, health savings account, benefits administration, group life, private medical insurance]
+- name: tax returns
+  terms: [tax return, tax preparation, self assessment tax, enrolled agent, tax filing, s corp, schedule c, form 1040, quarterly taxes, personal tax, tax preparer, corporation tax]
+- name: charity accounts
+  terms: [fund accounting, nonprofit accounting, charity accounts, sorp, single audit, uniform guidance, restricted funds, nonprofit audit, independent examination, grant accounting, nonprofit finance, charity finance]
+- name: contractor accounts
+  terms: [job costing, construction accounting, wip schedule, retainage, certified payroll, prevailing wage, davis-bacon, construction industry scheme, percentage of completion, aia billing, lien waiver, ccifp]
+- name: fund operations
+  terms: [fund administration, nav calculation, capital call, transfer agency, carried interest, prime brokerage, trade settlement, middle office, investran, depositary, securities lending, post-trade]
+- name: deal diligence
+  terms: [due diligence, financial due diligence, commercial due diligence, technical due diligence, transaction services, data room, vendor due diligence, quality of earnings, transaction advisory, deal advisory, working capital peg, qoe report]
+- name: life cover
+  terms: [life insurance, term life, whole life, key person insurance, income protection, disability insurance, critical illness cover, universal life, final expense, life assurance, key man, mdrt]
+- name: actuarial work
+  terms: [actuarial, loss reserving, solvency ii, ifrs 17, ratemaking, mortality modeling, fcas, longevity risk, actuary, ibnr, loss ratio, capital modeling]
+- name: business insurance
+  terms: [general liability, commercial lines, public liability, commercial insurance, business insurance, employers liability, commercial auto, umbrella liability, business owners policy, property and casualty, fleet insurance, cpcu]
+- name: student finance
+  terms: [student loan, student debt, 529 plan, college savings, loan forgiveness, income share agreement, pslf, tuition financing, education loan, tuition reimbursement, scholarship fund, bursary]
+- name: economic forecasting
+  terms: [macroeconomics, monetary policy, central bank, economic forecasting, inflation, fiscal policy, economic outlook, global macro, yield curve, macro strategy, economic commentary, recession]
+- name: development finance institutions
+  terms: [multilateral development bank, concessional finance, frontier markets, emerging markets, sovereign lending, political risk insurance, green climate fund, official development assistance, development bank, ebrd, proparco, development finance institution]

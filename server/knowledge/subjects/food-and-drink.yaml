@@ -8,7 +8,7 @@
 - name: distilled spirits
   terms: [whisky, whiskey, bourbon, gin, rum, tequila, mezcal, vodka, distilling, single malt, craft spirits, distillery, cognac]
 - name: cocktails
-  terms: [cocktail, mixology, mixologist, bartending, bar program, speakeasy, bartender, vermouth, aperitivo, liqueur, amaro, bar menu]
+  terms: [cocktail, mixology, mixologist, bartending, bar program, speakeasy, bartender, vermouth, aperitivo, liqueur, bar menu, cocktail bar]
 - name: soft and alcohol-free drinks
   terms: [non-alcoholic, alcohol-free, kombucha, soft drink, functional beverage, energy drink, cold-pressed juice, sparkling water, ready-to-drink, zero-proof, mocktail, bottled water]
 - name: coffee
@@ -16,7 +16,7 @@
 - name: tea
   terms: [loose leaf, matcha, specialty tea, tea blending, oolong, herbal tea, bubble tea, boba, tea room, rooibos, tea sommelier, green tea]
 - name: chocolate and sweets
-  terms: [chocolate, cocoa, cacao, bean-to-bar, confectionery, chocolatier, candy, gummies, praline, toffee, fudge, couverture]
+  terms: [chocolate, cocoa, cacao, bean-to-bar, confectionery, chocolatier, gummies, praline, toffee, fudge, couverture, candy maker]
 - name: bread and pastry
   terms: [sourdough, artisan bread, viennoiserie, patisserie, pastry, croissant, wedding cake, cake decorating, bread baking, flour milling, wholesale bakery, bagel]
 - name: cheese and dairy foods
@@ -55,3 +55,21 @@
   terms: [mediterranean cuisine, middle eastern food, mezze, levantine, falafel, hummus, shawarma, tapas, paella, greek taverna, lebanese cuisine, tahini]
 - name: institutional meals
   terms: [school meals, school nutrition, school lunch, hospital food, patient meals, campus dining, child nutrition, school catering, corporate dining, inflight catering, school food, dining services]
+- name: French cooking
+  terms: [french cuisine, bistro, brasserie, cordon bleu, classical french, french restaurant, escoffier, french cooking, boulangerie, creperie, saucier, french food]
+- name: barbecue and grills
+  terms: [barbecue, bbq, smokehouse, pitmaster, brisket, steakhouse, live fire cooking, smoked meats, wood-fired, rotisserie, asado, soul food]
+- name: African and Caribbean cooking
+  terms: [west african food, jollof, ethiopian cuisine, injera, caribbean cuisine, jerk chicken, african cuisine, suya, tagine, caribbean food, nigerian food, afro-caribbean food]
+- name: restaurant margins
+  terms: [menu engineering, food cost, menu costing, prime cost, restaurant profitability, recipe costing, pour cost, restaurant365, menu development, table turns, kitchen management, menu pricing]
+- name: food delivery
+  terms: [doordash, uber eats, deliveroo, grubhub, just eat, online ordering, food delivery, takeout, off-premise dining, delivery apps, instacart, grocery delivery]
+- name: private cooking
+  terms: [private chef, personal chef, supper club, cooking class, cookery school, pop-up dinner, yacht chef, private dining, culinary instructor, canapes, dinner party, chef residency]
+- name: natural and specialty foods
+  terms: [expo west, fancy food show, natural products, specialty food, natural channel, health food store, great taste award, emerging cpg, natural foods, fine food, delicatessen, challenger food brand]
+- name: food processing
+  terms: [spray drying, freeze drying, food extrusion, clean-in-place, uht, homogenization, hygienic design, food processing equipment, thermal processing, dehydration, enrobing, sanitary design]
+- name: pubs and nightlife
+  terms: [gastropub, pub landlord, publican, nightclub, nightlife, pubco, free house, night-time economy, beer garden, sports bar, pub company, tied house]

@@ -2,7 +2,7 @@
 - name: remote care
   terms: [telehealth, telemedicine, virtual care, remote patient monitoring, virtual ward, hospital at home, telepsychiatry, digital therapeutics, mhealth, video consultation, telecare, virtual clinic]
 - name: value-based care
-  terms: [value-based care, accountable care, aco, population health, medicare advantage, risk adjustment, hedis, capitation, bundled payment, mssp aco, shared savings, care gaps]
+  terms: [value-based care, accountable care, population health, medicare advantage, risk adjustment, hedis, capitation, bundled payment, mssp aco, shared savings, care gaps, aco reach]
 - name: safety-net care
   terms: [medicaid, fqhc, community health center, safety-net hospital, 340b, health equity, social determinants, health disparities, uninsured, community health worker, health inequalities, free clinic]
 - name: rural health
@@ -32,7 +32,7 @@
 - name: vaccines and RNA
   terms: [vaccine, mrna, lipid nanoparticle, immunization, adjuvant, sirna, antisense, oligonucleotide, vaccination, gavi, rna therapeutics, immunogenicity]
 - name: bioprocessing
-  terms: [bioprocessing, bioreactor, cdmo, downstream purification, fill-finish, cell culture, aseptic processing, lyophilization, biomanufacturing, cmc, cell line development, drug substance]
+  terms: [bioprocessing, bioreactor, cdmo, downstream purification, fill-finish, cell culture, aseptic processing, lyophilization, biomanufacturing, cell line development, drug substance, cmc development]
 - name: genomics
   terms: [genomics, next-generation sequencing, bioinformatics, single-cell, rna-seq, genetic testing, whole genome, precision medicine, nanopore, genetic counseling, proteomics, transcriptomics]
 - name: diagnostic tests
@@ -45,3 +45,29 @@
   terms: [hplc, mass spectrometry, lc-ms, gc-ms, chromatography, nmr, spectroscopy, analytical chemistry, icp-ms, ftir, method validation, electron microscopy]
 - name: outbreak control
   terms: [epidemiology, outbreak investigation, disease surveillance, contact tracing, pandemic preparedness, covid response, health security, field epidemiologist, wastewater surveillance, zoonotic, health protection, epidemic]
+- name: care at home
+  terms: [home health, domiciliary care, live-in care, in-home care, private duty, hcbs, electronic visit verification, district nursing, homecare, reablement, visiting nurse, home care]
+- name: direct-pay medicine
+  terms: [concierge medicine, direct primary care, membership medicine, cash-pay, private gp, executive health, self-pay, medical tourism, private patients, concierge practice, house calls, cash-based practice]
+- name: practice groups
+  terms: [dental service organization, dental chain, dental support organization, management services organization, physician practice management, multi-site practice, practice consolidation, veterinary group, dental group, physician group, practice affiliation, group practice]
+- name: clinical staffing
+  terms: [travel nursing, locum, locum tenens, nurse staffing, nurse retention, float pool, e-rostering, physician recruitment, international nurse recruitment, nurse scheduling, agency nurses, nurse residency]
+- name: clinical education
+  terms: [medical education, graduate medical education, residency program, clinical simulation, acgme, osce, preceptor, continuing medical education, usmle, nclex, standardized patient, nursing education]
+- name: patient advocacy
+  terms: [patient advocacy, patient advocate, patient engagement, patient involvement, patient-reported outcomes, patient navigation, patient voice, patient support program, health literacy, patient organization, shared decision making, expert patient]
+- name: drug delivery
+  terms: [drug delivery, autoinjector, prefilled syringe, transdermal, controlled release, oral solid dose, excipient, combination product, microneedle patch, formulation development, long-acting injectable, bioavailability]
+- name: generic medicines
+  terms: [generic drugs, active pharmaceutical ingredient, bioequivalence, paragraph iv, hatch-waxman, drug master file, api manufacturing, generic medicines, 505b2, otc drugs, drug shortage, anda]
+- name: drug licensing and launch
+  terms: [in-licensing, out-licensing, drug launch, pharma partnering, search and evaluation, bio-europe, launch excellence, biopharma licensing, milestone payments, pre-launch medical, pharma commercialization, asset licensing]
+- name: biomaterials
+  terms: [biomaterial, tissue engineering, biocompatibility, iso 10993, hydrogel, bioprinting, nitinol, bioresorbable, implantable device, bone graft, catheter design, sterilization validation]
+- name: microfluidics
+  terms: [microfluidics, lab-on-a-chip, organ-on-chip, biosensor, biomems, droplet pcr, electrochemical sensor, diagnostic cartridge, pdms, microfabrication, lab on chip, sample-to-answer]
+- name: medical writing
+  terms: [medical writing, medcomms, medical communications, publication planning, clinical study report, regulatory writing, systematic review, meta-analysis, ismpp, medical affairs, investigator brochure, cochrane]
+- name: research ethics
+  terms: [bioethics, institutional review board, irb, informed consent, research ethics, iacuc, human subjects, ethics committee, clinical ethics, research governance, medical ethics, biosafety]

@@ -53,3 +53,25 @@
   terms: [501c3, tax-exempt status, form 990, charity law, exempt organizations, fiscal sponsorship, charity registration, community interest company, 501c4, nonprofit law, nonprofit formation, unrelated business income]
 - name: lobbying
   terms: [lobbying, lobbyist, government relations, government affairs, public affairs, legislative affairs, capitol hill, political action committee, legislative advocacy, appropriations, policy advocacy, rulemaking]
+- name: forming a company
+  terms: [company formation, entity formation, delaware c-corp, llc formation, operating agreement, founder agreement, 83b election, delaware flip, articles of association, startup law, emerging companies, venture financings]
+- name: appeals
+  terms: [appellate, judicial review, amicus brief, certiorari, supreme court, court of appeal, constitutional law, administrative law, oral argument, public law, habeas corpus, appeal brief]
+- name: commercial litigation
+  terms: [commercial litigation, breach of contract, contract dispute, business litigation, jury trial, injunction, first-chair, commercial disputes, lawsuit, trial lawyer, being sued, summary judgment]
+- name: health fraud rules
+  terms: [stark law, anti-kickback, healthcare compliance, sunshine act, corporate integrity agreement, medicare fraud, healthcare regulatory, oig compliance, medicare audit, emtala, certificate of need, healthcare law]
+- name: advertising law
+  terms: [advertising law, ftc, tcpa, can-spam, sweepstakes, consumer protection, false advertising, claim substantiation, cap code, udaap, trading standards, coppa]
+- name: entertainment deals
+  terms: [entertainment law, music law, talent agreement, option agreement, sag-aftra, recording contract, production legal, publishing contract, life rights, film rights, entertainment attorney, talent contracts]
+- name: professional discipline
+  terms: [fitness to practise, license defense, medical board complaint, professional misconduct, disciplinary tribunal, legal malpractice, professional negligence, bar complaint, professional discipline, legal ethics, coroner's inquest, licensing board]
+- name: running a legal team
+  terms: [legal operations, outside counsel management, legal spend, e-billing, matter management, cloc, alternative fee, legal project management, panel review, legal technology, document automation, practice management software]
+- name: family immigration
+  terms: [naturalization, spouse visa, family-based immigration, citizenship application, adjustment of status, indefinite leave, fiance visa, removal defense, consular processing, partner visa, immigration court, permanent residency]
+- name: forensic science
+  terms: [forensic science, crime scene, dna profiling, forensic pathology, latent print, ballistics, crime lab, forensic toxicology, cold case, accident reconstruction, medical examiner, homicide investigation]
+- name: corporate investigations
+  terms: [private investigator, background check, corporate intelligence, skip tracing, integrity due diligence, employment screening, covert surveillance, corporate investigations, pre-employment vetting, process serving, enhanced due diligence, insider threat]

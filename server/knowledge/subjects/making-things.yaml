@@ -4,7 +4,7 @@
 - name: sheet metal
   terms: [sheet metal, laser cutting, press brake, metal stamping, metal fabrication, waterjet, progressive die, roll forming, tube bending, turret punch, deep drawing, plasma cutting]
 - name: welding
-  terms: [welding, welder, tig, mig welding, brazing, weldment, robotic welding, certified welding inspector, cswip, asme ix, friction stir, coded welder]
+  terms: [welding, welder, mig welding, brazing, weldment, robotic welding, certified welding inspector, cswip, asme ix, friction stir, coded welder, tig welding]
 - name: casting and forging
   terms: [die casting, investment casting, sand casting, iron foundry, metal casting, closed-die forging, forged parts, heat treatment, powder metallurgy, ductile iron, lost wax, drop forging]
 - name: steel and alloys
@@ -34,7 +34,7 @@
 - name: printing processes
   terms: [offset printing, flexographic, screen printing, letterpress, prepress, large format printing, digital printing, gravure, print on demand, bookbinding, signage, label printing]
 - name: circuit boards
-  terms: [pcb, pcba, printed circuit board, altium, surface mount, smt, schematic capture, kicad, ipc-a-610, box build, signal integrity, circuit design]
+  terms: [pcb, pcba, printed circuit board, altium, surface mount, schematic capture, kicad, ipc-a-610, box build, signal integrity, circuit design, smt assembly]
 - name: firmware
   terms: [firmware, embedded systems, rtos, microcontroller, stm32, embedded linux, yocto, esp32, bare metal, embedded c, bootloader, embedded software]
 - name: chip design
@@ -42,7 +42,7 @@
 - name: chip fabrication
   terms: [wafer, photolithography, semiconductor fab, cmos, plasma etch, chiplet, silicon carbide, gallium nitride, euv, chips act, osat, atomic layer deposition]
 - name: photonics
-  terms: [photonics, fiber laser, optical design, zemax, lidar, optoelectronics, laser diode, precision optics, optical coating, vcsel, interferometry, spie]
+  terms: [photonics, fiber laser, optical design, zemax, lidar, optoelectronics, laser diode, precision optics, optical coating, vcsel, interferometry, photonics west]
 - name: radio and radar
   terms: [rf design, antenna, radar, mmwave, phased array, software-defined radio, rf engineering, electronic warfare, microwave engineering, rfic, beamforming, gnss]
 - name: connected devices
@@ -60,7 +60,7 @@
 - name: inspection and metrology
   terms: [non-destructive testing, ndt, metrology, coordinate measuring machine, ultrasonic testing, eddy current, gauge calibration, api 510, first article inspection, dye penetrant, gage r&r, radiographic testing]
 - name: taking hardware to production
-  terms: [design for manufacture, design for manufacturing, dfm, new product introduction, npi, evt, mass production, contract manufacturer, prototype to production, hardware startup, pilot build, odm]
+  terms: [design for manufacture, design for manufacturing, dfm, new product introduction, npi, mass production, contract manufacturer, prototype to production, hardware startup, pilot build, odm, engineering validation test, design for assembly]
 - name: overseas sourcing
   terms: [china sourcing, sourcing agent, factory audit, canton fair, asia sourcing, vietnam sourcing, overseas factories, global sourcing, reshoring, china plus one, pre-shipment inspection, maquiladora]
 - name: garment making
@@ -78,7 +78,7 @@
 - name: baby products
   terms: [baby products, stroller, diaper, infant formula, baby food, juvenile products, pushchair, nappies, babywear, child car seat, baby gear, jpma]
 - name: electric vehicles
-  terms: [electric vehicle, ev powertrain, e-mobility, e-axle, electric car, plug-in hybrid, electric truck, vehicle electrification, ev battery, electric drivetrain, zero-emission vehicle, bev]
+  terms: [electric vehicle, ev powertrain, e-mobility, e-axle, electric car, plug-in hybrid, electric truck, vehicle electrification, ev battery, electric drivetrain, zero-emission vehicle, battery electric, ev startup]
 - name: self-driving
   terms: [autonomous vehicle, self-driving, autonomous driving, robotaxi, sensor fusion, driver assistance, driverless, autonomous trucking, perception stack, v2x, hd mapping, automated driving]
 - name: drones
@@ -89,3 +89,41 @@
   terms: [defense acquisition, darpa, afwerx, defense innovation unit, c4isr, munitions, missile, hypersonic, program of record, defense tech, other transaction authority, aukus]
 - name: boats
   terms: [yacht, superyacht, boatbuilding, marina, boatyard, naval architecture, dry dock, shipyard, catamaran, outboard, ship repair, workboat]
+- name: cables and connectors
+  terms: [wire harness, cable assembly, electrical connectors, wiring loom, busbar, wire and cable, crimping, control panel building, ul 508a, terminal block, cable harness, cable gland]
+- name: fasteners and industrial supplies
+  terms: [fastener, cutting tools, abrasives, mro supplies, industrial supplies, cold heading, rivet, vendor-managed inventory, power tools, hand tools, threaded rod, nuts and bolts]
+- name: lighting
+  terms: [led lighting, luminaire, architectural lighting, lighting controls, dialux, street lighting, light fixture, photometric, led driver, lighting retrofit, emergency lighting, lutron]
+- name: screens and cameras
+  terms: [oled, microled, lcd, image sensor, camera module, touchscreen, e-paper, display panel, thermal imaging, hyperspectral, digital signage, image signal processor]
+- name: home appliances
+  terms: [white goods, home appliances, kitchen appliances, cookware, small appliances, housewares, vacuum cleaner, kitchenware, tableware, air purifier, washing machine, drinkware]
+- name: beds and soft furnishings
+  terms: [mattress, bedding, bed linen, home textiles, rugs, soft furnishings, wallpaper, window treatments, home decor, duvet, throw pillows, curtains and blinds]
+- name: candles and soap
+  terms: [candle making, scented candle, home fragrance, soap making, essential oils, bath and body, reed diffuser, aromatherapy, handmade soap, bath bomb, soy candle, wax melts]
+- name: cleaning products
+  terms: [detergent, disinfectant, cleaning products, janitorial supplies, jan-san, sanitizer, household cleaning, laundry care, cleaning chemicals, wet wipes, hygiene products, degreaser]
+- name: toys
+  terms: [toy design, plush toys, action figure, toy fair, educational toys, astm f963, jigsaw, collectibles, wooden toys, toy inventor, toy safety, toy company]
+- name: stationery
+  terms: [greeting card, stationery, gift wrap, surface pattern design, art licensing, fountain pen, paper goods, art supplies, wedding invitations, office supplies, art prints, craft supplies]
+- name: protective clothing
+  terms: [personal protective equipment, workwear, hi-vis, flame-resistant clothing, respirator, safety footwear, body armor, nitrile gloves, hard hat, protective clothing, safety gloves, medical scrubs]
+- name: glass and tile
+  terms: [float glass, tempered glass, glass furnace, refractory, ceramic tile, sanitaryware, laminated glass, insulated glass, brickmaking, porcelain, container glass, borosilicate]
+- name: engines and drivetrains
+  terms: [diesel engine, combustion engine, engine calibration, turbocharger, aftertreatment, drivetrain, dynamometer, fuel injection, vehicle dynamics, powertrain, braking systems, chassis engineering]
+- name: heavy equipment
+  terms: [excavator, heavy equipment, earthmoving, plant hire, telehandler, skid steer, off-highway, aerial work platform, construction equipment, bulldozer, forklift, conexpo]
+- name: aircraft structures
+  terms: [aerostructures, airframe, fuselage, jet engine, aerodynamics, wind tunnel, flight test, damage tolerance, aircraft interiors, turbofan, aeroelasticity, flight controls]
+- name: eyewear
+  terms: [eyewear, sunglasses, spectacle frames, prescription lenses, optical retail, eyeglasses, dispensing optician, lens lab, progressive lenses, optical shop, vision expo, reading glasses]
+- name: musical instruments
+  terms: [luthier, guitar making, piano tuning, namm, synthesizer, guitar pedal, musical instruments, instrument repair, violin making, pro audio, hi-fi, headphones]
+- name: industrial design
+  terms: [industrial design, keyshot, cmf design, enclosure design, physical product design, idsa, red dot award, form factor, looks-like prototype, model making, consumer product design, concept sketching]
+- name: production scheduling
+  terms: [production scheduling, mrp, production planning, finite capacity, theory of constraints, master scheduling, bill of materials, line balancing, takt time, shop floor control, make-to-order, high-mix low-volume]

@@ -32,7 +32,7 @@
 - name: visual effects and finishing
   terms: [vfx, visual effects, compositing, houdini, color grading, davinci resolve, virtual production, motion capture, cgi artist, colorist, avid media composer, rotoscoping]
 - name: streaming and broadcast
-  terms: [ott, svod, avod, fast channel, video streaming, outside broadcast, playout, broadcast rights, transcoding, smpte, streaming service, media rights]
+  terms: [svod, avod, fast channel, video streaming, outside broadcast, playout, broadcast rights, transcoding, smpte, streaming service, media rights, ott platform]
 - name: children's books
   terms: [picture book, children's book, middle grade, young adult fiction, ya novel, kidlit, scbwi, chapter book, children's publishing, children's literature, board book, children's author]
 - name: genre fiction
@@ -50,11 +50,11 @@
 - name: breaking artists
   terms: [a&r, record label, artist management, record deal, playlist pitching, artist development, tour booking, concert promotion, music venue, talent buyer, album release, music marketing]
 - name: classical music
-  terms: [classical music, orchestra, symphony, chamber music, opera singer, opera company, choral, philharmonic, string quartet, conservatoire, violinist, choir]
+  terms: [classical music, orchestra, chamber music, opera singer, opera company, choral, philharmonic, string quartet, conservatoire, violinist, choir, symphony orchestra]
 - name: popular music
   terms: [hip-hop, jazz, electronic music, country music, r&b, afrobeats, k-pop, reggae, folk music, indie rock, bluegrass, reggaeton]
 - name: theatre
-  terms: [musical theater, broadway, playwright, dramaturgy, edinburgh fringe, stage management, off-broadway, regional theater, shakespeare, theater production, set design, scenography]
+  terms: [musical theater, playwright, dramaturgy, edinburgh fringe, stage management, off-broadway, regional theater, shakespeare, theater production, set design, scenography, broadway show, broadway musical]
 - name: dance
   terms: [ballet, choreography, contemporary dance, dance company, choreographer, dance studio, ballroom dance, tap dance, street dance, dancer, flamenco, dance school]
 - name: comedy and circus
@@ -71,3 +71,29 @@
   terms: [product photography, portrait photography, headshot, fashion photography, photojournalism, retouching, lightroom, editorial photography, architectural photography, brand photography, photo shoot, event photography]
 - name: fashion labels
   terms: [fashion week, haute couture, womenswear, menswear, streetwear, ready-to-wear, sustainable fashion, slow fashion, bespoke tailoring, lingerie, swimwear, fashion label]
+- name: political reporting
+  terms: [political reporter, political correspondent, lobby journalist, white house correspondent, statehouse reporter, political editor, political journalism, politico, campaign trail, congressional reporter, political commentator, press gallery]
+- name: foreign reporting
+  terms: [foreign correspondent, war reporting, war correspondent, conflict reporting, foreign desk, hostile environment training, international correspondent, foreign bureau, conflict journalism, overseas correspondent, foreign news, frontline reporting]
+- name: sports media
+  terms: [sports journalism, sportswriter, sports broadcasting, play-by-play, sports commentator, sports reporter, sports desk, sportscaster, sports editor, color commentator, sports radio, match reports]
+- name: speeches and opinion
+  terms: [op-ed, speechwriting, speechwriter, opinion editor, executive communications, columnist, editorial board, opinion writing, byline articles, comment desk, guest essay, opinion piece]
+- name: editing
+  terms: [copyediting, copy editing, proofreading, developmental editing, line editing, manuscript assessment, book indexing, chicago manual, substantive editing, book coach, sensitivity reader, typesetting]
+- name: book rights
+  terms: [foreign rights, subsidiary rights, translation rights, frankfurt book fair, london book fair, literary agent, literary scout, co-edition, literary agency, rights sales, literary representation, book-to-film]
+- name: acting
+  terms: [casting director, audition, screen acting, acting coach, self-tape, showreel, meisner, dialect coach, drama school, casting call, actress, stunt performer]
+- name: camera work
+  terms: [cinematography, director of photography, steadicam, arri, gaffer, camera operator, videography, cinematographer, focus puller, videographer, corporate video, music video]
+- name: costume and sets
+  terms: [costume design, production design, prop making, set decoration, scenic painting, prosthetic makeup, wardrobe supervisor, set construction, location scouting, art department, animatronics, cosplay]
+- name: sound design
+  terms: [sound design, audio post, wwise, fmod, game audio, re-recording mixer, dolby atmos, dialogue editing, sonic branding, location sound, sound effects, foley artist]
+- name: illustration and type
+  terms: [illustration, illustrator, typography, type design, hand lettering, concept art, book cover design, infographic, character design, typeface, editorial design, digital painting]
+- name: antiques
+  terms: [antiques, antiquarian, rare books, numismatics, auctioneer, decorative arts, philately, memorabilia, antique dealer, mid-century furniture, furniture restoration, rare coins]
+- name: cinemas
+  terms: [movie theater, cinema exhibition, film programming, theatrical release, multiplex, independent cinema, cinema chain, cinemacon, film society, repertory cinema, projectionist, film booking]

@@ -97,3 +97,25 @@
   terms: [acupuncture, naturopathy, functional medicine, integrative medicine, ayurveda, herbal medicine, chinese medicine, homeopathy, reiki, reflexology, holistic health, herbalist]
 - name: mobility aids
   terms: [prosthetics, orthotics, wheelchair, amputee, mobility aid, durable medical equipment, exoskeleton, limb loss, home adaptations, stairlift, complex rehab, prosthetist]
+- name: organ transplants
+  terms: [organ transplant, organ donation, liver transplant, heart transplant, lung transplant, organ procurement, living donor, transplant surgery, immunosuppression, machine perfusion, unos, kidney transplant]
+- name: allergies
+  terms: [allergy, anaphylaxis, food allergy, oral immunotherapy, allergist, epinephrine, epipen, hay fever, allergic rhinitis, urticaria, eosinophilic, allergy testing]
+- name: speech and swallowing
+  terms: [speech therapy, speech-language pathology, stuttering, stammering, dysphagia, speech delay, augmentative communication, apraxia, voice therapy, language delay, feeding therapy, speech pathologist]
+- name: clinical nutrition
+  terms: [clinical nutrition, dietetics, medical nutrition therapy, enteral, parenteral nutrition, tube feeding, nutrition counseling, food as medicine, medically tailored meals, registered dietitian, renal diet, personalized nutrition]
+- name: vascular disease
+  terms: [vascular surgery, peripheral artery disease, aneurysm, varicose veins, endovascular, stent, thrombosis, anticoagulation, angioplasty, embolization, guidewire, interventional radiology]
+- name: chronic fatigue
+  terms: [long covid, chronic fatigue, me/cfs, myalgic encephalomyelitis, post-viral, dysautonomia, lyme disease, ehlers-danlos, mast cell activation, post-covid, post-exertional malaise, invisible illness]
+- name: longevity
+  terms: [longevity medicine, healthspan, senescence, geroscience, biological age, senolytic, biohacking, epigenetic clock, longevity clinic, rapamycin, aging biology, longevity science]
+- name: lung and bowel cancers
+  terms: [lung cancer, nsclc, colorectal cancer, bowel cancer, pancreatic cancer, thoracic oncology, gi oncology, mesothelioma, colon cancer, gastric cancer, hepatocellular, cancer screening]
+- name: foot care
+  terms: [podiatry, bunion, plantar fasciitis, foot and ankle, chiropody, gait analysis, custom insoles, ingrown toenail, podiatrist, foot care, heel pain, orthotic insoles]
+- name: manual therapy
+  terms: [chiropractic, osteopathy, massage therapy, manual therapy, dry needling, myofascial, sports massage, spinal manipulation, deep tissue, lymphatic drainage, craniosacral, rolfing]
+- name: ear, nose and throat
+  terms: [otolaryngology, sinus surgery, tonsillectomy, head and neck, rhinology, laryngology, ent surgeon, sinusitis, vestibular, thyroid surgery, tracheostomy, cleft palate]

@@ -14,7 +14,7 @@
 - name: raising a fund
   terms: [fund formation, emerging manager, first-time fund, limited partner, lp relations, placement agent, fund of funds, gp stakes, ilpa, capital formation, first close, lp commitment]
 - name: corporate venturing
-  terms: [corporate venture, corporate vc, cvc, strategic investor, venture arm, open innovation, venture client, startup scouting, corporate innovation, venture studio, venture builder, technology scouting]
+  terms: [corporate venture, corporate vc, strategic investor, venture arm, open innovation, venture client, startup scouting, corporate innovation, venture studio, venture builder, technology scouting, cvc fund]
 - name: accelerator programmes
   terms: [y combinator, yc, techstars, 500 startups, seedcamp, masschallenge, demo day, startup accelerator, startup incubator, startupbootcamp, sosv, indiebio, founder institute]
 - name: crowdfunding

@@ -65,3 +65,43 @@
   terms: [travel retail, duty free, airport retail, airport concession, tfwa, dufry, avolta, inflight retail, cruise retail, heinemann, tax-free shopping, onboard retail]
 - name: resale
   terms: [recommerce, secondhand, second-hand, resale, thrift store, consignment, pre-owned, depop, vinted, charity shop, vintage clothing, preloved]
+- name: exporting
+  terms: [exporting, export sales, export markets, international distributors, overseas distributors, export development, importer of record, export manager, international trade, export strategy, in-country distributor, export documentation]
+- name: selling to schools
+  terms: [k-12 sales, selling to schools, district sales, edtech sales, education sales, school procurement, district partnerships, e-rate, esser, textbook adoption, bett show, iste, district adoption]
+- name: selling to clinicians
+  terms: [medical device sales, pharmaceutical sales, pharma sales, key opinion leader, medical science liaison, hcp engagement, medical sales, surgeon training, veeva crm, physician liaison, orthopedic sales, capital equipment sales]
+- name: wholesale to boutiques
+  terms: [faire wholesale, line sheet, stockist, wholesale accounts, independent boutiques, gift shop, ny now, nuorder, joor, ankorstore, sales showroom, independent retailers]
+- name: direct selling
+  terms: [door-to-door, direct selling, network marketing, multi-level marketing, home shopping, qvc, infomercial, party plan, drtv, telesales, telemarketing, in-home sales]
+- name: vending and kiosks
+  terms: [vending, micro market, self-service kiosk, unattended retail, self-checkout, smart fridge, office coffee service, cashierless, vending machine, honesty box, automated retail, ordering kiosk]
+- name: shop systems
+  terms: [point of sale, epos, toast pos, lightspeed pos, omnichannel, click and collect, bopis, electronic shelf label, unified commerce, order management system, retail technology, square pos]
+- name: shop display
+  terms: [visual merchandising, window display, store design, store layout, retail design, flagship store, shop-in-shop, retail fixtures, in-store display, fsdu, store concept, endcap]
+- name: content marketing
+  terms: [content marketing, thought leadership, copywriting, white paper, content strategy, editorial calendar, brand storytelling, blog writing, branded content, brand journalism, tone of voice, personal branding]
+- name: social media
+  terms: [social media marketing, social media strategy, instagram, organic social, social listening, hootsuite, sprout social, social media management, pinterest marketing, linkedin marketing, social content, tiktok marketing]
+- name: app growth
+  terms: [app store optimization, mobile user acquisition, appsflyer, skadnetwork, in-app purchase, app marketing, cost per install, revenuecat, push notification, apple search ads, mobile growth, app installs]
+- name: customer data
+  terms: [customer data platform, multi-touch attribution, google analytics, ga4, mixpanel, google tag manager, first-party data, product analytics, marketing attribution, tealium, adobe analytics, identity resolution]
+- name: traditional advertising
+  terms: [out-of-home, billboard, tv advertising, radio advertising, media buying, direct mail, print advertising, dooh, tv commercial, media planning, cannes lions, outdoor advertising]
+- name: local marketing
+  terms: [local seo, google business profile, online reviews, yelp, local services ads, review management, local marketing, trustpilot, multi-location marketing, leaflet drop, local advertising, map pack]
+- name: technical selling
+  terms: [presales, pre-sales, sales engineering, solutions engineer, solution consulting, proof of value, technical sales, product demo, value selling, application engineer, demo engineering, forward deployed]
+- name: customer onboarding
+  terms: [customer onboarding, client onboarding, time to value, customer education, implementation manager, customer health score, quarterly business review, customer adoption, software implementation, client implementation, success plan, customer advocacy]
+- name: customer experience
+  terms: [net promoter, voice of customer, customer journey, medallia, mystery shopping, customer experience, cx strategy, ccxp, customer feedback, service recovery, complaint handling, customer satisfaction]
+- name: field service
+  terms: [field service management, servicetitan, jobber, housecall pro, technician dispatch, home services, service agreements, first-time fix, aftermarket service, spare parts, warranty management, simpro]
+- name: corporate gifts
+  terms: [promotional products, corporate gifting, branded merchandise, swag, ppai, gift hamper, custom apparel, gift basket, company merch, corporate gifts, branded workwear, promotional items]
+- name: running an agency
+  terms: [agency owner, agency growth, retainer clients, billable utilization, productized service, agency new business, agency founder, agency profitability, agency operations, agency of record, pitch consultant, professional services automation]

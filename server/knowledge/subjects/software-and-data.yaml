@@ -73,3 +73,29 @@
   terms: [figma, design system, ui design, wireframe, interaction design, design tokens, ui kit, ux design, information architecture, ux writing, component library, clickable prototype]
 - name: online safety
   terms: [trust and safety, content moderation, online safety, misinformation, disinformation, digital services act, platform integrity, age verification, deepfake, fact-checking, online harms, hate speech]
+- name: APIs and integration
+  terms: [api design, graphql, rest api, mulesoft, ipaas, boomi, api gateway, openapi, grpc, webhook, apigee, electronic data interchange]
+- name: distributed systems
+  terms: [distributed systems, microservices, domain-driven design, scalability, low latency, multi-tenant, fault tolerance, software architecture, high throughput, consensus protocol, load balancing, backend architecture]
+- name: developer productivity
+  terms: [platform engineering, developer experience, developer productivity, dora metrics, bazel, monorepo, github actions, internal developer platform, release engineering, feature flag, jenkins pipeline, devex]
+- name: technical writing
+  terms: [technical writing, api documentation, docs-as-code, dita, madcap flare, developer documentation, user manual, knowledge base, technical author, technical writer, product documentation, information mapping]
+- name: training data
+  terms: [data labeling, data annotation, rlhf, synthetic data, human-in-the-loop, training data, labelbox, model evaluation, llm evals, preference data, fine-tuning]
+- name: chat assistants
+  terms: [chatbot, ai assistant, dialogflow, conversation design, support automation, ticket deflection, whatsapp business, virtual agent, amazon lex, conversational commerce, ai receptionist, agent assist]
+- name: knowledge graphs
+  terms: [knowledge graph, ontology, neo4j, graph database, sparql, semantic web, linked data, entity resolution, rdf, controlled vocabulary, graph analytics, taxonomist]
+- name: cryptography
+  terms: [cryptography, encryption, pki, homomorphic, hardware security module, key management, differential privacy, confidential computing, secure enclave, multi-party computation, fips 140, federated learning]
+- name: digital identity
+  terms: [identity verification, digital identity, biometrics, liveness detection, verifiable credential, eidas, onfido, jumio, document verification, e-signature, self-sovereign identity, aadhaar]
+- name: computer graphics
+  terms: [computer graphics, shader, vulkan, opengl, webgl, ray tracing, three.js, directx, siggraph, real-time rendering, 3d rendering, webgpu]
+- name: game publishing
+  terms: [game publishing, steam wishlist, live operations, game monetization, console certification, game economy, gamescom, game publisher, steam launch, game porting, hypercasual, roblox]
+- name: real-time communication
+  terms: [webrtc, voip, sip trunking, cpaas, twilio, unified communications, ucaas, pbx, video conferencing, business phone system, a2p messaging, telephony]
+- name: clinical AI
+  terms: [clinical ai, medical ai, ambient scribe, ai scribe, clinical decision support, radiology ai, digital pathology, healthcare ai, clinical nlp, computer-aided diagnosis, health ai, ambient documentation]

@@ -35,3 +35,17 @@
   terms: [strength and conditioning, crossfit, powerlifting, weightlifting, personal training, cscs certified, hyrox, hiit, boutique fitness, bodybuilding, group fitness, nasm]
 - name: elite athletes
   terms: [olympian, paralympic, olympic, professional athlete, elite athlete, sports science, sport psychology, ncaa, student-athlete, nil deals, college athletics, athlete management]
+- name: sports analytics
+  terms: [sports analytics, player tracking, statsbomb, hudl, wyscout, expected goals, sports data, sportradar, player scouting, match analysis, sports tech, opta data]
+- name: youth and community sport
+  terms: [youth sports, grassroots sport, community sport, sport for development, physical education, school sport, youth league, sports camp, sports participation, safesport, physical literacy, adaptive sports]
+- name: women's sport
+  terms: [women's sports, women's football, women's soccer, female athletes, women's basketball, netball, women's rugby, women's cricket, girls in sport, lionesses, women in sport, nwsl]
+- name: court and field team sports
+  terms: [volleyball, lacrosse, field hockey, handball, ultimate frisbee, gaelic football, australian rules, afl club, beach volleyball, dodgeball, kabaddi, gaelic games]
+- name: gymnastics
+  terms: [gymnastics, cheerleading, acrobatics, trampolining, parkour, gymnast, tumbling coach, calisthenics, rhythmic gymnastics, cheer coach, artistic gymnastics, all-star cheer]
+- name: field sports
+  terms: [archery, clay shooting, firearms, deer stalking, big game hunting, gamekeeper, shooting range, angling, waterfowl, bowhunting, fishing tackle, ammunition]
+- name: running a gym
+  terms: [gym owner, health club, gym membership, fitness studio, mindbody, ihrsa, gym chain, fitness franchise, les mills, gym management, classpass, gym equipment]

@@ -12,7 +12,7 @@
 - name: dangerous goods
   terms: [dangerous goods, hazmat, imdg, hazardous materials, dgsa, iata dgr, chemical logistics, iso tank, tank truck, un 38.3, fuel haulage, hazchem]
 - name: road freight
-  terms: [truckload, ltl, ftl, freight brokerage, dry van, haulage, load board, linehaul, groupage, backhaul freight, pallet network, road freight]
+  terms: [truckload, ltl, freight brokerage, dry van, haulage, load board, linehaul, groupage, backhaul freight, pallet network, road freight, full truckload]
 - name: fleet compliance
   terms: [fmcsa, dot compliance, tachograph, hours of service, telematics, cdl, hgv, driver retention, geotab, fleet safety, electronic logging, driver shortage]
 - name: last-mile delivery
@@ -39,3 +39,19 @@
   terms: [airline network planning, crew scheduling, ground handling, airport slots, aircraft leasing, codeshare, airside, baggage handling, air traffic control, low-cost carrier, part 121, flight dispatch]
 - name: car servicing
   terms: [collision repair, auto body, automotive aftermarket, auto parts, car wash, auto detailing, mot testing, ase certified, fixed operations, tire shop, vehicle diagnostics, windshield repair]
+- name: removals
+  terms: [household goods moving, moving company, van line, office movers, international moving, piano moving, fine art shipping, art handling, crating, relocation company, house clearance, removals company, removal firm]
+- name: freight buying
+  terms: [freight procurement, freight audit, transportation management system, carrier negotiation, freight spend, shipping costs, freight rates, parcel audit, freight tender, project44, fourkites, carrier management]
+- name: taxis and hire cars
+  terms: [ride-hailing, rideshare, taxi, private hire, car rental, car sharing, chauffeur, limousine, minicab, non-emergency medical transportation, car hire, carpooling]
+- name: cruises and ferries
+  terms: [cruise ship, cruise line, ferry, shore excursion, river cruise, cruise terminal, cruise operator, seatrade, ro-pax, passenger vessel, cruise itinerary, water taxi]
+- name: seafaring
+  terms: [seafarer, master mariner, stcw, merchant navy, ship crewing, ism code, port state control, classification society, marine survey, marpol, ballast water, merchant marine]
+- name: car retailing
+  terms: [car dealership, auto dealership, used cars, f&i, dealer principal, vehicle remarketing, dealer management system, certified pre-owned, auto auction, car sales, dealer group, automotive retail]
+- name: motorcycles and campers
+  terms: [motorcycle, motorbike, powersports, campervan, motorhome, caravan, recreational vehicle, van conversion, snowmobile, overlanding, classic car, car restoration]
+- name: traffic planning
+  terms: [traffic engineering, traffic modeling, vissim, transport assessment, traffic signal, intelligent transportation systems, congestion pricing, traffic impact study, travel demand model, tolling, transport planning, traffic study]

@@ -12,7 +12,7 @@
 - name: conferences
   terms: [conference production, cvent, corporate events, call for papers, delegate registration, user conference, hybrid event, company offsite, sales kickoff, conference organizer, speaker programming, pcma]
 - name: weddings
-  terms: [wedding, bridal, wedding planning, wedding venue, elopement, destination wedding, celebrant, officiant, bride, wedding photography, bridesmaid, wedding catering]
+  terms: [wedding, bridal, wedding planning, wedding venue, elopement, destination wedding, celebrant, officiant, wedding photography, bridesmaid, wedding catering, wedding planner]
 - name: live event production
   terms: [live sound, stage lighting, av production, led wall, stage rigging, tour production, lighting design, festival production, crowd management, projection mapping, audiovisual, show caller]
 - name: ticketing
