@@ -56,7 +56,7 @@
 - name: factory start-ups
   terms: [greenfield plant, plant start-up, new factory, factory build, production ramp, plant commissioning, line transfer, plant relocation, gigafactory, greenfield facility, manufacturing scale-up, plant expansion]
 - name: crisis communications
-  terms: [crisis communications, crisis management, reputation management, issues management, pr crisis, crisis pr, reputational risk, damage control, holding statement, media storm, bad press]
+  terms: [crisis communications, crisis management, reputation management, issues management, pr crisis, crisis pr, reputational risk, damage control, holding statement, media storm, bad press, crisis response plan, media crisis]
 - name: product recalls
   terms: [product recall, food recall, recall management, mock recall, field safety notice, market withdrawal, cpsc, safety recall, field corrective action, contamination incident, recall readiness, recall crisis]
 - name: layoffs

@@ -26,7 +26,7 @@
 - name: school improvement
   terms: [school improvement, school turnaround, ofsted, instructional coaching, achievement gap, attainment gap, pupil premium, teacher development, special measures, professional learning community, teacher training, instructional leadership]
 - name: pupil behaviour and welfare
-  terms: [social-emotional learning, pbis, restorative practices, anti-bullying, chronic absenteeism, pastoral care, behavior management, school climate, classroom management, school exclusion, alternative provision, dropout prevention]
+  terms: [social-emotional learning, positive behavior support, restorative practices, anti-bullying, chronic absenteeism, pastoral care, behavior management, school climate, classroom management, school exclusion, alternative provision, dropout prevention]
 - name: university admissions
   terms: [college admissions, college counseling, ucas, common app, sat prep, test prep, oxbridge, college essay, gmat, mba admissions, lsat, mcat, university admissions]
 - name: student access and success

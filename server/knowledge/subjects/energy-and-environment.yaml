@@ -66,7 +66,7 @@
 - name: clean energy incentives
   terms: [inflation reduction act, investment tax credit, production tax credit, 45x, tax credit transfer, feed-in tariff, contracts for difference, renewable energy certificate, srec, loan programs office, 48c, renewables obligation]
 - name: energy buying
-  terms: [energy procurement, energy broker, utility bill, energy management, iso 50001, esos, submetering, energy costs, demand charges, retail energy, energy bills, certified energy manager]
+  terms: [energy procurement, energy broker, utility bill, energy management, iso 50001, esos compliance, submetering, energy costs, demand charges, retail energy, energy bills, certified energy manager]
 - name: industrial heat
   terms: [industrial decarbonization, waste heat recovery, process heat, cogeneration, industrial heat, steam system, hard-to-abate, heat battery, industrial electrification, pinch analysis, chp plant, fuel switching]
 - name: thermal power

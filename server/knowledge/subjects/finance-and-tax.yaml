@@ -96,7 +96,7 @@
 - name: life cover
   terms: [life insurance, term life, whole life, key person insurance, income protection, disability insurance, critical illness cover, universal life, final expense, life assurance, key man, mdrt]
 - name: actuarial work
-  terms: [actuarial, loss reserving, solvency ii, ifrs 17, ratemaking, mortality modeling, fcas, longevity risk, actuary, ibnr, loss ratio, capital modeling]
+  terms: [actuarial, loss reserving, solvency ii, ifrs 17, ratemaking, mortality modeling, casualty actuary, longevity risk, actuary, ibnr, loss ratio, capital modeling]
 - name: business insurance
   terms: [general liability, commercial lines, public liability, commercial insurance, business insurance, employers liability, commercial auto, umbrella liability, business owners policy, property and casualty, fleet insurance, cpcu]
 - name: student finance

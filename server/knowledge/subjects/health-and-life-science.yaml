@@ -66,7 +66,7 @@
 - name: biomaterials
   terms: [biomaterial, tissue engineering, biocompatibility, iso 10993, hydrogel, bioprinting, nitinol, bioresorbable, implantable device, bone graft, catheter design, sterilization validation]
 - name: microfluidics
-  terms: [microfluidics, lab-on-a-chip, organ-on-chip, biosensor, biomems, droplet pcr, electrochemical sensor, diagnostic cartridge, pdms, microfabrication, lab on chip, sample-to-answer]
+  terms: [microfluidics, lab-on-a-chip, organ-on-chip, biosensor, biomems, droplet pcr, electrochemical sensor, diagnostic cartridge, soft lithography, microfabrication, lab on chip, sample-to-answer]
 - name: medical writing
   terms: [medical writing, medcomms, medical communications, publication planning, clinical study report, regulatory writing, systematic review, meta-analysis, ismpp, medical affairs, investigator brochure, cochrane]
 - name: research ethics

@@ -18,7 +18,7 @@
 - name: composites
   terms: [carbon fiber, composite materials, prepreg, fiberglass, fibreglass, resin infusion, filament winding, pultrusion, cfrp, composite layup, advanced composites, kevlar]
 - name: 3D printing
-  terms: [3d printing, additive manufacturing, rapid prototyping, laser sintering, stereolithography, powder bed fusion, dmls, binder jetting, 3d printed, formlabs, stratasys, 3d printer]
+  terms: [3d printing, additive manufacturing, rapid prototyping, laser sintering, stereolithography, powder bed fusion, metal 3d printing, binder jetting, 3d printed, formlabs, stratasys, 3d printer]
 - name: advanced materials
   terms: [graphene, nanomaterial, nanotechnology, carbon nanotube, thin film, technical ceramics, aerogel, materials science, perovskite, metamaterial, superconductor, quantum dot]
 - name: paints and adhesives
@@ -36,11 +36,11 @@
 - name: circuit boards
   terms: [pcb, pcba, printed circuit board, altium, surface mount, schematic capture, kicad, ipc-a-610, box build, signal integrity, circuit design, smt assembly]
 - name: firmware
-  terms: [firmware, embedded systems, rtos, microcontroller, stm32, embedded linux, yocto, esp32, bare metal, embedded c, bootloader, embedded software]
+  terms: [firmware, embedded systems, freertos, microcontroller, stm32, embedded linux, yocto, esp32, bare metal, embedded c, bootloader, embedded software]
 - name: chip design
   terms: [asic design, fpga, verilog, vhdl, rtl design, tape-out, risc-v, vlsi, chip design, system-on-chip, mixed-signal, fabless, systemverilog]
 - name: chip fabrication
-  terms: [wafer, photolithography, semiconductor fab, cmos, plasma etch, chiplet, silicon carbide, gallium nitride, euv, chips act, osat, atomic layer deposition]
+  terms: [wafer, photolithography, semiconductor fab, cmos process, plasma etch, chiplet, silicon carbide, gallium nitride, euv, chips act, osat, atomic layer deposition]
 - name: photonics
   terms: [photonics, fiber laser, optical design, zemax, lidar, optoelectronics, laser diode, precision optics, optical coating, vcsel, interferometry, photonics west]
 - name: radio and radar
@@ -56,7 +56,7 @@
 - name: pumps and valves
   terms: [centrifugal pump, industrial valve, hydraulics, pneumatics, compressor, heat exchanger, pressure vessel, rotating equipment, fluid power, gearbox, ball bearing, mechanical seal]
 - name: plant reliability
-  terms: [predictive maintenance, preventive maintenance, cmms, condition monitoring, vibration analysis, reliability-centered maintenance, maximo, unplanned downtime, cmrp, total productive maintenance, plant shutdown, asset reliability]
+  terms: [predictive maintenance, preventive maintenance, cmms software, condition monitoring, vibration analysis, reliability-centered maintenance, maximo, unplanned downtime, cmrp, total productive maintenance, plant shutdown, asset reliability]
 - name: inspection and metrology
   terms: [non-destructive testing, ndt, metrology, coordinate measuring machine, ultrasonic testing, eddy current, gauge calibration, api 510, first article inspection, dye penetrant, gage r&r, radiographic testing]
 - name: taking hardware to production

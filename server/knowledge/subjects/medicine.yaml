@@ -98,7 +98,7 @@
 - name: mobility aids
   terms: [prosthetics, orthotics, wheelchair, amputee, mobility aid, durable medical equipment, exoskeleton, limb loss, home adaptations, stairlift, complex rehab, prosthetist]
 - name: organ transplants
-  terms: [organ transplant, organ donation, liver transplant, heart transplant, lung transplant, organ procurement, living donor, transplant surgery, immunosuppression, machine perfusion, unos, kidney transplant]
+  terms: [organ transplant, organ donation, liver transplant, heart transplant, lung transplant, organ procurement, living donor, transplant surgery, immunosuppression, machine perfusion, transplant center, kidney transplant]
 - name: allergies
   terms: [allergy, anaphylaxis, food allergy, oral immunotherapy, allergist, epinephrine, epipen, hay fever, allergic rhinitis, urticaria, eosinophilic, allergy testing]
 - name: speech and swallowing

@@ -78,7 +78,7 @@
 - name: vending and kiosks
   terms: [vending, micro market, self-service kiosk, unattended retail, self-checkout, smart fridge, office coffee service, cashierless, vending machine, honesty box, automated retail, ordering kiosk]
 - name: shop systems
-  terms: [point of sale, epos, toast pos, lightspeed pos, omnichannel, click and collect, bopis, electronic shelf label, unified commerce, order management system, retail technology, square pos]
+  terms: [point of sale, epos system, toast pos, lightspeed pos, omnichannel, click and collect, bopis, electronic shelf label, unified commerce, order management system, retail technology, square pos]
 - name: shop display
   terms: [visual merchandising, window display, store design, store layout, retail design, flagship store, shop-in-shop, retail fixtures, in-store display, fsdu, store concept, endcap]
 - name: content marketing

@@ -50,7 +50,7 @@
 - name: systems programming
   terms: [c++, rust programming, golang, linux kernel, compiler, llvm, ebpf, webassembly, systems programming, device driver, rustlang, memory safety]
 - name: legacy systems
-  terms: [mainframe, cobol, as400, ibm i, z/os, legacy modernization, legacy system, replatforming, technical debt, monolith, application modernization, cics]
+  terms: [mainframe, cobol, as400, ibm i, z/os, legacy modernization, legacy system, replatforming, technical debt, monolith, application modernization, ibm cics]
 - name: test automation
   terms: [test automation, selenium, cypress testing, appium, automated testing, istqb, load testing, jmeter, regression testing, sdet, qa automation, test-driven development]
 - name: developer communities
@@ -82,7 +82,7 @@
 - name: technical writing
   terms: [technical writing, api documentation, docs-as-code, dita, madcap flare, developer documentation, user manual, knowledge base, technical author, technical writer, product documentation, information mapping]
 - name: training data
-  terms: [data labeling, data annotation, rlhf, synthetic data, human-in-the-loop, training data, labelbox, model evaluation, llm evals, preference data, fine-tuning]
+  terms: [data labeling, data annotation, rlhf, synthetic data, human-in-the-loop, training data, labelbox, model evaluation, llm evals, preference data, fine-tuning, image annotation, labeled data]
 - name: chat assistants
   terms: [chatbot, ai assistant, dialogflow, conversation design, support automation, ticket deflection, whatsapp business, virtual agent, amazon lex, conversational commerce, ai receptionist, agent assist]
 - name: knowledge graphs
