@@ -15,8 +15,8 @@ interface Property {
 
 function propertiesIn(card: string): Property[] {
   const unfolded = card
-    .replace(/\r+\n?/g, "\n")
-    .replace(/^[^:\n]{0,200}QUOTED-PRINTABLE(?:.*=\n){1,1000}/gim, (lines) => lines.replaceAll("=\n", ""))
+    .replace(/\r?\r\n|\r/g, "\n")
+    .replace(/^[^:\n]{0,200}QUOTED-PRINTABLE(?:.*=[ \t]*\n){1,1000}/gim, (lines) => lines.replace(/=[ \t]*\n/g, ""))
     .replace(/\n[ \t]/g, "");
   return unfolded.split("\n", MAX_LINES).map((line) => {
     const [, name = "", parameters = "", value = ""] = PROPERTY.exec(line.slice(0, MAX_LINE_LENGTH)) ?? [];

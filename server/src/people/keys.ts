@@ -9,7 +9,7 @@ import { cardsOf, ownCardsOf, profileOf, workDomainsIn } from "./profile";
 export const printKey = (print: string) => `print:${print}`;
 export const formerIdKey = (id: string) => `former:${id}`;
 export const cardKey = (card: Pick<DeviceCard, "installationId" | "deviceContactId">) =>
-  `card:${card.installationId}/${card.deviceContactId}`;
+  `card:${card.installationId}/${card.deviceContactId ?? ""}`;
 export const installationKey = ({ installationId, hidden }: FromDevice) =>
   `${hidden ? "hidden" : "shown"}:${installationId}`;
 /** Held by those who say whose domain it is. */
@@ -53,7 +53,7 @@ export const keysOf = remembered((facts: Facts): Set<string> => {
     ...fullIdentityOf(facts).keys,
     ...prints.map(printKey),
     ...formerIds.map(formerIdKey),
-    ...device.map(cardKey),
+    ...device.filter(({ deviceContactId }) => deviceContactId).map(cardKey),
     ...[...device, ...(employer?.installationId ? [employer] : [])].map(installationKey),
     ...employersNamedBy(facts).map(({ domain }) => employerKey(domain)),
     ...(profileOf(facts).company ? [] : workDomainsIn(ownCardsOf(facts)).map(employeeKey)),

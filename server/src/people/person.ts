@@ -10,7 +10,8 @@ export interface FromDevice {
 
 export interface DeviceCard extends Contact, FromDevice {
   installationId: string;
-  deviceContactId: string;
+  /** Absent once the phone has given the id to someone else. */
+  deviceContactId?: string;
   /** When it arrived, if that was in a full page: its sync then goes on in later requests. */
   pagedAt?: string;
 }

@@ -28,14 +28,17 @@ export interface Row {
 export const cardWithIdOf = ({ card }: Row, { facts }: StoredPerson): DeviceCard | undefined =>
   card && facts.device.find((known) => cardKey(known) === cardKey(card));
 
+/** A contact with no name goes by their company. */
+export function hasSameName(one: Contact, other: Contact): boolean {
+  const [mine, theirs] = [one.fullName ?? one.company, other.fullName ?? other.company];
+  return mine === theirs || areCompatibleNames(namePartsOf(one.fullName), namePartsOf(other.fullName));
+}
+
 /** Device ids are unstable, so one counts only where the card agrees too, and it yields to a surer match. */
 function isEditOf(row: Row, card: DeviceCard, hasSureMatch: boolean): boolean {
-  const { contact, identity } = row;
-  const isSameName = card.fullName
-    ? card.fullName === contact.fullName || areCompatibleNames(namePartsOf(card.fullName), identity.name)
-    : !contact.fullName && card.company !== undefined && card.company === contact.company;
+  const isSameName = hasSameName(card, row.contact) && (card.fullName ?? card.company) !== undefined;
   if (hasSureMatch) return isSameName && methodsIn(card).length === 0;
-  return isSameName || sharedKinds(identity, identityOf([card])).some((kind) => kind !== "colleague");
+  return isSameName || sharedKinds(row.identity, identityOf([card])).some((kind) => kind !== "colleague");
 }
 
 /** The people whom a row is about, best first, and any others who share only its name and company. */

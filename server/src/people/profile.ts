@@ -61,7 +61,3 @@ export function profileOf(facts: Facts, preferred?: Source): Profile {
     sources: { currentRole: titled?.source, company: employed?.source ?? employer?.source },
   };
 }
-
-/** True while a revoked permission hides some of the facts, so text written from them earlier must not be shown. */
-export const hasHiddenFacts = ({ device, employer }: Facts): boolean =>
-  [...device, employer].some((part) => part?.hidden);

@@ -10,7 +10,15 @@ import {
   type Revision,
 } from "./changes";
 import { cardKey } from "./keys";
-import { type DeviceCard, type Facts, type FileCard, type FromDevice, TEXT_FIELDS, type TextField } from "./person";
+import {
+  type DeviceCard,
+  type Facts,
+  type FileCard,
+  type FromDevice,
+  type StoredPerson,
+  TEXT_FIELDS,
+  type TextField,
+} from "./person";
 
 const MAX_KEPT_METHODS = 2 * MAX_METHODS;
 
@@ -94,21 +102,29 @@ export function withAccess(facts: Facts, installationId: string, granted: boolea
   return { ...facts, device: facts.device.map(mark), employer: facts.employer && mark(facts.employer) };
 }
 
-function mergeFiles(kept: FileCard, other: FileCard): FileCard {
-  const former = [...other.former, other.title, other.company, ...kept.former].flatMap((text) => text ?? []);
-  return {
-    ...filledIn(other, kept),
-    ...methodsOfBoth(kept, other),
-    givenBy: { ...other.givenBy, ...kept.givenBy },
-    former: latest(former),
-  };
+/** The phone now uses this card's id for someone else. */
+export function withoutIdOf(facts: Facts, given: DeviceCard): Facts {
+  const release = (card: DeviceCard) =>
+    cardKey(card) === cardKey(given) ? { ...card, deviceContactId: undefined } : card;
+  return { ...facts, device: facts.device.map(release) };
 }
 
-/** Two records turned out to be one person. */
-export function mergeFacts(kept: Facts, other: Facts, otherId: string): Facts {
+function mergeFiles(kept: FileCard, other: FileCard, fileId?: string): FileCard {
+  const former = [...other.former, ...kept.former, other.title, other.company, kept.title, kept.company];
+  const merged = { ...kept, ...methodsOfBoth(kept, other), former: latest(former.flatMap((text) => text ?? [])) };
+  for (const field of TEXT_FIELDS) {
+    const isNewer = other.givenBy[field] === fileId && kept.givenBy[field] !== fileId;
+    if (!other[field] || (kept[field] && !isNewer)) continue;
+    Object.assign(merged, { [field]: other[field], givenBy: { ...merged.givenBy, [field]: other.givenBy[field] } });
+  }
+  return merged;
+}
+
+/** Two records turned out to be one person. What the file being imported has given either of them wins. */
+export function mergeFacts(kept: Facts, { id: otherId, facts: other }: StoredPerson, fileId?: string): Facts {
   return {
-    device: union([...kept.device, ...other.device], cardKey, MAX_REMEMBERED),
-    file: kept.file && other.file ? mergeFiles(kept.file, other.file) : (kept.file ?? other.file),
+    device: [...kept.device, ...other.device].slice(0, MAX_REMEMBERED),
+    file: kept.file && other.file ? mergeFiles(kept.file, other.file, fileId) : (kept.file ?? other.file),
     provider: kept.provider ?? other.provider,
     employer: kept.employer ?? other.employer,
     prints: latest([...other.prints, ...kept.prints]),

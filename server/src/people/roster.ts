@@ -34,10 +34,10 @@ export class Roster {
   }
 
   /** Makes one person of two, losing no note and no contact method. */
-  merge(kept: StoredPerson, gone: StoredPerson): StoredPerson {
+  merge(kept: StoredPerson, gone: StoredPerson, fileId?: string): StoredPerson {
     const notes = [...new Set([kept.notes, gone.notes])].filter(Boolean).join("\n\n") || undefined;
     const progress = gone.facts.provider && !kept.facts.provider ? gone : kept;
-    const merged = { ...progress, id: kept.id, notes, facts: mergeFacts(kept.facts, gone.facts, gone.id) };
+    const merged = { ...progress, id: kept.id, notes, facts: mergeFacts(kept.facts, gone, fileId) };
     this.current.delete(gone.id);
     for (const earlier of this.merges) if (earlier.keptId === gone.id) earlier.keptId = kept.id;
     this.merges.push({ keptId: kept.id, goneId: gone.id });

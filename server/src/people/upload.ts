@@ -7,9 +7,9 @@ import { identityOf } from "./identity";
 import { cardKey, printKey } from "./keys";
 import { withOwnFacts } from "./lookups";
 import { type DeviceCard, type Facts, NO_FACTS, type StoredPerson, TEXT_FIELDS } from "./person";
-import { canMerge, placeOf, type Row } from "./placement";
+import { canMerge, hasSameName, placeOf, type Row } from "./placement";
 import { ownCardsOf } from "./profile";
-import { withDeviceCard, withFileRow, withPrint } from "./revisions";
+import { withDeviceCard, withFileRow, withoutIdOf, withPrint } from "./revisions";
 import type { Roster } from "./roster";
 
 /** The pages of one sync come within this time of each other. */
@@ -27,12 +27,18 @@ function contentOf(facts: Facts): string {
 const hasTitleOf = ({ contact: { title } }: Row, { facts }: StoredPerson) =>
   ownCardsOf(facts).some((card) => card.title && title && isSameValue("role", card.title, title));
 
+function releaseId(card: DeviceCard, owner: StoredPerson, roster: Roster): void {
+  for (const other of roster.holdersOf([cardKey(card)])) {
+    if (other.id !== owner.id) roster.put({ ...other, facts: withoutIdOf(other.facts, card) });
+  }
+}
+
 /** One file, or one page of a phone's contacts, being matched to the user's people. */
 export class Upload {
   /** Those who have had a row of this upload. */
   private readonly outcomes = new Map<string, "added" | "updated" | "same">();
   private readonly timesSeen = new Map<string, number>();
-  private readonly cardKeys: Set<string>;
+  private readonly cardsById: Map<string, DeviceCard>;
   private readonly pagedSince: string;
   private readonly waiting = { sameTitle: [] as Row[], others: [] as Row[] };
 
@@ -41,13 +47,13 @@ export class Upload {
     readonly content: UploadContent,
     private readonly now: Date,
   ) {
-    this.cardKeys = new Set(content.fileId === undefined ? content.contacts.map(cardKey) : []);
+    this.cardsById = new Map(content.fileId === undefined ? content.contacts.map((card) => [cardKey(card), card]) : []);
     this.pagedSince = instantAfter(now, -SYNC_SPAN);
   }
 
   /** Call once for each contact, in order. */
   rowOf(contact: Contact | DeviceCard): Row {
-    const card = "deviceContactId" in contact ? contact : undefined;
+    const card = "installationId" in contact ? contact : undefined;
     const methods = methodsIn(contact);
     const digest = digestOf(JSON.stringify([!card, contact.fullName, contact.title, contact.company, methods]));
     // Equal rows may be namesakes, so each has a print of its own.
@@ -86,7 +92,8 @@ export class Upload {
 
   private isOfThisSync(card: DeviceCard, row: Row): boolean {
     const isRecentPage = card.installationId === row.card?.installationId && (card.pagedAt ?? "") > this.pagedSince;
-    return isRecentPage || this.cardKeys.has(cardKey(card));
+    const sent = this.cardsById.get(cardKey(card));
+    return isRecentPage || (sent !== undefined && hasSameName(card, sent));
   }
 
   /** Within one upload, a name and a company never make one person. */
@@ -105,8 +112,9 @@ export class Upload {
       if (!canMerge(row, person, other)) continue;
       isKnown ||= wasContact(other);
       this.outcomes.delete(other.id);
-      person = roster.merge(person, other);
+      person = roster.merge(person, other, this.content.fileId);
     }
+    if (row.card) releaseId(row.card, person, roster);
     const known = withPrint(person.facts, row.print);
     const { facts, changes } = row.card
       ? withDeviceCard(known, row.card, (card) => this.isOfThisSync(card, row))

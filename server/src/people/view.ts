@@ -25,7 +25,7 @@ export function summaryOf({
     id,
     userId,
     isContact,
-    deviceContactId: facts.device.find(({ hidden }) => !hidden)?.deviceContactId,
+    deviceContactId: facts.device.find((card) => card.deviceContactId && !card.hidden)?.deviceContactId,
     fullName: displayNameOf(facts) ?? "",
     headline,
     currentRole,
