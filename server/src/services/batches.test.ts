@@ -125,6 +125,12 @@ describe("new people", () => {
     expect(namesIn(await feed()).join()).toBe("c2,c3,c4,c5,n1,n2");
   });
 
+  test("come once explaining leaves fewer than five", async () => {
+    const matching = revising((match) => (match.scores.role === 0.6 ? { ...match, reasons: [] } : match));
+    const { feed } = await userWithGoal({ contacts: crowd("c", 5, 64), strangers, matching });
+    expect(namesIn(await feed()).join()).toBe("c1,c2,c3,c4,n1,n2");
+  });
+
   test.each(["/me", "/goals/:id"])("stay away when the toggle at %s is off", async (path) => {
     const { user, goal, feed } = await userWithGoal({ contacts: { ann: 70 }, strangers });
     await user.call("PATCH", path.replace(":id", goal.id), { includeNewPeople: false });

@@ -57,17 +57,23 @@ function whyNobody(network: readonly Candidate[], lacksSource: boolean): EmptyCa
 async function drawShortlists(context: Context, user: User, goal: StoredGoal): Promise<Shortlists | EmptyCause> {
   const { lastShown, isEligible } = await loadHistory(context.db, goal.id, context.now());
   const query = { description: goal.description, criteria: goal.criteria };
-  async function shortlist(candidates: readonly Candidate[]): Promise<ExplainedMatch[]> {
-    const matches = await context.matching.scorer.score(query, candidates);
-    return explainShortlist(context, query, matches.filter(isEligible), lastShown);
+  const score = async (candidates: readonly Candidate[]) =>
+    (await context.matching.scorer.score(query, candidates)).filter(isEligible);
+  const shortlist = (matches: Match[]) => explainShortlist(context, query, matches, lastShown);
+  /** Undefined where they are wanted, but there is no source of them. */
+  async function newPeopleBeside(contacts: Match[]): Promise<ExplainedMatch[] | undefined> {
+    if (!user.includeNewPeople || !goal.includeNewPeople || !needsNewPeople(contacts)) return [];
+    const strangers = await findNewPeople(context, user.id, goal.criteria);
+    return strangers && shortlist(await score(strangers));
   }
 
   const network = await loadNetwork(context, user.id);
-  const contacts = await shortlist(network);
-  const wantsNewPeople = user.includeNewPeople && goal.includeNewPeople && needsNewPeople(contacts);
-  const strangers = wantsNewPeople ? await findNewPeople(context, user.id, goal.criteria) : [];
-  const newPeople = strangers?.length ? await shortlist(strangers) : [];
-  return contacts.length + newPeople.length > 0 ? { contacts, newPeople } : whyNobody(network, !strangers);
+  const matches = await score(network);
+  // Side by side, to wait for a language model once. Explaining can still leave too few strong contacts.
+  const [contacts, foreseen] = await Promise.all([shortlist(matches), newPeopleBeside(matches)]);
+  const newPeople = needsNewPeople(matches) ? foreseen : await newPeopleBeside(contacts);
+  if (contacts.length === 0 && !newPeople?.length) return whyNobody(network, !newPeople);
+  return { contacts, newPeople: newPeople ?? [] };
 }
 
 /** Scoring held no lock, so people may have been dismissed, merged or imported since. */

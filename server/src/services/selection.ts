@@ -2,7 +2,7 @@ import { BATCH_SIZE, fitScoreOf, STRONG_FIT } from "@networking/core";
 import type { Match } from "../matching/types";
 
 const ENOUGH_STRONG_CONTACTS = 5;
-const MAX_PLACES_TAKEN_FROM_CONTACTS = 5;
+const CONTESTED_PLACES = 5;
 
 /** The day on which each person was last shown for the goal. */
 export type LastShown = ReadonlyMap<string, string>;
@@ -36,8 +36,8 @@ export const needsNewPeople = (contacts: readonly Match[]): boolean =>
 export function fillPlaces<M extends Match>(contacts: readonly M[], newPeople: readonly M[], lastShown: LastShown) {
   const first = (count: number, matches: readonly M[]) => queueForPlaces(matches, lastShown).slice(0, count);
   const seated = first(BATCH_SIZE, contacts);
-  const contested = Math.min(MAX_PLACES_TAKEN_FROM_CONTACTS, seated.filter((match) => !isStrong(match)).length);
-  const openToNewPeople = needsNewPeople(contacts) ? BATCH_SIZE - seated.length + contested : 0;
+  // Strangers never push the user's own contacts below half of a batch.
+  const openToNewPeople = needsNewPeople(contacts) ? Math.max(CONTESTED_PLACES, BATCH_SIZE - seated.length) : 0;
   const chosen = new Set(first(BATCH_SIZE, [...seated, ...first(openToNewPeople, newPeople)]));
   const list = (matches: readonly M[]) => byFit(matches.filter((match) => chosen.has(match)));
   return { contacts: list(contacts), newPeople: list(newPeople) };
