@@ -122,7 +122,7 @@
     knows: which counts toward {aim}
     seasoned: a track record that counts toward {aim}
 - id: job
-  cues: [a job, jobs, new job, job hunting, job search, job seeking, looking for work, find work, open to work, next role, new role,
+  cues: [be hiring, are hiring, referral into, go in house, first job, a job, jobs, new job, job hunting, job search, job seeking, looking for work, find work, open to work, next role, new role,
     role at, roles at, roles in, role in, position at, position in, internship, apprenticeship, get hired, applying for, applying to,
     applied for, laid off, redundant, break into, breaking into, career change, changing careers, switch careers, move into, moving into,
     transition into, transitioning into, pivot into, to work at, to work for, to work in, referral to, referral at, referral from, refer me]
@@ -182,7 +182,7 @@
     knows: so has first-hand experience for {aim}
     seasoned: so has years of practice to draw on for {aim}
 - id: advice
-  cues: [advice, advise, help, who do i talk to, who should i talk to, who can fix, who can help, help with, help me with, help us with, guidance, mentor, mentoring, mentorship, second opinion, sanity check,
+  cues: [advice, advise, help, how do i, how do we, how can i, how can we, who do i talk to, who should i talk to, who can fix, who can help, help with, help me with, help us with, guidance, mentor, mentoring, mentorship, second opinion, sanity check,
     to review, walk me through, learn from, advisor, advisor wanted, expert]
   servedBy: [lawyer, consultant, adviser, accountant, tax-adviser, fractional-cfo, financial-adviser, insurance-broker, mediator,
     executive-coach, business-coach, career-coach, immigration-adviser]

@@ -12,7 +12,7 @@ grammar: [a, about, above, across, after, again, against, all, almost, along, al
   we've, were, what, whatever, when, where, whether, which, while, who, who'd, who'll, who've, whoever, whom, whose, why, will,
   with, within, without, won't, would, wouldn't, yet, you, your]
 
-filler: [ish, northern, southern, eastern, western, qualified, nearly, gonna, wanna, gotta, thru, b4, biz, org, seat, unit, sq, count, relocate, dad, mum, mom, send, operate, beat, able, actual, actually, advice, advise, afford, affordable, ago, amazing, annual, anyway, app, approach, area, arrange,
+filler: [hrs, announcing, ish, northern, southern, eastern, western, qualified, nearly, gonna, wanna, gotta, thru, b4, biz, org, seat, unit, sq, count, relocate, dad, mum, mom, send, operate, beat, able, actual, actually, advice, advise, afford, affordable, ago, amazing, annual, anyway, app, approach, area, arrange,
   asap, ask, available, awesome, background, backup, bad, based, basically, best, better, big, bit, bonus, brain, brand, bring,
   btw, build, building, built, business, busy, call, came, cheap, chance, chat, circle, client, close, coffee, come, coming,
   company, connect, connection, consider, contact, conversation, cool, couple, cover, covering, covers, current, currently,
@@ -40,3 +40,8 @@ filler: [ish, northern, southern, eastern, western, qualified, nearly, gonna, wa
   went, whole, willing, wish, wondering, work, worked, working, world, write, writes, wrong, year, yeah, yes, yesterday, yr,
   january, february, march, april, june, july, august, september, october, november, december, jan, feb, sept, oct, nov, dec,
   spring, summer, autumn, fall, winter, monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend]
+
+# Small words that mark a goal as written in another language.
+foreign: [un, une, pour, mon, mes, notre, nous, avec, dans, des, du, les, qui, cherche, recherche, una, para, mi, mis, el, los, las,
+  por, que, busco, necesito, quiero, um, uma, meu, minha, procuro, preciso, ich, und, der, das, ein, eine, einen, für, meine,
+  mein, wir, suche, suchen, mit, cerco, il, mia, mio, della, een, voor, mijn, zoek, het, och, för, söker, dla, szukam, için]

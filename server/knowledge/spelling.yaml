@@ -62,4 +62,4 @@ shortForms:
 
 # Words that lose or change their meaning without the final s.
 keepPlural: [securities, customs, futures, goods, news, accounts, spirits, aws, ios, saas, paas, sas, nhs, ups, ubs, cvs,
-  bds, times, records, stables, signs, productions, interiors, ems, ehs, gis, cms, lms, mrs, this, his, has, was, does, its, yes, plus, thus, perhaps, always, texas, kansas, paris, wales]
+  bds, mbbs, times, records, stables, signs, productions, interiors, ems, ehs, gis, cms, lms, mrs, this, his, has, was, does, its, yes, plus, thus, perhaps, always, texas, kansas, paris, wales]

@@ -1,8 +1,8 @@
 # Funding stages from earliest to latest. A phrase that spans several stages stands under each.
 stages:
   - { name: Pre-seed, phrases: [pre seed, first check, first cheque, idea stage, angel round, friends and family, early stage, earliest stage] }
-  - { name: Seed, phrases: [seed, seed round, seed stage, seed funding, first check, first cheque, angel round, early stage] }
-  - { name: Series A, phrases: [series a, early stage] }
+  - { name: Seed, phrases: [pre series a, seed, seed round, seed stage, seed funding, first check, first cheque, angel round, early stage] }
+  - { name: Series A, phrases: [series a, early stage, post seed] }
   - { name: Series B, phrases: [series b, growth stage, growth round, growth equity, scale up, scaleup] }
   - { name: Series C+, phrases: [series c, series d, series e, series f, late stage, later stage, growth stage, growth round, growth equity, pre ipo, crossover, unicorn] }
   - { name: Public, phrases: [publicly traded, public company, listed company, publicly listed, post ipo] }

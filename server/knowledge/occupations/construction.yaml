@@ -31,7 +31,7 @@
   name: Site engineer
   plural: site engineers
   near: [civil-engineer, construction-manager]
-  titles: [site engineer, construction engineer, section engineer, site foreman, construction foreman, general foreman, site supervisor, polier, encargado de obra, mestre de obras, ingeniero de obra, werkvoorbereider]
+  titles: [site engineer, construction engineer, section engineer, site foreman, construction foreman, general foreman, site supervisor, polier, mestre de obras, ingeniero de obra, werkvoorbereider]
   at:
     - { industries: [general-contractors, civil-construction, home-builders], titles: [foreman, project engineer, field engineer, supervisor] }
   industries: [construction]

@@ -5,10 +5,8 @@
   plural: salespeople
   near: [business-development, account-manager]
   titles: [salesperson, salesman, saleswoman, sales representative, sales executive, account executive, ae, enterprise account executive, founding ae, sales leader, sales consultant, sales agent, territory manager, territory representative, area sales manager, regional sales manager, commercial director, commercial manager, manufacturers representative, vertriebsleiter, directeur commercial, responsable commercial, commercial lead, head of commercial, ejecutivo de ventas, gerente comercial, director comercial, ingénieur commercial, vendedor, vice president commercial, vice president of commercial]
-  heads: [chief revenue officer, chief sales officer, chief commercial officer]
+  heads: [cro, chief revenue officer, chief sales officer, chief commercial officer]
   areas: [sales, enterprise sales, field sales, inside sales, outside sales, b2b sales, sales and marketing, revenue, go to market, gtm, vertrieb, ventas, außendienst]
-  at:
-    - { industries: [technology, media, professional-services], heads: [cro] }
   duty: find customers and close deals
   leads: own the revenue target and hire the sales team
   terms: [quota, sales pipeline, closing deals, meddic, enterprise selling, sales playbook, founder led sales, new logo sales, quota carrying, presidents club, solution selling, consultative selling, sales cycle, meddpicc, challenger sale, sales targets, sales team, territory management, discovery calls, objection handling, saas sales, winning new business, sales process, pipeline management]

@@ -44,12 +44,16 @@ function supportFor(profile: Profile, { description, criteria }: GoalQuery) {
   const facts = allFields(profile).map(([field, text]) =>
     /\.(start|end|date)$/.test(field) ? text.slice(0, 4) : text,
   );
-  const texts = [...facts, ...profile.experience.map((job) => inYears(yearsIn(job))), ...goal, ...known];
-  const phrases = ` ${texts.map(phraseKey).join(" | ")} `;
-  return { held, says: (tokens: readonly Token[]) => phrases.includes(` ${joinKeys(tokens)} `) };
+  const stated = [...facts, ...profile.experience.map((job) => inYears(yearsIn(job))), ...goal];
+  return { held, says: phraseFinder([...stated, ...known]), states: phraseFinder(stated) };
 }
 
-function namesOnlySupported(text: string, { held, says }: ReturnType<typeof supportFor>): boolean {
+function phraseFinder(texts: string[]): (tokens: readonly Token[]) => boolean {
+  const phrases = ` ${texts.map(phraseKey).join(" | ")} `;
+  return (tokens) => phrases.includes(` ${joinKeys(tokens)} `);
+}
+
+function namesOnlySupported(text: string, { held, says, states }: ReturnType<typeof supportFor>): boolean {
   const tokens = tokenize(text);
   const isCapital = (token: Token) => /\p{Lu}/u.test(text[token.start] ?? "");
   const wordsHold = tokens.every((token, at) => {
@@ -67,11 +71,11 @@ function namesOnlySupported(text: string, { held, says }: ReturnType<typeof supp
       const lead = tokens.slice(0, from).findLast(({ key }) => !["a", "an", "the"].includes(key));
       const isClaimed = CLAIMS_A_TITLE.has(lead?.key ?? "");
       return (
-        !isClaimed || says(tokens.slice(from, to)) || meanings.some(({ id }) => held.some((own) => isKindOf(own, id)))
+        !isClaimed || states(tokens.slice(from, to)) || meanings.some(({ id }) => held.some((own) => isKindOf(own, id)))
       );
     });
   const quotesHold = [...text.matchAll(/[“"]([^“”"]+)[”"]/g)].every(
-    ([, quote = ""]) => says(tokenize(quote)) || !WORD_CHARACTER.test(quote),
+    ([, quote = ""]) => states(tokenize(quote)) || !WORD_CHARACTER.test(quote),
   );
   return wordsHold && employersHold && titlesHold && quotesHold;
 }

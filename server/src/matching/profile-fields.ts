@@ -5,7 +5,10 @@ import type { Profile } from "./types";
 export function fieldText(profile: Profile, field: string): string | undefined {
   const value = field
     .split(".")
-    .reduce<unknown>((at, key) => (at instanceof Object ? Reflect.get(at, key) : undefined), profile);
+    .reduce<unknown>(
+      (at, key) => (at instanceof Object && Object.hasOwn(at, key) ? Reflect.get(at, key) : undefined),
+      profile,
+    );
   return typeof value === "string" && !field.startsWith("sources") ? value : undefined;
 }
 

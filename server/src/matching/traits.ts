@@ -41,6 +41,9 @@ export interface Traits {
   vectors: Int8Array;
 }
 
+export const passagesAbout = ({ passages }: Traits, ...subjects: Passage["about"][]): Passage[] =>
+  passages.filter(({ about }) => subjects.includes(about));
+
 export function packTraits({ vectors, ...rest }: Traits): Buffer {
   return Buffer.concat([Buffer.from(`${JSON.stringify(rest)}\n`), new Uint8Array(vectors)]);
 }

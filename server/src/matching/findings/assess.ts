@@ -1,5 +1,5 @@
 import type { Ask } from "../goal/asks";
-import type { Traits } from "../traits";
+import { passagesAbout, type Traits } from "../traits";
 import { findPlace, findStage } from "./circumstances";
 import { type EmployerFinding, findEmployer, inIndustry, isCompany } from "./employer";
 import { isExcluded } from "./exclusion";
@@ -57,13 +57,7 @@ export function assess(ask: Ask, traits: Traits): Findings | undefined {
     pastRole: findPastRole(ask, traits),
     employer: findEmployer(ask, traits),
     background: ask.background.map((topic) => findTopic(topic, traits)),
-    own:
-      ask.own &&
-      findTopic(
-        ask.own,
-        traits,
-        traits.passages.filter(({ about }) => about === "title" || about === "duties"),
-      ),
+    own: ask.own && findTopic(ask.own, traits, passagesAbout(traits, "title", "duties")),
     place: findPlace(ask, traits),
     stage: findStage(ask, traits),
   };

@@ -5,8 +5,9 @@ import type { Signals } from "./signals";
 
 /** The log-odds of being a clear fit at which a card is worth showing, and at which it is worth acting on. */
 export const SHOWN_FROM = -4;
-export const STRONG_FROM = Number(process.env.ST ?? 0.2);
+export const STRONG_FROM = 0.5;
 const PLAINLY_MET = 0.88;
+const RANK_SUITS = 0.85;
 /** Up to this many words, the parser is sure enough of a goal for its chips alone to settle a case. */
 const PLAIN_ASK_WORDS = 6;
 const NOTHING_OF_ROLE = 0.2;
@@ -19,7 +20,7 @@ const below = (odds: number, ceiling: number): number =>
 /** The profile plainly says something other than what a criterion asks. */
 function isContradicted({ role, place }: Findings, { asked, helps, hurts }: Signals): boolean {
   const isOtherTrade =
-    helps.kinship < PARTLY_MET && helps.pastRole < PARTLY_MET && (hurts.otherWork > 0 || hurts.otherHome > 0);
+    helps.kinship < PARTLY_MET && helps.pastRole < PARTLY_MET && (hurts.otherWork > 0 || hurts.runsOtherFirm > 0);
   const isFarAway = place !== undefined && !place.isUnknown && place.value < 0.2;
   return (
     (asked.trade > 0 && isOtherTrade && role.value < MET) ||
@@ -48,8 +49,9 @@ export function bounded(odds: number, ask: Ask, findings: Findings, signals: Sig
   const meetsAll =
     asked.length > 0 &&
     asked.every(({ value, isUnknown }) => value >= PLAINLY_MET && !isUnknown) &&
-    role.rank >= PLAINLY_MET;
-  if (meetsAll && isShort && ask.background.length === 0 && !role.role?.plays) return atLeast(odds, STRONG_FROM);
+    role.rank >= RANK_SUITS;
+  if (meetsAll && isShort && ask.background.length === 0 && (!role.role?.plays || role.isNamed))
+    return atLeast(odds, STRONG_FROM);
   const missesNothing = asked.every(
     ({ value, isUnknown }) => isUnknown || value >= PARTLY_MET || ask.sectorFocus === 1,
   );

@@ -1,16 +1,17 @@
-import type { Ask, WantedCompany } from "../goal/asks";
+import type { Ask } from "../goal/asks";
 import type { Topic } from "../goal/topics";
+import type { WantedCompany } from "../goal/wanted";
 import { industries, isWithin } from "../knowledge/industries";
 import { occupations } from "../knowledge/occupations";
 import { isUnitWord } from "../respelling";
 import type { JobTraits, Traits } from "../traits";
-import { bestOf, between, either, type Finding, PARTLY_MET } from "./finding";
+import { closestReading } from "./closeness";
+import { bestOf, between, either, type Finding, PARTLY_MET, SURE } from "./finding";
 import { findTopic, topicIn } from "./topic";
 import { WEIGHTS } from "./weights";
 
 /** A title shows its employer's industry less surely than the employer's own name does. */
 const SHOWN_BY_TITLE = 0.75;
-const KNOWN = 0.75;
 
 export interface EmployerFinding extends Finding {
   /** Whether the employer is what was asked for, or the person only deals with it, or once worked there. */
@@ -35,33 +36,39 @@ function sectorCloseness(held: string, wanted: string): number {
   return one?.parent && one.parent === other?.parent ? WEIGHTS.siblingSector : 0;
 }
 
-export const inIndustry = (job: JobTraits, wanted: readonly string[]) =>
-  bestOf(job.industries, ([id, sureness]) => ({
-    value: Math.min(1, sureness * 1.1) * wanted.reduce((most, other) => Math.max(most, sectorCloseness(id, other)), 0),
-    through: id,
-  })) ?? { value: 0, through: undefined };
+const closestIndustry = closestReading(sectorCloseness);
+
+export function inIndustry(job: JobTraits, wanted: readonly string[]) {
+  const found = closestIndustry(job.industries, wanted);
+  // A sure cue in a name is as good as a label.
+  found.value = Math.min(1, found.value * 1.1);
+  return found;
+}
+
+/** Whether the employer's industry is known. */
+export const isPlaced = (job: JobTraits): boolean => (job.industries[0]?.[1] ?? 0) >= SURE;
 
 function findIndustry(topic: Topic, traits: Traits): EmployerFinding {
   const job = traits.current;
   const passage = traits.passages.find(({ about }) => about === "company");
   const known = inIndustry(job, topic.industries);
   const text = passage ? topicIn(topic, passage, traits) : 0;
-  const isPlaced = (job.industries[0]?.[1] ?? 0) >= KNOWN;
+  const placed = isPlaced(job);
   const found = { criterion: topic.label, how: "industry" as const, topic, passage, through: known.through };
   // The words of the chip settle what its industry leaves open: which of the schools are international.
-  if (known.value >= KNOWN) return { ...found, value: known.value * between(between(0.6, topic.namedShare), text) };
+  if (known.value >= SURE) return { ...found, value: known.value * between(between(0.6, topic.namedShare), text) };
 
   const homes = job.occupations.flatMap(([id, strength]) =>
     strength > 0.9 ? (occupations.get(id)?.industries ?? []) : [],
   );
   const byTitle =
-    !isPlaced && homes.some((home) => topic.industries.some((wide) => isWithin(home, wide))) ? SHOWN_BY_TITLE : 0;
-  const isElsewhere = isPlaced && topic.industries.length > 0 && known.value < PARTLY_MET;
+    !placed && homes.some((home) => topic.industries.some((wide) => isWithin(home, wide))) ? SHOWN_BY_TITLE : 0;
+  const isElsewhere = placed && topic.industries.length > 0 && known.value < PARTLY_MET;
   const value = Math.max(
     byTitle,
-    either(known.value, text * WEIGHTS.sectorText * (isElsewhere ? 0.4 : isPlaced ? 0.75 : 1)),
+    either(known.value, text * WEIGHTS.sectorText * (isElsewhere ? 0.4 : placed ? 0.75 : 1)),
   );
-  return isPlaced || value > WEIGHTS.unknownSector
+  return placed || value > WEIGHTS.unknownSector
     ? { ...found, value }
     : { ...found, value: between(WEIGHTS.unknownSector, value * 0.3), isUnknown: true };
 }

@@ -1,4 +1,5 @@
-import type { Ask, Exclusion } from "../goal/asks";
+import type { Ask } from "../goal/asks";
+import type { Exclusion } from "../goal/wanted";
 import { isWithin } from "../knowledge/industries";
 import { isKindOf } from "../knowledge/occupations";
 import { LEVEL } from "../knowledge/seniority";
@@ -24,15 +25,17 @@ function isRuledOut({ topic, role, company, places, level }: Exclusion, ask: Ask
     return true;
 
   // "Not private hospitals" must not take all hospitals with it, nor "no general lawyers" the lawyers asked for.
-  const wantedIndustries = ask.sectors.flatMap((sector) => sector.industries);
+
   const industries = topic.industries.filter(
-    (id) => topic.namedShare > 0.5 && !wantedIndustries.some((wanted) => isWithin(wanted, id)),
+    (id) =>
+      topic.namedShare > (role.occupations.length > 0 ? 0.99 : 0.5) &&
+      !ask.industries.some((wanted) => isWithin(wanted, id)),
   );
   if (inIndustry(job, industries).value >= SURE) return true;
-  const wantedRoles = ask.roles.flatMap((wanted) => wanted.occupations);
+
   const roles = role.specialty
     ? []
-    : role.occupations.filter((id) => !wantedRoles.some((wanted) => isKindOf(wanted, id)));
+    : role.occupations.filter((id) => !ask.occupations.some((wanted) => isKindOf(wanted, id)));
   return job.occupations.some(([id, strength]) => strength >= SURE && roles.some((wide) => isKindOf(id, wide)));
 }
 

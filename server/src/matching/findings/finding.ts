@@ -17,6 +17,8 @@ export interface Finding {
 /** From here up a criterion counts as met, and below `PARTLY_MET` as unmet. */
 export const MET = 0.7;
 export const PARTLY_MET = 0.4;
+/** From this strength up, a reading of a title or an employer is taken as fact. */
+export const SURE = 0.75;
 
 /** 0 up to `from`, 1 from `to`, and a straight line between. */
 export const ramp = (value: number, from: number, to: number): number =>

@@ -1,10 +1,12 @@
-import type { Ask, WantedRole } from "../goal/asks";
+import type { Ask } from "../goal/asks";
+import type { WantedRole } from "../goal/wanted";
 import type { RoleFunction } from "../knowledge/goal-kinds";
 import { industries, isWithin } from "../knowledge/industries";
 import { isKindOf, occupationLineage, occupations } from "../knowledge/occupations";
 import { LEVEL } from "../knowledge/seniority";
 import type { JobTraits, Passage, Traits } from "../traits";
-import { inIndustry } from "./employer";
+import { closestReading } from "./closeness";
+import { inIndustry, isPlaced } from "./employer";
 import { bestOf, between, either, type Finding, MET, ramp } from "./finding";
 import { sharedWords, similarity } from "./topic";
 import { WEIGHTS } from "./weights";
@@ -14,38 +16,21 @@ export interface RoleFinding extends Finding {
   job: JobTraits;
   /** How far the person's rank suits the ask; `value` is the occupation alone. */
   rank: number;
+  /** The title holds the very words of the chip. */
+  isNamed?: boolean;
 }
 
-const kinships = new Map<string, Map<string, "same" | "broader" | "near" | "sibling">>();
-
-/** How each occupation stands to a wanted one. */
-function kinOf(wanted: string) {
-  let kin = kinships.get(wanted);
-  if (!kin) {
-    const { near = [], is: parent } = occupations.get(wanted) ?? {};
-    kin = new Map();
-    for (const other of occupations.values()) {
-      const isNear = other.near.includes(wanted) || near.some((id) => isKindOf(other.id, id));
-      if (isKindOf(other.id, wanted)) kin.set(other.id, "same");
-      else if (isKindOf(wanted, other.id)) kin.set(other.id, "broader");
-      else if (isNear) kin.set(other.id, "near");
-      else if (parent && isKindOf(other.id, parent)) kin.set(other.id, "sibling");
-    }
-    kinships.set(wanted, kin);
-  }
-  return kin;
-}
-
+/** How well someone of one occupation serves an ask for another. */
 export function closeness(held: string, wanted: string): number {
-  const kin = kinOf(wanted).get(held);
-  return kin === undefined ? 0 : kin === "same" ? 1 : WEIGHTS[`${kin}Role`];
+  if (isKindOf(held, wanted)) return 1;
+  if (isKindOf(wanted, held)) return WEIGHTS.broaderRole;
+  const { near = [], is: parent } = occupations.get(wanted) ?? {};
+  if (occupations.get(held)?.near.includes(wanted) || near.some((id) => isKindOf(held, id))) return WEIGHTS.nearRole;
+  return parent && isKindOf(held, parent) ? WEIGHTS.siblingRole : 0;
 }
 
-export const holdsAny = (job: JobTraits, wanted: readonly string[]) =>
-  bestOf(job.occupations, ([id, strength]) => ({
-    value: strength * wanted.reduce((most, other) => Math.max(most, closeness(id, other)), 0),
-    through: id,
-  })) ?? { value: 0, through: undefined };
+const closestOccupation = closestReading(closeness);
+export const holdsAny = (job: JobTraits, wanted: readonly string[]) => closestOccupation(job.occupations, wanted);
 
 function speaksForFirm({ occupations: held, level }: JobTraits): boolean {
   const isUnspecifiedLeader = level >= LEVEL.director && held.every(([, sure]) => sure < MET);
@@ -84,8 +69,10 @@ function playsFunction(plays: RoleFunction, ask: Ask, job: JobTraits) {
   ];
   const best = bestOf(options, (option) => option) ?? { value: byLevel, through: undefined };
   if (plays.industries.length === 0) return best;
-  const isPlaced = (job.industries[0]?.[1] ?? 0) >= MET;
-  const inTrade = Math.max(inIndustry(job, plays.industries).value, isPlaced ? 0 : 0.5);
+  const inTrade = Math.max(
+    inIndustry(job, plays.industries).value,
+    isPlaced(job) ? 0 : Math.max(0.5, holdsAny(job, [plays.id]).value),
+  );
   return { ...best, value: best.value * between(WEIGHTS.outsideTrade, inTrade) };
 }
 
@@ -111,10 +98,12 @@ function holdsRole(role: WantedRole, ask: Ask, job: JobTraits, traits: Traits, t
     passage.work.some((id) => role.occupations.some((wide) => isKindOf(id, wide)));
   const duties = others.filter(({ about }) => about === "duties");
   const dutyMeaning = duties.reduce((most, passage) => Math.max(most, similarity(role.topic, passage, traits)), 0);
-  const byDuties = Math.max(
-    duties.some(describes) ? WEIGHTS.describedRole : 0,
-    WEIGHTS.dutyMeaning * ramp(dutyMeaning, WEIGHTS.meaningFrom, WEIGHTS.meaningTo),
-  );
+  const byDuties =
+    (isQualifier ? WEIGHTS.otherTitleMeaning : 1) *
+    Math.max(
+      duties.some(describes) ? WEIGHTS.describedRole : 0,
+      trust * WEIGHTS.dutyMeaning * ramp(dutyMeaning, WEIGHTS.meaningFrom, WEIGHTS.meaningTo),
+    );
   const confirmation = held.value > 0 && !isQualifier && others.some(describes) ? WEIGHTS.confirmedRole : 0;
   const owner = ownsTrade(job, role.occupations);
   return {
@@ -169,6 +158,7 @@ export function findRole(ask: Ask, traits: Traits): RoleFinding {
       job,
       passage,
       isUnknown: !passage,
+      isNamed: passage && sharedWords(role.topic, passage) > 0.99,
       rank: rankSuits(ask, role, job),
     };
   });

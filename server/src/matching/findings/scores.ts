@@ -3,11 +3,15 @@ import type { Ask } from "../goal/asks";
 import type { Traits } from "../traits";
 import type { Findings } from "./assess";
 import { bounded, SHOWN_FROM, STRONG_FROM } from "./bounds";
-import FITTED from "./fitted-weights.json";
-import { isBare, type Signals, signalsOf } from "./signals";
+import FITTED from "./fitted-weights.json" with { type: "json" };
+import { type Signals, signalsOf } from "./signals";
 
 /** How fast the fit nears 100 above a strong one. */
 const STRONG_SLOPE = 0.5;
+
+/** A title and an employer's name are all that is known, as after most imports. */
+const isBare = ({ passages }: Traits): boolean =>
+  passages.every(({ about, fields }) => about === "title" || (about === "company" && fields.length === 1));
 
 /** Weights are fitted apart for each of these, since the same signal tells more where less else is known. */
 export function weightSetFor(ask: Ask, traits: Traits): keyof typeof FITTED {

@@ -1,16 +1,16 @@
 import type { Ask } from "../goal/asks";
 import type { Topic } from "../goal/topics";
 import { isKindOf } from "../knowledge/occupations";
-import type { Passage, Traits } from "../traits";
+import { type JobTraits, type Passage, passagesAbout, type Traits } from "../traits";
 import type { Findings } from "./assess";
-import { inIndustry } from "./employer";
-import { PARTLY_MET, ramp } from "./finding";
+import { inIndustry, isPlaced } from "./employer";
+import { PARTLY_MET, ramp, SURE } from "./finding";
 import { holdsAny } from "./role";
 import { findTopic, overallSimilarity, sharedWords, similarity } from "./topic";
 
-const SURE = 0.75;
+const RUNS_A_FIRM = ["chief-executive"];
 /** Jobs whose holders may well do any other work too. */
-const ALL_PURPOSE = ["chief-executive", "consultant", "adviser", "board-member"];
+const ALL_PURPOSE = [...RUNS_A_FIRM, "consultant", "adviser", "board-member"];
 /** Those who sell to a trade have all its words and are not in it. */
 const SELLERS = [
   "sales",
@@ -22,52 +22,45 @@ const SELLERS = [
   "recruiter",
 ];
 
-const most = (values: number[]): number => values.reduce((best, value) => Math.max(best, value), 0);
-const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
-
-/** A title and an employer's name are all that is known, as after most imports. */
-export const isBare = ({ passages }: Traits): boolean =>
-  passages.every(({ about, fields }) => about === "title" || (about === "company" && fields.length === 1));
+const most = <Item>(items: readonly Item[], measure: (item: Item) => number): number =>
+  items.reduce((best, item) => Math.max(best, measure(item)), 0);
+const isAnyOf = (id: string, kinds: readonly string[]): boolean => kinds.some((kind) => isKindOf(id, kind));
+const holdsSurely = ({ occupations }: JobTraits, kinds: readonly string[]): number =>
+  Number(occupations.some(([id, sure]) => sure >= SURE && isAnyOf(id, kinds)));
 
 /**
  * The findings as numbers for the fitted weights. The fit keeps the weight of a `helps` signal positive and that of
- * a `hurts` signal negative, so that no training set can teach it to mark a true match down. `asked` signals only
- * say what kind of ask this is, and take either sign.
+ * a `hurts` signal negative. `asked` signals only say what kind of ask this is, and take either sign.
  */
 export function signalsOf(ask: Ask, findings: Findings, traits: Traits) {
   const { role, pastRole, employer, background, place, stage } = findings;
+  const { wording, homes, doubt } = ask;
   const job = traits.current;
-  const passagesAbout = (...subjects: Passage["about"][]) =>
-    traits.passages.filter(({ about }) => subjects.includes(about));
-  const [duties, past, clients] = [passagesAbout("duties"), passagesAbout("past"), passagesAbout("clients")];
-  const ownWords = [...duties, ...past];
-  const shown = (topics: readonly Topic[], passages: Passage[]) =>
-    most(topics.map((topic) => findTopic(topic, traits, passages).value));
-  const holdsSurely = (ids: readonly string[]) =>
-    Number(job.occupations.some(([id, sure]) => sure >= SURE && ids.some((wide) => isKindOf(id, wide))));
+  const shownIn = (topics: readonly Topic[], ...subjects: Passage["about"][]) =>
+    most(topics, (topic) => findTopic(topic, traits, passagesAbout(traits, ...subjects)).value);
 
+  // What the ask is of: a trade or a part to play; a named company, a sector to work in or one to deal with.
   const trade = Number(ask.roles.some(({ plays }) => !plays));
   const part = Number(!trade && ask.roles.length > 0);
   const named = Number(ask.companies.length > 0);
   const subject = Number(!named && ask.sectors.length > 0 && ask.sectorFocus > 0.8);
   const sector = Number(!named && ask.sectors.length > 0 && !subject);
-  const kinship = holdsAny(job, ask.occupations).value;
+  const onlyTopic = Number(background.length > 0 && !trade && !employer);
   // The fewer its words, the surer the parser is of a goal, and the more its chips can be trusted.
-  const plain = 1 - ramp(ask.wording.stems.length, 3, 16);
-  const fitsRole = trade ? kinship : role.value;
+  const plain = 1 - ramp(wording.stems.length, 3, 16);
+
+  const kinship = holdsAny(job, ask.occupations).value;
   const isOtherWork = ask.occupations.length > 0 && kinship < PARTLY_MET;
-  const industry = inIndustry(
-    job,
-    ask.sectors.flatMap((topic) => topic.industries),
-  ).value;
-  const { homes } = ask;
+  const placed = isPlaced(job);
+  const industry = inIndustry(job, ask.industries).value;
   const home = inIndustry(job, homes).value;
-  const isPlaced = (job.industries[0]?.[1] ?? 0) >= SURE;
-  const topics = background.map(({ value }) => value);
-  const topicSectors = ask.background.flatMap((topic) => topic.sectors);
-  const { wording } = ask;
+  const employerValue = employer?.value ?? 0;
+  const bestTopic = most(background, ({ value }) => value);
+  const likeWording = overallSimilarity(wording, traits) ?? 0;
+  const likeChips = overallSimilarity(ask.gist, traits) ?? 0;
   // The sentence model finds a shared word alike even where the job or the employer is plainly something else.
-  const echo = most(passagesAbout("title", "company", "clients").map((passage) => sharedWords(wording, passage)));
+  const echo = most(passagesAbout(traits, "title", "company", "clients"), (passage) => sharedWords(wording, passage));
+  const isInSubject = ask.sectorFocus > 0.5 ? shownIn([...ask.background, ...ask.sectors], "title", "company") : 0;
 
   return {
     asked: {
@@ -77,82 +70,69 @@ export function signalsOf(ask: Ask, findings: Findings, traits: Traits) {
       named,
       sector,
       subject,
-      topic: Number(topics.length > 0),
-      onlyTopic: Number(topics.length > 0 && !trade && !employer),
+      topic: Number(background.length > 0),
+      onlyTopic,
       place: Number(Boolean(place)),
       placeUnknown: Number(Boolean(place?.isUnknown)),
       stageUnknown: Number(Boolean(stage?.isUnknown)),
+      doubt,
+      doubtEmployer: doubt * (sector + subject),
+      plain,
       plainTrade: plain * trade,
       plainEmployer: plain * (sector + subject),
-      plain,
     },
     helps: {
       role: trade * role.value,
+      sureRole: (1 - doubt) * (trade + part) * role.value,
       kinship,
-      plainRole: plain * trade * role.value,
       plainKinship: plain * kinship,
-      plainSector: plain * (sector + subject) * (employer?.value ?? 0),
       playsPart: part * role.value,
-      standing: (1 - trade - part) * role.value,
       home,
       pastRole: pastRole?.value ?? 0,
       formerRole: pastRole?.role?.isFormer ? pastRole.value : 0,
-      named: named * (employer?.value ?? 0),
-      sector: sector * (employer?.value ?? 0),
-      subject: subject * (employer?.value ?? 0),
+      named: named * employerValue,
+      sector: sector * employerValue,
+      subject: subject * employerValue,
       industry: sector * industry,
-      roleAndEmployer: role.value * (employer?.value ?? 0),
-      sectorServed: shown(ask.sectors, [...clients, ...duties]),
-      everySector:
-        ask.sectors.length > 1 ? subject * mean(ask.sectors.map((topic) => findTopic(topic, traits).value)) : 0,
-      bestTopic: most(topics),
-      everyTopic: mean(topics),
-      onlyTopic: !trade && !employer ? most(topics) : 0,
-      topicInOwnWords: shown(ask.background, ownWords),
-      topicIndustry: (1 - trade) * inIndustry(job, topicSectors).value,
-      roleAndTopic: role.value * most(topics),
-      roleAndLikeness: role.value * (overallSimilarity(wording, traits) ?? 0),
-      sectorInOwnWords: shown(ask.sectors, ownWords),
-      topicServed: shown(ask.background, clients),
-      readiness: ask.readiness ? shown([ask.readiness], passagesAbout("title", "duties", "activity")) : 0,
+      sectorServed: shownIn(ask.sectors, "clients", "duties"),
+      bestTopic,
+      everyTopic: background.reduce((sum, { value }) => sum + value / background.length, 0),
+      onlyTopic: onlyTopic * bestTopic,
+      topicInOwnWords: shownIn(ask.background, "duties", "past"),
+      topicServed: shownIn(ask.background, "clients"),
+      readiness: ask.readiness ? shownIn([ask.readiness], "title", "duties", "activity") : 0,
       ownInterest: findings.own?.value ?? 0,
-      likeWording: overallSimilarity(wording, traits) ?? 0,
-      likeChips: overallSimilarity(ask.gist, traits) ?? 0,
-      dutiesLikeWording: most(duties.map((passage) => similarity(wording, passage, traits))),
-      pastLikeWording: most(past.map((passage) => similarity(wording, passage, traits))),
+      likeWording,
+      doubtLikeness: doubt * likeWording,
+      likeChips,
+      sureChips: (1 - doubt) * likeChips,
+      pastLikeWording: most(passagesAbout(traits, "past"), (passage) => similarity(wording, passage, traits)),
       sharesSubject: Number(
         traits.passages.some(({ subjects }) => subjects.some((one) => wording.subjects.includes(one))),
       ),
-      sharesWork: Number(ownWords.some(({ work }) => work.some((id) => wording.work.includes(id)))),
-      doesWorkNamed: holdsSurely(wording.work),
+      sharesWork: Number(
+        passagesAbout(traits, "duties", "past").some(({ work }) => work.some((id) => wording.work.includes(id))),
+      ),
+      doesWorkNamed: holdsSurely(job, wording.work),
       inSectorNamed: inIndustry(job, wording.sectors).value,
     },
     hurts: {
       rank: 1 - role.rank,
-      otherWork: Number(
-        isOtherWork &&
-          job.occupations.some(([id, sure]) => sure >= SURE && !ALL_PURPOSE.some((wide) => isKindOf(id, wide))),
-      ),
-      otherHome: Number(homes.length > 0 && home === 0 && isPlaced),
-      sells: ask.kind.id === "supply" || kinship >= PARTLY_MET ? 0 : holdsSurely(SELLERS),
-      twin:
-        (trade + part) *
-        (1 - fitsRole) *
-        (ask.sectorFocus > 0.5 ? shown([...ask.background, ...ask.sectors], passagesAbout("title", "company")) : 0),
-      likeButOutsideRole: (trade + part) * (1 - fitsRole) * (overallSimilarity(wording, traits) ?? 0),
       lacksRole: trade * Math.max(0, PARTLY_MET - Math.max(role.value, pastRole?.value ?? 0)),
-      plainLikeness: plain * (overallSimilarity(wording, traits) ?? 0),
-      echoOutsideRole: trade * echo * (1 - kinship),
-      echoOutsideSector: echo * (employer ? 1 - Math.max(industry, named * employer.value) : 0),
-      echoOutsideHome: homes.length > 0 ? echo * (1 - home) : 0,
+      otherWork: Number(isOtherWork && job.occupations.some(([id, sure]) => sure >= SURE && !isAnyOf(id, ALL_PURPOSE))),
+      runsOtherFirm:
+        isOtherWork && placed && home < PARTLY_MET && role.value < PARTLY_MET ? holdsSurely(job, RUNS_A_FIRM) : 0,
+      otherHome: Number(homes.length > 0 && home === 0 && placed),
+      sells: ask.kind.id === "supply" || kinship >= PARTLY_MET ? 0 : holdsSurely(job, SELLERS),
       stillInRole: role.role?.isFormer ? role.value : 0,
-      peerWork: holdsSurely(ask.peers.occupations),
+      // A fintech founder is no use to another who needs fintech investors.
+      twin: (trade * (1 - kinship) + part * (1 - role.value)) * isInSubject,
+      peerWork: holdsSurely(job, ask.peers.occupations),
       peerIndustry: Number(inIndustry(job, ask.peers.industries).value >= SURE),
-      otherIndustry:
-        sector * Number(industry === 0 && isPlaced && ask.sectors.some((topic) => topic.industries.length > 0)),
-      otherTopicIndustry:
-        (1 - trade) *
-        Number(!employer && isPlaced && topicSectors.length > 0 && inIndustry(job, topicSectors).value === 0),
+      plainLikeness: plain * likeWording,
+      echoOutsideRole: trade * echo * (1 - kinship),
+      echoOutsideHome: homes.length > 0 ? echo * (1 - home) : 0,
+      otherIndustry: sector * Number(industry === 0 && placed && ask.industries.length > 0),
       elsewhere: place && !place.isUnknown ? 1 - place.value : 0,
       otherStage: stage && !stage.isUnknown ? 1 - stage.value : 0,
     },

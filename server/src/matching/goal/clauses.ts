@@ -49,7 +49,12 @@ function phraseLengths(tokens: Token[]): number[] {
 }
 
 /** What the words after a cue are about, given the clause that it stands in. Undefined where it changes nothing. */
-function follow(cue: Cue, { about }: Clause, tokens: Token[], at: number): Clause["about"] | undefined {
+function follow(
+  cue: Cue,
+  { about, tokens: soFar, isExplicit }: Clause,
+  tokens: Token[],
+  at: number,
+): Clause["about"] | undefined {
   const { key } = tokens[at] as Token;
   const isSelf = about === "own" || about === "offer";
   const isAsking = about === "wanted" || about === "detail";
@@ -72,6 +77,8 @@ function follow(cue: Cue, { about }: Clause, tokens: Token[], at: number): Claus
       return isBound || (isAsking && at > 0 && /^(who|that|would)/.test(key)) ? "detail" : "wanted";
     case "detail":
       if (about === "offer" && key === "to") return "wanted";
+      // The "to" of "want to meet" adds no detail.
+      if (key === "to" && isExplicit && soFar.length === 0) return undefined;
       if (isFresh && QUESTION_WORDS.has(key) && (at === 0 || isSelf)) return "wanted";
       return isAsking ? "detail" : undefined;
     case "weakExclude":
@@ -84,9 +91,10 @@ function follow(cue: Cue, { about }: Clause, tokens: Token[], at: number): Claus
 }
 
 /** A sentence with no cue that tells of the user's situation: "Opening a bakery", "The lease is up". */
-function isNarrative({ tokens }: Clause, text: string): boolean {
+function isNarrative({ tokens, closer }: Clause, text: string): boolean {
   const [first] = tokens;
-  if (!first) return false;
+  if (!first || (titlePhrases.longestAt(tokens, 0)?.to ?? 0) > 1) return false;
+  if (/^(our|my)$/.test(closer) && tokens.at(-1)?.key.endsWith("ed")) return true;
   const takesObject = /^\s*((an?|the|out|to|up|of|my|our)\b|\d)/i.test(text.slice(first.end));
   const isGerund = first.key.endsWith("ing") && (isPlainWord(first.key) || takesObject);
   return isGerund || tokens.at(-1)?.key === "here" || tokens.slice(0, 4).some(({ key }) => FINITE_VERBS.has(key));

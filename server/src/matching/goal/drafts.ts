@@ -4,9 +4,9 @@ import { sectorTerms } from "../knowledge/industries";
 import { occupations, titlePhrases, workTerms } from "../knowledge/occupations";
 import { subjectTerms } from "../knowledge/subjects";
 import { midSentence } from "../text/casing";
-import { isPlainWord } from "../text/english";
+import { isGrammarWord, isPlainWord } from "../text/english";
 import { isParted, splitBefore, textOf } from "../text/words";
-import { addChips, emptyCriteria, toChip } from "./chips";
+import { addChips, emptyCriteria, hasChip, toChip } from "./chips";
 import { readClauses } from "./clauses";
 import {
   about,
@@ -59,13 +59,23 @@ function roleChip(role: Mention, group: Group): string {
 }
 
 /** Sorts an ask's mentions into chips. Those that turn out to describe the user are added to `own`. */
-function toCriteria(group: Group, kind: KindId, own: Mention[]): Criteria {
+function toCriteria(group: Group, kind: KindId, own: Mention[], text: string): Criteria {
   const { sectorFocus } = goalKinds[kind];
   const criteria = emptyCriteria();
   const roles = wantedRoles(group);
   const hasTrade = roles.some((role) => !isBareRank(role));
   for (const clause of group.clauses) {
-    for (const mention of clause.mentions) {
+    // Everyday words can still tell a story: "whose startup failed".
+    const isStory =
+      /^(who|that)/.test(clause.opener) &&
+      clause.mentions.every(({ type }) => type === "size") &&
+      clause.tokens.filter(({ key }) => !isGrammarWord(key)).length >= 2 &&
+      !clause.tokens.every(({ key }) => isPlainWord(key));
+    if (isStory)
+      addChips(criteria.background, [
+        textOf(text, clause.tokens.slice(clause.tokens.findIndex(({ key }) => !isGrammarWord(key)))),
+      ]);
+    for (const mention of isStory ? [] : clause.mentions) {
       const { type, label, after, tokens } = mention;
       const isEmployer = clause.about === "wanted" || ["at", "in", "from", "or", "and"].includes(after);
       const isOwnUse = clause.opener === "for" && !isPlural(mention) && ["sell", "job"].includes(kind);
@@ -90,6 +100,7 @@ function toCriteria(group: Group, kind: KindId, own: Mention[]): Criteria {
         type === "company" &&
         (clause.about === "wanted" ||
           kind === "job" ||
+          roles.length === 0 ||
           clause.tokens.some(({ key }) => /^work/.test(key)) ||
           formerWords.has(tokens[0]?.key ?? ""))
       )
@@ -135,7 +146,10 @@ function addUsualRoles(criteria: Criteria, group: Group, kind: KindId, own: Ment
 /** One chip for each thing ruled out, whole: "private hospitals", not "private" and "hospitals". */
 function exclusions(all: ReadClause[], text: string): string[] {
   return about(all, "excluded").flatMap(({ mentions }) =>
-    splitBefore(mentions, ({ tokens: [first], after }) => !first || isParted(first) || isPlainWord(after)).map((run) =>
+    splitBefore(
+      mentions,
+      ({ tokens: [first], after }) => !first || isParted(first) || ["or", "and", "nor"].includes(after),
+    ).map((run) =>
       textOf(
         text,
         run.flatMap(({ tokens }) => tokens),
@@ -164,7 +178,7 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
   const kind = kindOf(group, all);
   const context = about(all, "own", "offer");
   const own = mentionsOf(context, "role", "industry", "topic");
-  const criteria = toCriteria(group, kind, own);
+  const criteria = toCriteria(group, kind, own, text);
   const isAsking = hasCriteria(criteria) || cuedKind(all) !== undefined || about(all, "offer").length > 0;
   if (isAsking) addUsualRoles(criteria, group, kind, own);
 
@@ -200,7 +214,18 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
     addChips(criteria.regions, near);
     addChips(incidental, near);
   }
-  addChips(criteria.exclude, exclusions(all, text));
+  // "We're launching in Japan. Who has done that?" points back at the user's own situation.
+  if (!hasCriteria(criteria) && group.clauses.some(({ opener }) => /^(who|anyone)/.test(opener))) {
+    addChips(criteria.background, labelsOf(mentionsOf(context, "industry", "topic", "region", "company")));
+  }
+  // With no subject to go by, someone who asks for a mentor is asking for those who call themselves one.
+  if (!hasCriteria(criteria) && group.clauses.some(({ opener }) => /^(advisor|mentor)$/.test(opener)))
+    addChips(criteria.roles, ["Adviser"]);
+  const wanted = [...criteria.roles, ...criteria.industries];
+  addChips(
+    criteria.exclude,
+    exclusions(all, text).filter((label) => !hasChip(wanted, label)),
+  );
   return {
     kind,
     criteria,

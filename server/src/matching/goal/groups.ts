@@ -39,7 +39,11 @@ export function kindOfRole({ tokens }: Mention): KindId | undefined {
 export function wantedRoles({ clauses }: Group): Mention[] {
   const named = mentionsOf(about(clauses, "wanted"), "role");
   if (named.length > 0) return named;
-  const detail = about(clauses, "detail").find((clause) => mentionsOf([clause], "role").length > 0);
+  const detail = about(clauses, "detail").find(
+    (clause, at) =>
+      mentionsOf([clause], "role").length > 0 &&
+      (clause.opener !== "for" || mentionsOf(clauses.slice(0, at + 1), "stage").length === 0),
+  );
   return detail ? mentionsOf([detail], "role") : [];
 }
 

@@ -4,12 +4,14 @@ import { goalCues } from "../knowledge/goal-kinds";
 import { sectorTerms } from "../knowledge/industries";
 import { purchases, titlePhrases, workTerms } from "../knowledge/occupations";
 import { placeNames } from "../knowledge/places";
-import { isEnglishWord, isEverydayWord } from "../text/english";
+import { isEnglishWord, isForeignWord } from "../text/english";
 import { foldAccents, phraseKey } from "../text/words";
 
 const MIN_LENGTH = 5;
 /** The share of a goal's words that must be English for it to be read at all. */
 const MIN_ENGLISH = 0.5;
+/** A small word of another language outweighs this many that English shares with it. */
+const FOREIGN_WEIGHT = 3;
 
 const tradeWords = new Set(
   [titlePhrases, goalCues, sectorTerms, workTerms, purchases].flatMap(({ words }) => [...words]),
@@ -47,12 +49,10 @@ export function mendSpelling(text: string): string {
 /** Names, acronyms and jargon are no sign either way, so only lower-case words are counted. */
 export function isEnglish(text: string): boolean {
   const words = text.match(/(?<![\p{L}'’])[\p{Ll}\p{Lo}]{2,}/gu) ?? [];
-  const english = words.filter(
-    (word) =>
-      isEverydayWord(word) || (word.length > 3 && isEnglishWord(word)) || (word.length > 2 && isEnglishTrade(word)),
+  const foreign = words.filter((word) => isForeignWord(word) || !/\p{Script=Latin}/u.test(word));
+  const english = words.filter((word) => isEnglishWord(word) || tradeWords.has(phraseKey(word)));
+  return (
+    foreign.length * FOREIGN_WEIGHT <= english.length &&
+    (words.length < 3 || english.length / words.length >= MIN_ENGLISH)
   );
-  return words.length < 3 || english.length / words.length >= MIN_ENGLISH;
 }
-
-const isEnglishTrade = (word: string): boolean =>
-  /^[a-z]+$/.test(word) && tradeWords.has(phraseKey(word).split(" ")[0] ?? "");

@@ -36,6 +36,14 @@ export const occupations = new Map(occupationList.map((occupation) => [occupatio
 export const occupationLineage = lineages(occupations, (occupation) => occupation.is);
 export const isKindOf = (id: string, broader: string): boolean => occupationLineage(id).includes(broader);
 
+/** The industries where people of this occupation, or of any kind of it, mostly work. */
+export function homesOf(id: string): string[] {
+  const own = occupations.get(id)?.industries ?? [];
+  return own.length > 0
+    ? own
+    : [...new Set(occupationList.filter((other) => other.is === id).flatMap((other) => other.industries))];
+}
+
 export const titlePhrases = new PhraseTable<TitleMeaning>();
 /** Words for the work itself, as a job summary or a request for help would put it. */
 export const workTerms = new PhraseTable<string>();

@@ -9,8 +9,13 @@ import type { Reading } from "../traits";
 import { strongest } from "./readings";
 
 /** What is left of an occupation that only qualifies another: the nurse in "Nurse Recruiter". */
-const QUALIFIER = 0.4;
+const QUALIFIER = 0.35;
+/** What is left of the occupation that an assistant serves. */
+const SERVED = 0.1;
+const ASSISTANT: Reading = ["executive-assistant", 1];
+/** How surely the employer's industry must be known to settle a bare rank, and a word of that industry's own. */
 const SURE = 0.75;
+const SURE_WITH_OWN_WORD = 0.35;
 /** Occupations so broad that a word beside them names the real work: "Marketing Consultant". */
 const BROAD = new Set([
   ...["chief-executive", "founder", "business-owner", "board-member", "consultant", "adviser", "interim-manager"],
@@ -56,16 +61,19 @@ function toMention(tokens: Token[], { from, to, meanings }: PhraseHit<TitleMeani
   const [local] = meanings
     .filter(({ at }) => at)
     .sort((a, b) => fitOf(b, industries) - fitOf(a, industries) || depth(b) - depth(a));
-  const sureness = local ? Math.min(1, fitOf(local, industries) / SURE) : 0;
+  const words = tokens.slice(from, to);
+  const isRank = rankWords.exact(words).length > 0;
+  const isOwnWord =
+    !isRank && (local?.form === "area" || meanings.every(({ at }) => at)) && tokens.length > words.length;
+  const sureness = local ? Math.min(1, fitOf(local, industries) / (isOwnWord ? SURE_WITH_OWN_WORD : SURE)) : 0;
   // A farm's owner is a farmer and still an owner.
   const plain = meanings.filter(({ at, id }) => !at && (sureness < 1 || isKindOf(id, "chief-executive")));
   const chosen = local ? [local, ...plain] : plain;
-  const words = tokens.slice(from, to);
   return {
     tokens: words,
     readings: chosen.map(({ id, at }): Reading => [id, at ? sureness : 1]),
     form: chosen.some(({ form }) => form === "head") ? "head" : (chosen[0]?.form ?? "title"),
-    isBareRank: Boolean(local) && rankWords.exact(words).length > 0,
+    isBareRank: Boolean(local) && isRank,
   } satisfies Mention;
 }
 
@@ -126,7 +134,11 @@ function weightOf(mention: Mention, all: Mention[], tokens: Token[]): number {
 
 /** Reads one job's title with its employer's industries. */
 export function readTitle(words: readonly Token[], industries: readonly Reading[]): TitleReading {
-  const served = words.findIndex(({ key }, at) => key === "to" && SERVES_ANOTHER.has(words[at - 1]?.key ?? ""));
+  const served = words.findIndex(
+    ({ key }, at) =>
+      (key === "to" && SERVES_ANOTHER.has(words[at - 1]?.key ?? "")) ||
+      (key === "the" && words[at - 2]?.key === "office"),
+  );
   const applies = (meaning: TitleMeaning) => fitOf(meaning, industries) > 0;
   const own = served < 0 ? [...words] : words.slice(0, served);
   const tokens = uninvert(own, applies);
@@ -136,11 +148,14 @@ export function readTitle(words: readonly Token[], industries: readonly Reading[
   const readings = mentions.flatMap((mention, at) =>
     mention.readings.map(([id, strength]): Reading => [id, strength * (weights[at] ?? 0)]),
   );
+  const servedOccupations = titlePhrases
+    .scan(words.slice(own.length), applies)
+    .flatMap(({ meanings }) => meanings.map(({ id }): Reading => [id, SERVED]));
   const ranked = levelOf(own);
   const isDeputy = own.some(({ key }) => ["deputy", "assistant", "associate", "vice"].includes(key));
   const isHead = mentions.some(({ form }) => form === "head");
   return {
-    occupations: strongest(served > 0 && readings.length === 0 ? [["executive-assistant", 1]] : readings),
+    occupations: strongest([...(served > 0 && readings.length === 0 ? [ASSISTANT] : readings), ...servedOccupations]),
     level: isHead ? (isDeputy ? LEVEL.director : LEVEL.chief) : ranked,
     known: new Set(mentions.flatMap((mention) => mention.tokens)),
     qualifiers: mentions.filter((_, at) => weights[at] === QUALIFIER).flatMap((mention) => mention.tokens),

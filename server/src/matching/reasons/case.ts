@@ -34,9 +34,6 @@ export interface Link {
   name: string;
 }
 
-export const passagesAbout = ({ traits }: Case, ...subjects: Passage["about"][]): Passage[] =>
-  traits.passages.filter(({ about }) => subjects.includes(about));
-
 export const isLikeGoal = ({ ask, traits }: Case, passage: Passage | undefined): boolean =>
   similarity(ask.wording, passage, traits) >= ALIKE;
 

@@ -4,7 +4,8 @@ import type { Topic } from "../goal/topics";
 import { industries, isWithin } from "../knowledge/industries";
 import { occupations } from "../knowledge/occupations";
 import { midSentence } from "../text/casing";
-import { type Case, isLikeGoal, linkIn, passagesAbout } from "./case";
+import { passagesAbout } from "../traits";
+import { type Case, isLikeGoal, linkIn } from "./case";
 import { compose, type Draft, QUOTE } from "./compose";
 import { aimsOf, consequences, quoted } from "./wording";
 
@@ -38,7 +39,7 @@ function bearingOf(
 ): { criterion: string; weight: number; endings: string[]; topic?: Topic; industry?: string } | undefined {
   const { ask, traits, findings, isStrong } = about;
   const { employer, stage, role } = findings;
-  const own = passagesAbout(about, "company", "clients");
+  const own = passagesAbout(about.traits, "company", "clients");
   const hasStage = stage?.passage !== undefined && stage.value >= MET && own.includes(stage.passage);
   const withStage = (ending: string) =>
     hasStage ? [`${ending} and your stage, ${midSentence(stage.criterion)}`, ending] : [ending];

@@ -4,7 +4,8 @@ import { closeness } from "../findings/role";
 import { industries } from "../knowledge/industries";
 import { currentJobIndex, fieldText } from "../profile-fields";
 import { isSharedCompany } from "../respelling";
-import { type Case, isLikeGoal, linkIn, passagesAbout } from "./case";
+import { passagesAbout } from "../traits";
+import { type Case, isLikeGoal, linkIn } from "./case";
 import { compose, type Draft, QUOTE } from "./compose";
 import { consequences, inYears, yearsIn } from "./wording";
 
@@ -34,7 +35,7 @@ function pastJob({ profile }: Case, field = "") {
 /** An earlier job whose summary speaks to the goal. */
 function summaryReason(about: Case): Draft | undefined {
   const { ask, findings } = about;
-  const summarised = passagesAbout(about, "past").filter(({ fields }) => fields[0]?.endsWith(".summary"));
+  const summarised = passagesAbout(about.traits, "past").filter(({ fields }) => fields[0]?.endsWith(".summary"));
   const link = linkIn(about, summarised);
   const passage = link?.passage ?? summarised.find((one) => isLikeGoal(about, one));
   const past = pastJob(about, passage?.fields[0]);
@@ -81,7 +82,7 @@ function backgroundReason(about: Case): Draft | undefined {
   const common = { kind: KIND, basis: "typical", weight: 0.5 } as const;
   const link = linkIn(
     about,
-    passagesAbout(about, "past").filter(({ fields }) => !fields[0]?.endsWith(".summary")),
+    passagesAbout(about.traits, "past").filter(({ fields }) => !fields[0]?.endsWith(".summary")),
   );
   const titled = link?.isExact && pastJob(about, link.passage.fields[0]);
   if (link && titled) {

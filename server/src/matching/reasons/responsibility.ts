@@ -2,7 +2,8 @@ import { MET, PARTLY_MET } from "../findings/finding";
 import { occupations } from "../knowledge/occupations";
 import { LEVEL } from "../knowledge/seniority";
 import { fieldText } from "../profile-fields";
-import { type Case, isLikeGoal, linkIn, passagesAbout } from "./case";
+import { passagesAbout } from "../traits";
+import { type Case, isLikeGoal, linkIn } from "./case";
 import { compose, type Draft, QUOTE } from "./compose";
 import { consequences, quoted, type Slant } from "./wording";
 
@@ -21,7 +22,7 @@ interface Post {
 /** What the person does now, in the profile's own words. */
 function statedDuties(about: Case, { title, titleField, criterion, endings }: Post): Draft | undefined {
   const { ask, findings, isStrong } = about;
-  const duties = passagesAbout(about, "duties");
+  const duties = passagesAbout(about.traits, "duties");
   const link = linkIn(about, duties);
   const showsRole = findings.role.role !== undefined && findings.role.value >= MET;
   const passage =
@@ -54,7 +55,7 @@ function statedDuties(about: Case, { title, titleField, criterion, endings }: Po
 function usualDuties(about: Case, { title, titleField, post, criterion, endings }: Post): Draft | undefined {
   const { ask, traits, findings, isStrong } = about;
   const { role } = findings;
-  const titleLink = linkIn(about, passagesAbout(about, "title"), [...ask.background, ...ask.sectors]);
+  const titleLink = linkIn(about, passagesAbout(about.traits, "title"), [...ask.background, ...ask.sectors]);
   const isInsider = findings.employer !== undefined && findings.employer.value >= MET && !findings.employer.isUnknown;
   const serves = role.role?.plays
     ? role.value >= MET && (isInsider || isStrong || role.through !== undefined)

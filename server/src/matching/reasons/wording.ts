@@ -1,7 +1,8 @@
 import type { Job } from "@networking/core";
 import { MET, PARTLY_MET } from "../findings/finding";
-import type { Ask, WantedRole } from "../goal/asks";
+import type { Ask } from "../goal/asks";
 import type { Topic } from "../goal/topics";
+import type { WantedRole } from "../goal/wanted";
 import { industries } from "../knowledge/industries";
 import { occupations } from "../knowledge/occupations";
 import { midSentence } from "../text/casing";

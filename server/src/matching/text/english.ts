@@ -17,10 +17,16 @@ for (const tier of TIERS.toReversed()) {
   }
 }
 
-const plainWords = readKnowledge("plain-words.yaml", z.strictObject({ grammar: phrasesSchema, filler: phrasesSchema }));
+const plainWords = readKnowledge(
+  "plain-words.yaml",
+  z.strictObject({ grammar: phrasesSchema, filler: phrasesSchema, foreign: phrasesSchema }),
+);
 const grammar = wordSet(plainWords.grammar);
 const filler = wordSet(plainWords.filler);
 
+const foreign = new Set(plainWords.foreign);
+
+export const isForeignWord = (word: string): boolean => foreign.has(word);
 export const isEnglishWord = (word: string): boolean => tierOfWord.has(word) || grammar.has(word);
 export const isEverydayWord = (word: string): boolean => tierOfWord.get(word) === 10;
 export const isGrammarWord = (key: string): boolean => grammar.has(key);

@@ -17,8 +17,6 @@ const RANK_ADJECTIVES = wordSet([
   "master",
   "graduate",
   "staff",
-  "student",
-  "volunteer",
   "professional",
   "placement",
 ]);
@@ -90,7 +88,12 @@ function qualifiersStart(claims: Claims, role: number): number {
 
 export function claimRole(claims: Claims, at: number): void {
   const to = roleEnd(claims, at) ?? (isUnlistedTrade(claims, at) ? at + 1 : undefined);
-  if (!to || (claims.tradeLength(to - 1) > to - at && claims.tradeLength(to) === claims.tradeLength(to - 1))) return;
+  if (
+    !to ||
+    (to - at > 1 && claims.endOf(askedLevels, at) === to) ||
+    (claims.tradeLength(to - 1) > to - at && claims.tradeLength(to) === claims.tradeLength(to - 1))
+  )
+    return;
   // An industry before a title is a criterion of its own, unless the two make one line of work: "logistics manager".
   const industryEnd = claims.endOf(industryNames, at) ?? to;
   const titleEnd = claims.endOf(titlePhrases, at) ?? at;
