@@ -71,7 +71,9 @@ function readProfile(profile: Profile): { traits: Traits; texts: string[] } {
       words ?? tokenize(text),
       sectors,
     );
-    passages.push({ ...passage, vector: texts.push(text) - 1 });
+    // A title or a bare name shares the whole profile's vector, which ranks as well and costs a third as much to embed.
+    const isSlight = about === "title" || (about === "company" && !fields["company.description"]);
+    passages.push({ ...passage, vector: isSlight ? 0 : texts.push(text) - 1 });
   }
 
   const nowAt = currentJobIndex(profile);

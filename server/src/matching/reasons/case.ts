@@ -56,7 +56,7 @@ export function linkIn(about: Case, passages: readonly Passage[], topics?: reado
       if (
         !isExact &&
         !isBridged &&
-        (passage.about === "company" ? ask.sectorFocus < 1 || words > 0 : similarity(topic, passage, traits) < ALIKE)
+        (passage.about === "company" ? ask.sectorFocus < 1 || words > 0 || !passage.vector : passage.about === "title" || similarity(topic, passage, traits) < ALIKE)
       )
         return undefined;
       return { topic, passage, isExact, value: Math.max(topicIn(topic, passage, traits), isExact ? MET : 0) };
