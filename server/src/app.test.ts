@@ -1,4 +1,6 @@
+import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { MAX_FILE_BYTES } from "@networking/core";
@@ -45,6 +47,16 @@ test("the web build is served beside the API, and only a loopback origin may cal
   };
   expect(await allowed("http://localhost:8081")).toBe("http://localhost:8081");
   expect(await allowed("http://localhost.example.com:8081")).toBeUndefined();
+});
+
+test("closing doesn't wait for a socket that has sent no request", async () => {
+  const server = await testServer();
+  const { hostname, port } = new URL(await server.listen());
+  const socket = connect(Number(port), hostname);
+  onTestFinished(() => void socket.destroy());
+  await once(server.app.server, "connection");
+  await Promise.all([server.app.close(), once(socket, "close")]);
+  expect(socket.destroyed).toBe(true);
 });
 
 describe("limits", () => {

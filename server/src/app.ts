@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import type { Socket } from "node:net";
 import { resolve } from "node:path";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
@@ -24,6 +25,19 @@ export interface AppOptions {
 /** Expo's dev server is the only other origin that the web app runs on. */
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
+/** Closing waits for every connection, and Node ends only those that are resting after an answer just then. */
+function closeWithoutLingering(app: FastifyInstance): void {
+  // Browsers open sockets ahead of need.
+  const unused = new Set<Socket>();
+  app.server.on("connection", (socket) => unused.add(socket.once("close", () => unused.delete(socket))));
+  app.server.on("request", ({ socket }) => unused.delete(socket));
+  app.addHook("preClose", async () => {
+    for (const socket of unused) socket.destroy();
+    // A busy one would be kept alive after its answer.
+    app.server.keepAliveTimeout = 1;
+  });
+}
+
 export async function buildApp(context: Context, options: AppOptions = {}): Promise<FastifyInstance> {
   const { webDir, trustedProxies = [], perMinute = { callsPerUser: 1200, signInsPerAddress: 30 } } = options;
   const app = Fastify({
@@ -38,10 +52,7 @@ export async function buildApp(context: Context, options: AppOptions = {}): Prom
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound("address"), request, reply));
-  // Closing waits for connections, and one that is busy just then would be kept alive after its answer.
-  app.addHook("preClose", async () => {
-    app.server.keepAliveTimeout = 1;
-  });
+  closeWithoutLingering(app);
 
   await app.register(helmet, {
     // HTTPS is a proxy's job, and the app must also load over plain HTTP on a home network.
