@@ -1,3 +1,5 @@
+// No library, because of version 2.1, which Android exports. ical.js 2.2 throws on its bare parameters (`TEL;CELL:`)
+// and its soft line breaks, and leaves quoted-printable text undecoded.
 import { pacer } from "../pacing";
 import type { Entry, FormatReader } from "./contact";
 import { decodeText } from "./text";
