@@ -14,6 +14,8 @@ export async function fullAccount(server: TestServer, secret: string, contactCou
   const phoneContact = { deviceContactId: secret, fullName: `Bo ${secret}`, company: `${secret} Ltd` };
   await user.call("POST", "/contacts/sync", { installationId: secret, contacts: [phoneContact] });
   await importAs(`Analyst ${secret}`);
+  const abandoned = await user.call("POST", "/goals", { description: `Hiring for ${secret}` });
+  await user.call("DELETE", `/goals/${abandoned.id}`);
   const goal = await user.call("POST", "/goals", { description: `Raising money for ${secret}` });
   await importAs(`Partner ${secret}`);
 

@@ -60,13 +60,21 @@ export async function setBatchTimes(
 }
 
 /** False if the user has no such goal. */
-export async function removeGoal(db: Db, userId: string, id: string): Promise<boolean> {
-  const result = await db.deleteFrom("goals").where("userId", "=", userId).where("id", "=", id).executeTakeFirst();
-  return result.numDeletedRows > 0n;
+export async function removeGoal(tx: Db, userId: string, id: string): Promise<boolean> {
+  const result = await tx.deleteFrom("goals").where("userId", "=", userId).where("id", "=", id).executeTakeFirst();
+  if (result.numDeletedRows === 0n) return false;
+  await tx.insertInto("deletedGoals").values({ userId, id }).execute();
+  return true;
 }
 
-export async function removeGoals(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom("goals").where("userId", "=", userId).execute();
+export async function wasGoalDeleted(db: Db, userId: string, id: string): Promise<boolean> {
+  const deleted = db.selectFrom("deletedGoals").select("id").where("userId", "=", userId).where("id", "=", id);
+  return (await deleted.executeTakeFirst()) !== undefined;
+}
+
+export async function removeGoals(tx: Db, userId: string): Promise<void> {
+  await tx.deleteFrom("goals").where("userId", "=", userId).execute();
+  await tx.deleteFrom("deletedGoals").where("userId", "=", userId).execute();
 }
 
 /** Leases active goals that are due. One user's come together, while their contacts are still in memory. */

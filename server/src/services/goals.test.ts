@@ -119,6 +119,21 @@ describe("edits made offline", () => {
     expect(await list()).toMatchObject([{ id, description: HIRE, title: "Design", status: "archived" }]);
   });
 
+  test("a creation sent again does not bring back a goal that another phone has deleted", async () => {
+    const { user, create, list } = await start();
+    const { id } = await create({ id: randomUUID() });
+    await user.call("DELETE", `/goals/${id}`);
+    expect((await user.send("POST", "/goals", { id, description: SEED })).status).toBe(404);
+    expect(await list()).toEqual([]);
+  });
+
+  test("a creation sent again succeeds while the parser is down", async () => {
+    const { server, create } = await start();
+    const goal = await create({ id: randomUUID() });
+    server.context.matching.parser.parse = () => Promise.reject(new GenerationError("no answer"));
+    expect(await create({ id: goal.id })).toEqual(goal);
+  });
+
   test("one that would overwrite another phone's edit is refused whole", async () => {
     const { create, patch, list } = await start();
     const { id } = await create();

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { type Goal, type GoalPatch, goalSchema, MAX_ACTIVE_GOALS, type NewGoal, type User } from "@networking/core";
 import type { Context } from "../context";
 import type { Db } from "../db/connection";
-import { findGoal, insertGoal, listGoals, removeGoal, replaceGoal, type StoredGoal } from "../db/goals";
+import { findGoal, insertGoal, listGoals, removeGoal, replaceGoal, type StoredGoal, wasGoalDeleted } from "../db/goals";
 import { writeAs } from "../db/write-as";
 import { notFound, Refusal } from "../refusal";
 import { localDay, nextBatchTime } from "./calendar";
@@ -39,8 +39,7 @@ export async function getGoals(context: Context, user: User): Promise<Goal[]> {
   return (await listGoals(context.db, user.id)).map(await presenter(context, user));
 }
 
-/** Repeating a request with the same `id` gives the goal as it now is. */
-export async function createGoal(context: Context, user: User, request: NewGoal): Promise<Goal> {
+async function addGoal(context: Context, user: User, request: NewGoal): Promise<StoredGoal> {
   const { db, now } = context;
   const parsed = await parseGoal(context, request.description);
   const goal: StoredGoal = {
@@ -56,11 +55,18 @@ export async function createGoal(context: Context, user: User, request: NewGoal)
     updatedAt: now().toISOString(),
     nextBatchAt: nextBatchTime(user, localDay(user, now()), now()),
   };
-  const saved = await writeAs(db, user, async (tx) => {
+  return writeAs(db, user, async (tx) => {
+    if (await wasGoalDeleted(tx, user.id, goal.id)) throw new Refusal("not_found", "This goal has since been deleted");
     if (await insertGoal(tx, goal)) await enforceGoalLimit(tx, user.id);
     return requireGoal(tx, user.id, goal.id);
   });
-  return (await presenter(context, user))(saved);
+}
+
+/** Repeating a request with the same `id` gives the goal as it now is, and never brings a deleted one back. */
+export async function createGoal(context: Context, user: User, request: NewGoal): Promise<Goal> {
+  const earlier = request.id ? await findGoal(context.db, user.id, request.id) : undefined;
+  const goal = earlier ?? (await addGoal(context, user, request));
+  return (await presenter(context, user))(goal);
 }
 
 export async function updateGoal(context: Context, user: User, id: string, patch: GoalPatch): Promise<Goal> {

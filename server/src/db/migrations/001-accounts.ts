@@ -1,7 +1,9 @@
 import { sql } from "kysely";
-import { belongsTo, type Migration, primary, required } from "./parts";
+import { belongsTo, indexer, type Migration, primary, required } from "./parts";
 
 export const createAccounts: Migration = async (schema) => {
+  const index = indexer(schema);
+
   await schema
     .createTable("users")
     .addColumn("id", "text", primary)
@@ -32,7 +34,7 @@ export const createAccounts: Migration = async (schema) => {
     .addColumn("userId", "text", belongsTo("users"))
     .addColumn("lastUsedAt", "text", required)
     .execute();
-  await schema.createIndex("sessionsByUser").on("sessions").column("userId").execute();
+  await index("sessionsByUser", "sessions", ["userId"]);
 
   await schema
     .createTable("passwordAttempts")
@@ -56,6 +58,13 @@ export const createAccounts: Migration = async (schema) => {
     .addColumn("lastBatchDate", "text")
     .addColumn("nextBatchAt", "text", required)
     .execute();
-  await schema.createIndex("goalsByUser").on("goals").column("userId").execute();
-  await schema.createIndex("goalsByDueTime").on("goals").columns(["status", "nextBatchAt", "userId"]).execute();
+  await index("goalsByUser", "goals", ["userId"]);
+  await index("goalsByDueTime", "goals", ["status", "nextBatchAt", "userId"]);
+
+  await schema
+    .createTable("deletedGoals")
+    .addColumn("userId", "text", belongsTo("users"))
+    .addColumn("id", "text", required)
+    .addPrimaryKeyConstraint("deletedGoalsByUser", ["userId", "id"])
+    .execute();
 };

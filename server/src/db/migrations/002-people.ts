@@ -1,8 +1,7 @@
-import { belongsTo, type Migration, primary, required } from "./parts";
+import { belongsTo, indexer, type Migration, primary, required } from "./parts";
 
 export const createPeople: Migration = async (schema, { bytes }) => {
-  const index = (name: string, table: string, columns: string[]) =>
-    schema.createIndex(name).on(table).columns(columns).execute();
+  const index = indexer(schema);
 
   await schema
     .createTable("networks")

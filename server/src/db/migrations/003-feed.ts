@@ -1,4 +1,4 @@
-import { belongsTo, type Migration, primary, required } from "./parts";
+import { belongsTo, indexer, type Migration, primary, required } from "./parts";
 
 export const createFeed: Migration = async (schema) => {
   const aboutPerson = (table: string) =>
@@ -31,8 +31,7 @@ export const createFeed: Migration = async (schema) => {
 
   await aboutPerson("outreach").addColumn("method", "text", required).addColumn("at", "text", required).execute();
 
-  const index = (name: string, table: string, columns: string[]) =>
-    schema.createIndex(name).on(table).columns(columns).execute();
+  const index = indexer(schema);
   await index("recommendationsByUser", "recommendations", ["userId", "batchDate"]);
   await index("recommendationsByPerson", "recommendations", ["personId"]);
   await index("briefsByUser", "briefs", ["userId", "createdAt"]);

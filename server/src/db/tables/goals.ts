@@ -17,4 +17,6 @@ export interface GoalRow extends Pick<GoalFields, "title" | "description" | "sta
 
 export interface GoalTables {
   goals: GoalRow;
+  /** A phone that never heard the answer to a creation sends it again, which must not undo a later deletion. */
+  deletedGoals: { userId: string; id: string };
 }
