@@ -46,8 +46,11 @@ export function profileOf(facts: Facts, preferred?: Source): Profile {
     { source: "provider" as const, title: provider?.currentRole, company: provider?.company?.name },
     ...own,
   ].sort((a, b) => Number(b.source === preferred) - Number(a.source === preferred));
-  const titled = positions.find(({ title }) => title);
   const employed = positions.find(({ company }) => company);
+  // One source's title at another source's company would be a job that nobody has reported.
+  const titled = positions.find(
+    ({ title, company }) => title && (!company || isSameCompany(company, employed?.company ?? company)),
+  );
   const employer = employerOf(facts, own);
   const name = employed?.company ?? employer?.facts.name;
   const about = [provider?.company, employer?.facts].find((known) => known && name && isSameCompany(known.name, name));

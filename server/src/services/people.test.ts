@@ -48,6 +48,17 @@ test("colleagues share a company, and the self-employed do not", async () => {
   expect([a === b, c === d]).toEqual([true, false]);
 });
 
+test.each([
+  ["Globex", undefined],
+  ["ACME, Inc.", "CFO"],
+])("a phone's title at Acme, beside a file's company %s, gives the role %s", async (company, role) => {
+  const book = await addressBook();
+  await book.sync([{ fullName: "Ann Lee", jobTitle: "CFO", company: "Acme", emails: ["ann@example.com"] }]);
+  await book.importFile(csvOf(`Ann Lee,"${company}",,ann@example.com`));
+  const { companyName, currentRole } = await book.onlyPerson();
+  expect([companyName, currentRole]).toEqual([company, role]);
+});
+
 test("only the user writes notes, and an edit never silently replaces a newer one", async () => {
   const book = await addressBook();
   await book.importFile("Name,Email,Notes\nAnn,ann@example.com,From the file");
