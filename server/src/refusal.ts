@@ -1,4 +1,4 @@
-import type { ErrorCode } from "@networking/core";
+import { type ErrorCode, MAX_PEOPLE } from "@networking/core";
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   signed_out: 401,
@@ -31,5 +31,8 @@ export class Refusal extends Error {
 
 /** Also the answer for what belongs to another user. */
 export const notFound = (what: string): Refusal => new Refusal("not_found", `That ${what} wasn't found`);
+
+export const tooManyPeople = (): Refusal =>
+  new Refusal("too_large", `You can keep up to ${MAX_PEOPLE.toLocaleString("en")} contacts, and this would be more`);
 
 export const dataDeleted = (): Refusal => new Refusal("data_deleted", "Your data was deleted, so this wasn't saved");

@@ -3,8 +3,10 @@ import { sql } from "kysely";
 import { v7 as timeOrderedId } from "uuid";
 import type { Change } from "../people/person";
 import type { Db } from "./connection";
-import { toFlag, toJson } from "./tables/columns";
+import { fromJson, toFlag, toJson } from "./tables/columns";
 import type { ChangeEventRow } from "./tables/people";
+
+export interface StoredEvent extends Omit<ChangeEvent, "personName">, Pick<ChangeEventRow, "source" | "relevanceOf"> {}
 
 export async function insertEvents(
   tx: Db,
@@ -22,13 +24,25 @@ export async function insertEvents(
 }
 
 /** Newest first. */
-export function listEvents(db: Db, userId: string, limit: number, after?: [string, string]): Promise<ChangeEventRow[]> {
+export async function listEvents(
+  db: Db,
+  userId: string,
+  limit: number,
+  after?: [string, string],
+): Promise<StoredEvent[]> {
   const events = db.selectFrom("changeEvents").selectAll().where("userId", "=", userId).where("isHidden", "=", 0);
-  return (after ? events.where(sql<boolean>`("detectedAt", "id") < (${after[0]}, ${after[1]})`) : events)
+  const rows = await (after ? events.where(sql<boolean>`("detectedAt", "id") < (${after[0]}, ${after[1]})`) : events)
     .orderBy("detectedAt", "desc")
     .orderBy("id", "desc")
     .limit(limit)
     .execute();
+  return rows.map((row) => ({
+    ...row,
+    oldValue: row.oldValue ?? undefined,
+    news: row.news ?? undefined,
+    relevance: fromJson(row.relevance),
+    read: row.isRead === 1,
+  }));
 }
 
 /** False if the user has no such event. */
@@ -42,9 +56,13 @@ export async function setEventRead(db: Db, userId: string, id: string, isRead: b
   return numUpdatedRows > 0n;
 }
 
-export async function saveRelevance(tx: Db, events: ChangeEventRow[]): Promise<void> {
+export async function saveRelevance(tx: Db, events: StoredEvent[]): Promise<void> {
   for (const { id, relevance, relevanceOf } of events) {
-    await tx.updateTable("changeEvents").set({ relevance, relevanceOf }).where("id", "=", id).execute();
+    await tx
+      .updateTable("changeEvents")
+      .set({ relevance: toJson(relevance), relevanceOf })
+      .where("id", "=", id)
+      .execute();
   }
 }
 

@@ -1,5 +1,5 @@
 import { type ImportReport, MAX_PEOPLE } from "@networking/core";
-import { Refusal } from "../refusal";
+import { Refusal, tooManyPeople } from "../refusal";
 import { type Contact, labelOf, tidyContact } from "./contact";
 import { readCsv } from "./csv";
 import { decodeText } from "./text";
@@ -15,9 +15,6 @@ const OTHER_KINDS: [opening: RegExp, advice: string][] = [
   [/^%PDF/, "This is a PDF. Choose a CSV or vCard file"],
   [/\0/, "This isn't a text file. Choose a CSV or vCard file, saved as UTF-8"],
 ];
-
-export const tooManyPeople = (): Refusal =>
-  new Refusal("too_large", `You can keep up to ${MAX_PEOPLE.toLocaleString("en")} contacts, and this would be more`);
 
 /** Reads the whole file before anything is stored, so a bad one imports nothing. */
 export async function readContactsFile(bytes: Uint8Array, region?: string) {

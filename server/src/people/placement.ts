@@ -25,7 +25,7 @@ export interface Row {
   keys: string[];
 }
 
-export const cardWithIdOf = ({ card }: Row, { facts }: StoredPerson): DeviceCard | undefined =>
+const cardWithIdOf = ({ card }: Row, { facts }: StoredPerson): DeviceCard | undefined =>
   card && facts.device.find((known) => cardKey(known) === cardKey(card));
 
 /** A contact with no name goes by their company. */

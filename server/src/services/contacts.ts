@@ -10,7 +10,7 @@ import { idsHolding, someIdsHolding } from "../db/person-keys";
 import { editPeople } from "../db/roster";
 import { type Owner, writeAs } from "../db/write-as";
 import { labelOf, tidyContact } from "../importers/contact";
-import { readContactsFile, tooManyPeople } from "../importers/contacts-file";
+import { readContactsFile } from "../importers/contacts-file";
 import { pacedSlicesOf, pacer } from "../pacing";
 import { installationKey } from "../people/keys";
 import { withOwnFacts } from "../people/lookups";
@@ -18,7 +18,7 @@ import { placeOf, type Row } from "../people/placement";
 import { withAccess } from "../people/revisions";
 import { Roster } from "../people/roster";
 import { Upload, type UploadContent } from "../people/upload";
-import { dataDeleted } from "../refusal";
+import { dataDeleted, tooManyPeople } from "../refusal";
 
 /** Small enough that other requests hardly wait for the database. */
 const SLICE = 50;

@@ -21,14 +21,13 @@ import {
 } from "../db/people";
 import { editPeople } from "../db/roster";
 import { type Owner, writeAs } from "../db/write-as";
-import { tooManyPeople } from "../importers/contacts-file";
 import { withOwnFacts } from "../people/lookups";
 import { wordsOf } from "../people/names";
 import type { StoredPerson } from "../people/person";
 import { displayNameOf } from "../people/profile";
 import { withDeviceCard } from "../people/revisions";
 import { detailOf, summaryOf } from "../people/view";
-import { notFound, Refusal } from "../refusal";
+import { notFound, Refusal, tooManyPeople } from "../refusal";
 import { DAY, instantAfter } from "../time";
 import { pageOf, readCursor } from "./cursor";
 

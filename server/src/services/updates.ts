@@ -1,10 +1,8 @@
 import { type ChangeEvent, hasCriteria } from "@networking/core";
 import type { Context } from "../context";
-import { listEvents, saveRelevance, setEventRead } from "../db/change-events";
+import { listEvents, type StoredEvent, saveRelevance, setEventRead } from "../db/change-events";
 import { listGoals, type StoredGoal } from "../db/goals";
 import { findPeople } from "../db/people";
-import { fromJson, toJson } from "../db/tables/columns";
-import type { ChangeEventRow } from "../db/tables/people";
 import { type Owner, writeAs } from "../db/write-as";
 import type { Candidate, Profile } from "../matching/types";
 import { digestOf } from "../people/digest";
@@ -18,7 +16,7 @@ import { explain } from "./explaining";
 const PAGE_SIZE = 30;
 
 interface Entry {
-  event: ChangeEventRow;
+  event: StoredEvent;
   personName: string;
   /** As the source of the change sees the person. */
   profile: Profile;
@@ -43,7 +41,7 @@ async function refreshRelevance(context: Context, owner: Owner, entries: Entry[]
     .filter(({ event, digest }) => event.relevanceOf !== digest);
   if (stale.length === 0) return;
   // Cleared first, so that a failure below leaves no line about a goal that is gone.
-  for (const { event } of stale) event.relevance = toJson<ChangeEvent["relevance"]>([]);
+  for (const { event } of stale) event.relevance = [];
 
   const current = goals.length > 0 ? stale.filter(({ event, profile }) => stillHolds(event, profile)) : [];
   const candidates = (await withTraits(context, current)).map(({ id, profile, traits }) => ({ id, profile, traits }));
@@ -53,7 +51,7 @@ async function refreshRelevance(context: Context, owner: Owner, entries: Entry[]
       const why = whyLine(event.type, title, verdicts[at]?.get(event.id) ?? []);
       return why ? { goalId, why } : [];
     });
-    Object.assign(event, { relevance: toJson(relevance), relevanceOf: digest });
+    Object.assign(event, { relevance, relevanceOf: digest });
   }
   await writeAs(context.db, owner, (tx) =>
     saveRelevance(
@@ -80,16 +78,7 @@ export async function listUpdates(context: Context, owner: Owner, cursor?: strin
   // The changes are worth showing even while their why lines can't be written.
   await refreshRelevance(context, owner, entries).catch((err) => log.warn({ err }, "Why lines were not updated"));
 
-  const updates = entries.map(
-    ({ event, personName }): ChangeEvent => ({
-      ...event,
-      personName,
-      oldValue: event.oldValue ?? undefined,
-      news: event.news ?? undefined,
-      relevance: fromJson(event.relevance),
-      read: event.isRead === 1,
-    }),
-  );
+  const updates = entries.map(({ event, personName }): ChangeEvent => ({ ...event, personName }));
   return { updates, nextCursor };
 }
 
