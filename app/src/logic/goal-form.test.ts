@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { goalEdit } from "./goal-form";
-import { BLANK_GOAL } from "./with-edits";
+import { BLANK_GOAL, goalsWithEdits } from "./with-edits";
 
 const id = "3f0e5b0a-6d0c-4f5e-9a53-0d6b1b7a9c11";
 const saved = { ...BLANK_GOAL, id, todayCount: 0, title: "Seed", description: "Raising a seed round" };
@@ -18,13 +18,21 @@ test("a new goal carries its id and no chips, so that the server parses it", () 
   });
 });
 
-test("an edit sends only what changed, with what it was before", () => {
+test("an edit sends only what changed, with all that it replaces", () => {
   expect(goalEdit(id, saved, { title: "Seed ", description: "Raising a Series A" }).edit?.body).toEqual({
     description: "Raising a Series A",
-    base: { description: "Raising a seed round" },
+    base: { description: "Raising a seed round", criteria: saved.criteria },
   });
 });
 
 test("an unsynced goal claims to know no title, which the server may yet write", () => {
   expect(goalEdit(id, { ...saved, unsynced: true }, { title: "Mine" }).edit?.body).toEqual({ title: "Mine", base: {} });
+});
+
+test("edited chips say what they replace, unless a waiting rewording is about to replace it", () => {
+  const criteria = { ...saved.criteria, regions: ["Lisbon"] };
+  const baseAfter = (body) =>
+    goalEdit(id, goalsWithEdits([saved], [{ call: "updateGoal", id, body }])[0], { criteria }).edit?.body.base;
+  expect(baseAfter({ includeNewPeople: false })).toEqual({ criteria: saved.criteria });
+  expect(baseAfter({ description: "Raising a Series A" })).toEqual({});
 });

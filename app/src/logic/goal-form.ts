@@ -22,8 +22,12 @@ export const realChanges = (saved: GoalFields, changes: GoalChanges): GoalChange
 /** Only what changed is sent, so that two phones editing different fields don't clash. */
 export function goalPatch(saved: LocalGoal, changes: GoalChanges): GoalPatch {
   // An edit still waiting may make the server write the title and chips anew, which is no clash.
-  const isKnown = (key: keyof GoalFields) => !saved.unsynced || (key !== "title" && key !== "criteria");
-  return { ...changes, base: pick(saved, (key) => key in changes && isKnown(key)) };
+  const isKnown = (key: keyof GoalFields) =>
+    !(key === "title" && saved.unsynced) && !(key === "criteria" && saved.unparsed);
+  const base = pick(saved, (key) => key in changes && isKnown(key));
+  // Rewording replaces the chips, which must not cost those edited on another phone.
+  const replacesChips = "description" in changes && !changes.criteria;
+  return { ...changes, base: replacesChips ? { ...base, criteria: saved.criteria } : base };
 }
 
 export function goalEdit(id: string, saved: LocalGoal | undefined, changes: GoalChanges) {

@@ -10,7 +10,12 @@ import {
 } from "@networking/core";
 import type { Edit } from "./edits";
 
-export type LocalGoal = GoalFields & Pick<Goal, "id" | "todayCount" | "lastBatchDate"> & { unsynced?: boolean };
+export type LocalGoal = GoalFields &
+  Pick<Goal, "id" | "todayCount" | "lastBatchDate"> & {
+    unsynced?: boolean;
+    /** The server is yet to read the description, and will write the chips anew. */
+    unparsed?: boolean;
+  };
 
 export const BLANK_GOAL: GoalFields = {
   title: "",
@@ -23,11 +28,12 @@ export const BLANK_GOAL: GoalFields = {
 export function goalsWithEdits(goals: LocalGoal[], edits: Edit[]): LocalGoal[] {
   return edits.reduce((current, edit) => {
     if (edit.call === "createGoal" && !current.some(({ id }) => id === edit.body.id)) {
-      return current.concat({ ...BLANK_GOAL, ...edit.body, todayCount: 0, unsynced: true });
+      return current.concat({ ...BLANK_GOAL, ...edit.body, todayCount: 0, unsynced: true, unparsed: true });
     }
     if (edit.call === "updateGoal") {
       const { base: _, ...fields } = edit.body;
-      return current.map((goal) => (goal.id === edit.id ? { ...goal, ...fields, unsynced: true } : goal));
+      const marks = { unsynced: true, ...(fields.description && { unparsed: true }) };
+      return current.map((goal) => (goal.id === edit.id ? { ...goal, ...fields, ...marks } : goal));
     }
     return edit.call === "deleteGoal" ? current.filter(({ id }) => id !== edit.id) : current;
   }, goals);
