@@ -1,5 +1,5 @@
 import type { Brief } from "@networking/core";
-import { briefHeading, NO_COMPANY_UPDATES } from "@/logic/brief-text";
+import { briefHeading, splitTalkingPoint } from "@/logic/brief-text";
 import { type Action, ActionBar } from "./ActionBar";
 import { Card } from "./Card";
 import { Column, Row } from "./Layout";
@@ -21,6 +21,20 @@ export function Bullets({ lines }: { lines: string[] }) {
   );
 }
 
+function TalkingPoint({ point }: { point: string }) {
+  const { lead, question } = splitTalkingPoint(point);
+  return (
+    <Column gap="none" role="listitem">
+      {lead && (
+        <Words selectable variant="note" tone="quiet">
+          {lead}
+        </Words>
+      )}
+      <Words selectable>{question}</Words>
+    </Column>
+  );
+}
+
 export function BriefCard({ brief, actions }: { brief: Brief; actions: Action[] }) {
   return (
     <Card testID="brief" footer={<ActionBar actions={actions} />}>
@@ -31,15 +45,18 @@ export function BriefCard({ brief, actions }: { brief: Brief; actions: Action[] 
         {brief.summary}
       </Words>
       <Section title="Talking points">
-        <Bullets lines={brief.talkingPoints} />
+        <Column role="list">
+          {brief.talkingPoints.map((point) => (
+            <TalkingPoint key={point} point={point} />
+          ))}
+        </Column>
       </Section>
-      <Section title="Company updates">
-        {brief.companyUpdates.length > 0 ? (
+      {/* Where there are none, the summary says so. */}
+      {brief.companyUpdates.length > 0 && (
+        <Section title="Company updates">
           <Bullets lines={brief.companyUpdates} />
-        ) : (
-          <Words tone="quiet">{NO_COMPANY_UPDATES}</Words>
-        )}
-      </Section>
+        </Section>
+      )}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ export const MEETING_TYPES: Record<MeetingType, string> = {
   candidate: "Candidate",
   other: "Other",
 };
-export const NO_COMPANY_UPDATES = "No company updates are known.";
+const NO_COMPANY_UPDATES = "No company updates are known.";
 
 export const briefHeading = ({ meetingType, meetingDate }: Brief): string =>
   joined(
@@ -18,6 +18,12 @@ export const briefHeading = ({ meetingType, meetingDate }: Brief): string =>
     ],
     ", ",
   );
+
+/** A talking point is a question, which a fact or a topic may lead into. */
+export function splitTalkingPoint(point: string): { lead?: string; question: string } {
+  const [, lead, question = point] = /^(.+)(?: Ask|, ask): (.+)$/.exec(point) ?? [];
+  return { lead, question };
+}
 
 const bulleted = (lines: string[]) => lines.map((line) => `- ${line}`).join("\n");
 

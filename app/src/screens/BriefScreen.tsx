@@ -34,7 +34,8 @@ export function BriefScreen({ navigation, route }: ScreenProps<"Brief">) {
   const person = usePerson(personId).data;
   const history = useResource("briefs", { id: personId });
   const briefs = history.data?.briefs ?? [];
-  const [meetingType, setMeetingType] = useState<MeetingType>("other");
+  const [chosenType, setMeetingType] = useState<MeetingType>();
+  const meetingType = chosenType ?? briefs[0]?.meetingType ?? "other";
   const [meetingDate, setMeetingDate] = useState<string>();
   const [shownId, setShownId] = useState<string>();
   const shown = briefs.find(({ id }) => id === shownId) ?? briefs[0];
@@ -71,27 +72,33 @@ export function BriefScreen({ navigation, route }: ScreenProps<"Brief">) {
       <PageScroll ref={scroller}>
         {person && <Identity name={person.fullName} details={[person.currentRole, person.companyName]} />}
         <Column>
-          <Column gap="xs">
-            <Words variant="label" tone="quiet">
-              Meeting type
-            </Words>
-            <ChipChoice
-              wrap
-              label="Meeting type"
-              options={TYPE_OPTIONS}
-              value={meetingType}
-              onChange={setMeetingType}
-            />
-          </Column>
-          <Column gap="xs">
-            <Words variant="label" tone="quiet">
-              Date (optional)
-            </Words>
-            <Row wrap>
-              <WhenPicker label="Meeting date" mode="date" value={meetingDate} onChange={setMeetingDate} />
-              {meetingDate && <Button variant="quiet" label="Clear date" onPress={() => setMeetingDate(undefined)} />}
-            </Row>
-          </Column>
+          {online && (
+            <>
+              <Column gap="xs">
+                <Words variant="label" tone="quiet">
+                  Meeting type
+                </Words>
+                <ChipChoice
+                  wrap
+                  label="Meeting type"
+                  options={TYPE_OPTIONS}
+                  value={meetingType}
+                  onChange={setMeetingType}
+                />
+              </Column>
+              <Column gap="xs">
+                <Words variant="label" tone="quiet">
+                  Date (optional)
+                </Words>
+                <Row wrap>
+                  <WhenPicker label="Meeting date" mode="date" value={meetingDate} onChange={setMeetingDate} />
+                  {meetingDate && (
+                    <Button variant="quiet" label="Clear date" onPress={() => setMeetingDate(undefined)} />
+                  )}
+                </Row>
+              </Column>
+            </>
+          )}
           <Button
             label="Prepare brief"
             busy={prepare.busy}

@@ -10,6 +10,7 @@ const MIRA = {
   company: {
     name: "Tagus Capital",
     industry: "Venture capital",
+    sizeRange: "11-50",
     description: "Backs seed-stage payments companies",
     news: [
       { date: "2026-02-01", title: "Opens a Porto office", summary: "" },
@@ -29,26 +30,28 @@ const brief = (profile, fields = {}) =>
 test("a full profile gives a summary, a point on each topic, and the news newest first", () => {
   expect(brief(MIRA)).toEqual({
     summary:
-      "Mira Sousa is General Partner at Tagus Capital. Based in Lisbon. Tagus Capital: Venture capital. " +
-      "Earlier: VP Product at Ledgerly (2015–2020).",
+      "Mira Sousa has been General Partner at Tagus Capital since 2021, based in Lisbon. " +
+      "Earlier work includes time as VP Product at Ledgerly (2015–2020). " +
+      "Tagus Capital is in venture capital and has 11-50 people.",
     talkingPoints: [
-      "As General Partner: “Leads seed deals.” Ask: What part",
-      "About Tagus Capital: “Backs seed-stage payments companies”. Ask: Which stages",
-      "Was VP Product at Ledgerly (2015–2020). Ask: What has that taught you",
-      "Company news of 2026-11-03: “Closes its second fund”. Ask: Does that change",
-      "Posted on 2027-01-02: “Open banking is just getting started”. Ask: How does that",
+      "On the General Partner role, the profile says “Leads seed deals.” Ask: What part",
+      "On Tagus Capital, the profile says “Backs seed-stage payments companies”. Ask: Which stages",
+      "On the time at Ledgerly, ask: What has that taught you",
+      "In the news on 3 Nov 2026: “Closes its second fund”. Ask: Does that change",
+      "Posted on 2 Jan 2027: “Open banking is just getting started”. Ask: How does that",
     ].map((start) => expect.stringContaining(start)),
-    companyUpdates: ["2026-11-03: Closes its second fund. The fund is €80M.", "2026-02-01: Opens a Porto office."],
+    companyUpdates: ["3 Nov 2026: Closes its second fund. The fund is €80M.", "1 Feb 2026: Opens a Porto office."],
   });
 });
 
-test("the best reason for the goal is in the summary, and the others lead talking points", () => {
+test("the best reason for the goal is in the summary only, and the others lead talking points", () => {
   const reasons = [
     { kind: "responsibility", text: "Can decide on your round." },
     { kind: "experience", text: "Knows fintech first-hand." },
   ];
   const { summary, talkingPoints } = brief(MIRA, { goal: { title: "Seed round", reasons } });
-  expect(summary).toMatch(/For your goal “Seed round”: Can decide on your round\.$/);
+  expect(summary).toMatch(/for your goal “Seed round”: Can decide on your round\.$/);
+  expect(talkingPoints[0]).toMatch(/^On the General Partner role, ask: /);
   expect(talkingPoints[2]).toMatch(/^Knows fintech first-hand\. Ask: /);
 });
 

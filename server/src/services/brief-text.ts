@@ -32,22 +32,44 @@ const quote = (text: string) => `“${clip(text)}”`;
 const pastJobs = ({ experience }: Profile) =>
   experience.filter((job) => job.end).toSorted((a, b) => (b.end ?? "").localeCompare(a.end ?? ""));
 
+const currentJob = ({ experience, currentRole }: Profile) =>
+  experience.find((job) => !job.end && job.title === currentRole);
+
+const listed = (items: string[]) => new Intl.ListFormat("en-GB").format(items);
+const dayFormat = new Intl.DateTimeFormat("en-GB", { dateStyle: "medium", timeZone: "UTC" });
+
+/** Sources give dates in other forms too, which are kept as they came. */
+function dayLabel(date: string): string {
+  const instant = Date.parse(`${date}T00:00:00Z`);
+  return date.length === "YYYY-MM-DD".length && !Number.isNaN(instant) ? dayFormat.format(instant) : date;
+}
+
 function describeJob({ title, company, start, end }: Job): string {
   const years = new Set(present([start, end]).map((month) => month.slice(0, 4)));
   return `${clip(title)} at ${clip(company)} (${start ? "" : "until "}${[...years].join("–")})`;
 }
 
-function introduce({ fullName, profile: { currentRole, company } }: BriefMaterial): string {
+function introduce({ fullName, profile }: BriefMaterial): string {
+  const { currentRole, company, location } = profile;
   const name = clip(fullName);
-  if (currentRole && company) return `${name} is ${clip(currentRole)} at ${clip(company.name)}`;
-  if (currentRole) return `${name} works as ${clip(currentRole)}`;
-  if (company) return `${name} works at ${clip(company.name)}, in a role that isn't known`;
-  return `No role or company is known for ${name}`;
+  const place = location && clip([...new Set(location.split(", "))].join(", "));
+  const based = place ? `, based in ${place}` : "";
+  if (!currentRole && !company) return `No role or company is known for ${name}${based}`;
+  const employer = company ? ` at ${clip(company.name)}` : "";
+  if (!currentRole) return `${name} works${employer} in a role that isn't known${based}`;
+  const year = currentJob(profile)?.start?.slice(0, 4);
+  const role = `${clip(currentRole)}${employer}`;
+  return year ? `${name} has been ${role} since ${year}${based}` : `${name} is ${role}${based}`;
 }
 
 function describeCompany({ name, industry, sizeRange, fundingStage }: CompanyFacts): string | undefined {
-  const facts = present([industry, sizeRange && `size ${sizeRange}`, fundingStage && `stage ${fundingStage}`]);
-  return facts.length > 0 ? `${name}: ${facts.join(", ")}` : undefined;
+  const facts = present([
+    // Acronyms and names such as "SaaS" keep their capitals.
+    industry && `is in ${industry.replace(/\b[A-Z][a-z]+\b/g, (word) => word.toLowerCase())}`,
+    sizeRange && (/^[\d\s,+–-]+$/.test(sizeRange) ? `has ${sizeRange} people` : `gives its size as ${sizeRange}`),
+    fundingStage && `is at the ${fundingStage} stage`,
+  ]);
+  return facts.length > 0 ? `${name} ${listed(facts)}` : undefined;
 }
 
 function summarise(material: BriefMaterial): string {
@@ -57,11 +79,11 @@ function summarise(material: BriefMaterial): string {
   const opening = sentence(introduce(material));
   const closing = profile.company?.news.length ? "" : "No company updates are known.";
   const details = present([
-    profile.location && `Based in ${profile.location}`,
-    profile.headline !== profile.currentRole && profile.headline && `Headline: ${quote(profile.headline)}`,
+    // A headline mostly says the role again.
+    !profile.currentRole && profile.headline && `The profile's headline is ${quote(profile.headline)}`,
+    earlier.length > 0 && `Earlier work includes time as ${listed(earlier)}`,
     profile.company && describeCompany(profile.company),
-    earlier.length > 0 && `Earlier: ${earlier.join("; ")}`,
-    goal && bestReason && `For your goal “${goal.title}”: ${bestReason.text}`,
+    goal && bestReason && `What matters for your goal “${goal.title}”: ${bestReason.text}`,
   ]).map(sentence);
 
   const write = () => present([opening, ...details, closing]).join(" ");
@@ -70,25 +92,28 @@ function summarise(material: BriefMaterial): string {
   return write();
 }
 
-/** What is known on each topic, to lead into a question. */
+/** Leads into a question on each topic: with a fact that the summary doesn't give, or else by naming the topic. */
 function leadsOf({ profile, goal }: BriefMaterial): [Topic, string | undefined][] {
   const { currentRole, company } = profile;
-  // The best reason is in the summary already.
-  const reasonOn = (kind: Reason["kind"]) => goal?.reasons.slice(1).find((reason) => reason.kind === kind)?.text;
-  const duties = profile.experience.find((job) => !job.end && job.title === currentRole)?.summary;
-  const role = currentRole && (duties ? `As ${clip(currentRole)}: ${quote(duties)}` : `Works as ${clip(currentRole)}`);
-  const employer = company?.description
-    ? `About ${clip(company.name)}: ${quote(company.description)}`
-    : company && `Works at ${clip(company.name)}`;
+  const [summarised, ...otherReasons] = goal?.reasons ?? [];
+  const stating = (fact: string | undefined) => fact && `${sentence(fact)} Ask:`;
+
+  function lead(kind: Reason["kind"], topic: string | undefined, words?: string): [Topic, string | undefined] {
+    const reason = otherReasons.find((other) => other.kind === kind);
+    const isNew = topic && words && summarised?.kind !== kind;
+    const fact = reason?.text ?? (isNew ? `On ${topic}, the profile says ${quote(words)}` : undefined);
+    return [kind, stating(fact) ?? (topic && `On ${topic}, ask:`)];
+  }
+
   const [lastJob] = pastJobs(profile);
   const [news] = newestFirst(company?.news);
   const [post] = newestFirst(profile.activity);
   return [
-    ["responsibility", reasonOn("responsibility") ?? role],
-    ["company", reasonOn("company") ?? employer],
-    ["experience", reasonOn("experience") ?? (lastJob && `Was ${describeJob(lastJob)}`)],
-    ["news", news && `Company news of ${news.date}: ${quote(news.title)}`],
-    ["activity", post && `Posted on ${post.date}: ${quote(post.text)}`],
+    lead("responsibility", currentRole && `the ${clip(currentRole)} role`, currentJob(profile)?.summary),
+    lead("company", company && clip(company.name), company?.description),
+    lead("experience", lastJob && `the time at ${clip(lastJob.company)}`, lastJob?.summary),
+    ["news", stating(news && `In the news on ${dayLabel(news.date)}: ${quote(news.title)}`)],
+    ["activity", stating(post && `Posted on ${dayLabel(post.date)}: ${quote(post.text)}`)],
   ];
 }
 
@@ -98,9 +123,7 @@ function suggestTalkingPoints(material: BriefMaterial): string[] {
     const first = material.edition % choices.length;
     return [...choices.slice(first), ...choices.slice(0, first)];
   };
-  const specific = present(
-    leadsOf(material).map(([topic, lead]) => lead && `${sentence(lead)} Ask: ${inTurn(questions[topic])[0]}`),
-  );
+  const specific = present(leadsOf(material).map(([topic, lead]) => lead && `${lead} ${inTurn(questions[topic])[0]}`));
   return [...specific, ...inTurn(questions.open)].slice(0, Math.max(MIN_TALKING_POINTS, specific.length));
 }
 
@@ -111,6 +134,8 @@ export function writeBrief(material: BriefMaterial): Pick<Brief, "summary" | "ta
     talkingPoints: suggestTalkingPoints(material),
     companyUpdates: newestFirst(material.profile.company?.news)
       .slice(0, MAX_COMPANY_UPDATES)
-      .map(({ title, date, summary }) => present([`${date}: ${sentence(title)}`, clip(summary, 60)]).join(" ")),
+      .map(({ title, date, summary }) =>
+        present([`${dayLabel(date)}: ${sentence(title)}`, clip(summary, 60)]).join(" "),
+      ),
   };
 }

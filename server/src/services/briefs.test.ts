@@ -24,7 +24,7 @@ describe("a brief", () => {
     await user.call("PATCH", `/people/${ann}`, { notes: "Owes me lunch" });
     const brief = await prepare(ann, { meetingDate: "2027-03-09" });
     expect(brief).toMatchObject({ personId: ann, goalId: goal.id, meetingDate: "2027-03-09" });
-    expect(brief.summary).toContain("For your goal “Raising a seed round”: Works as Investor 80");
+    expect(brief.summary).toContain("for your goal “Raising a seed round”: Works as Investor 80");
     expect(JSON.stringify(brief)).not.toContain("lunch");
     expect(await history()).toEqual([brief]);
   });
