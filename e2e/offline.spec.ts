@@ -1,6 +1,8 @@
 import type { ApiClient } from "../harness/api-client";
+import { connectionsFile } from "../harness/files";
+import { directoryProvider } from "../server/src/providers/directory";
 import { EMAIL, expect, GOAL_TITLE, test } from "./fixtures";
-import { INVESTOR, SEED_GOAL } from "./people";
+import { INVESTOR, SEED_GOAL, SELLER } from "./people";
 
 const HIRING = "Hiring a senior backend engineer";
 const SELLING = "Selling billing software to hospitals";
@@ -25,6 +27,21 @@ test("when two phones edit one goal, one of them offline, neither edit is silent
   expect(await goalsOf(api)()).toMatchObject([{ description: SELLING }]);
   await phoneA.tap("Keep my version");
   await expect.poll(goalsOf(api)).toMatchObject([{ description: HIRING }]);
+});
+
+test("rewording a goal offline doesn't replace the chips edited on another phone", async ({ start }) => {
+  const { api, phone } = await (await start()).signedIn();
+  await expect(phone.page.getByRole("radio", { name: GOAL_TITLE })).toBeVisible();
+  await phone.goOffline();
+  await phone.rewriteGoal(GOAL_TITLE, HIRING);
+  await phone.tap("Back");
+  for (const { id, criteria } of await goalsOf(api)()) {
+    await api.call("updateGoal", { id, body: { criteria: { ...criteria, regions: ["Lisbon"] } } });
+  }
+  await phone.reconnect();
+
+  await expect(phone.text(`Draft: ${GOAL_TITLE}`)).toBeVisible();
+  expect(await goalsOf(api)()).toMatchObject([{ description: SEED_GOAL, criteria: { regions: ["Lisbon"] } }]);
 });
 
 test("a goal created, edited and archived offline arrives as one archived goal with the edit", async ({ start }) => {
@@ -64,6 +81,22 @@ test("a sixth goal queued offline stays a draft with the archive prompt, and lat
   await phone.tap("Archive a goal");
   await phone.tap("Archive Goal 2 to make room");
   await expect.poll(goalsOf(api)).toContainEqual(expect.objectContaining({ title: "Sixth", status: "active" }));
+});
+
+test("an update's contact methods open offline, though the person is on no card", async ({ start }) => {
+  const world = await start({ provider: directoryProvider([]) });
+  const api = await world.addUser({ contacts: [SELLER], goals: {} });
+  await api.call("importContacts", { body: connectionsFile([{ ...SELLER, currentRole: "CRO" }]) });
+  await api.enriched();
+  const phone = await world.newPhone();
+  await phone.launch();
+  await phone.signIn(EMAIL);
+  await expect.poll(() => phone.storage()).toContain("victor@corvane.example");
+
+  await phone.relaunchOffline();
+  await phone.openTab("Updates");
+  await phone.tap(/^Reconnect/);
+  await expect(phone.text("victor@corvane.example")).toBeVisible();
 });
 
 test("after one user signs out and another signs in, nothing of the first is left", async ({ start }) => {

@@ -7,6 +7,8 @@ import { replay } from "./replay";
 import { keepPeopleOf, load } from "./resources";
 import { currentUser, useSession } from "./session-store";
 
+const UPDATES_KEPT_WITH_PEOPLE = 20;
+
 async function readDevice(): Promise<void> {
   try {
     await Promise.all([restoreSession(), restoreServerInfo()]);
@@ -26,12 +28,13 @@ export function restore(): Promise<void> {
 }
 
 async function fillCache(): Promise<void> {
-  const [{ goals }] = await Promise.all([load("goals"), load("updates")]);
+  const [{ goals }, { updates }] = await Promise.all([load("goals"), load("updates")]);
   // Asking for a feed makes its first batch, which is left until the user looks at it.
   for (const { id } of activeGoals(goals).filter(({ lastBatchDate }) => lastBatchDate)) {
     const lists = await Promise.all([load("feed", id), load("saved", id)]);
     await keepPeopleOf(lists.flatMap(({ recommendations }) => recommendations));
   }
+  await keepPeopleOf(updates.slice(0, UPDATES_KEPT_WITH_PEOPLE));
 }
 
 async function bringUpToDate(): Promise<void> {

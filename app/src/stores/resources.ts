@@ -1,4 +1,3 @@
-import type { Recommendation } from "@networking/core";
 import type { ContactSearch } from "@/logic/contact-list";
 import { waitingEdits } from "@/logic/edits";
 import { unreachable } from "@/logic/failure";
@@ -84,7 +83,7 @@ export async function load<K extends Kind>(kind: K, id = ""): Promise<Cached<K>>
   return value;
 }
 
-/** Fetches the people on these cards, so that each card opens offline. */
-export async function keepPeopleOf(cards: Recommendation[]): Promise<void> {
+/** Fetches the people on these cards or updates, so that each opens offline. */
+export async function keepPeopleOf(cards: { personId: string }[]): Promise<void> {
   for (const { personId } of cards) if (!peek("person", personId)) await load("person", personId);
 }
