@@ -96,3 +96,17 @@ test("a swipe archives a goal", async ({ start }) => {
   await expect(phone.goalRow("Funding")).toContainText("Archived");
   await expect.poll(async () => (await api.call("listGoals")).goals).toMatchObject([{ status: "archived" }]);
 });
+
+test("an import whose answer never arrives is followed, and repeating it adds nobody twice", async ({ start }) => {
+  const { api, phone } = await (await start()).signedIn();
+  await phone.page.route("**/contacts/import*", (route) => void route.fetch(), { times: 1 });
+  await phone.openTab("Contacts");
+  await phone.importFile(CONNECTIONS);
+  await expect.poll(() => api.call("getProgress")).toMatchObject({ total: 3 });
+  await phone.page.clock.fastForward(30_000);
+
+  await expect(phone.text(/The server carries on.*: 3 contacts so far/)).toBeVisible();
+  await phone.tap("Import again");
+  await expect(phone.text("0 contacts added, 0 updated")).toBeVisible();
+  expect(await api.call("getProgress")).toMatchObject({ total: 3 });
+});

@@ -8,21 +8,29 @@ import { installationId } from "@/services/installation";
 import * as phoneBook from "@/services/phone-book";
 import { readStored, removeStored, userPrefix, writeStored } from "@/services/storage";
 import { deviceRegion } from "@/utils/calendar";
+import { counted } from "@/utils/words";
 import { forgetPeople } from "./cache-store";
 import { refreshScreens } from "./connection-store";
 import { newEntry, putEntry } from "./queue-store";
 import { replay, submit } from "./replay";
+import { load } from "./resources";
 import { call } from "./server";
 import { currentUser, ownerKey, useSession } from "./session-store";
 import { showToast, toastFailure } from "./toast-store";
 
 const RESYNC_AFTER_MS = 12 * 60 * 60 * 1000;
+const FOLLOW_EVERY_MS = 2000;
+/** An import whose count stands still for this many looks has ended. */
+const STILL_LOOKS = 3;
 
 export interface ImportState {
   /** What is being done just now. */
   activity?: string;
   report?: ImportReport;
   error?: string;
+  /** The server may have stored all of it, or some, without its answer arriving. */
+  unconfirmed?: boolean;
+  retry?: () => void;
 }
 
 /** Imports run here, not in a screen, so that they carry on wherever the user goes. */
@@ -34,15 +42,36 @@ useSession.subscribe((state, before) => ownerKey(state) !== ownerKey(before) && 
 
 const userKey = (name: "access-reported" | "synced-at") => userPrefix(currentUser()?.id ?? "") + name;
 
+/** The server carries on with an upload after the app has stopped waiting. False where it can't be reached. */
+async function followImport(isCurrent: () => boolean): Promise<boolean> {
+  let [lastTotal, stillLooks] = [-1, 0];
+  while (stillLooks < STILL_LOOKS) {
+    const progress = await load("progress").catch(() => undefined);
+    if (!progress || !isCurrent()) return false;
+    stillLooks = progress.total === lastTotal ? stillLooks + 1 : 0;
+    lastTotal = progress.total;
+    const activity = `This is taking a while. The server carries on with what it has received: ${counted(lastTotal, "contact")} so far.`;
+    useImport.setState({ activity }, true);
+    await new Promise((resolve) => setTimeout(resolve, FOLLOW_EVERY_MS));
+  }
+  return true;
+}
+
 async function runImport(activity: string, work: () => Promise<ImportReport>): Promise<void> {
   if (useImport.getState().activity) return;
   const owner = ownerKey(useSession.getState());
+  const isCurrent = () => owner === ownerKey(useSession.getState());
+  const retry = () => void runImport(activity, work);
   useImport.setState({ activity }, true);
-  const outcome = await work().then(
+  const outcome: ImportState = await work().then(
     (report) => ({ report }),
-    (error) => ({ error: asFailure(error).message }),
+    async (error) => {
+      const { code, message } = asFailure(error);
+      if (code !== "unreachable") return { error: message };
+      return (await followImport(isCurrent)) ? { unconfirmed: true, retry } : { error: message, retry };
+    },
   );
-  if (owner !== ownerKey(useSession.getState())) return;
+  if (!isCurrent()) return;
   useImport.setState(outcome, true);
   refreshScreens();
 }

@@ -5,17 +5,18 @@ import { EmptyState } from "@/components/EmptyState";
 import { EnrichmentProgress, isEnriching } from "@/components/EnrichmentProgress";
 import { Column } from "@/components/Layout";
 import { emptyFeedOf, type FeedRemedy } from "@/logic/feed-view";
-import { importFile } from "@/stores/contacts-store";
+import { importFile, useImport } from "@/stores/contacts-store";
 import { toastFailure } from "@/stores/toast-store";
 import { useResource } from "@/stores/use-resource";
 import { ImportStatus } from "../shared/ImportStatus";
 
 export function FeedInPreparation() {
   const { data: progress } = useResource("progress", { pollWhile: isEnriching });
+  const isUploading = useImport().activity !== undefined;
   return (
     <Column gap="none">
       <EmptyState title="Getting to know your contacts" body="Your recommendations appear as soon as this is done." />
-      {progress?.total ? <EnrichmentProgress progress={progress} /> : <ImportStatus />}
+      {isUploading || !progress?.total ? <ImportStatus /> : <EnrichmentProgress progress={progress} />}
     </Column>
   );
 }
