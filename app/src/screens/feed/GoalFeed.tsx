@@ -2,6 +2,7 @@ import type { Feed, Recommendation } from "@networking/core";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { Awaiting, EmptyState } from "@/components/EmptyState";
+import { Column } from "@/components/Layout";
 import { Notice } from "@/components/Notice";
 import { PageList } from "@/components/Page";
 import { RecommendationCard } from "@/components/RecommendationCard";
@@ -40,6 +41,8 @@ export function GoalFeed({ goal, showsSaved }: { goal: LocalGoal; showsSaved: bo
   const cards = showsSaved
     ? savedCards(saved.data?.recommendations ?? [], batch ?? [], edits)
     : dailyCards(batch ?? [], edits);
+  // Contacts come first whatever their fit, so the point where the scores start again is named.
+  const firstNew = !showsSaved && cards[0]?.source === "contact" && cards.find(({ source }) => source === "new");
 
   useEffect(() => {
     if (batch && online) keepPeopleOf(batch).catch(() => {});
@@ -95,13 +98,20 @@ export function GoalFeed({ goal, showsSaved }: { goal: LocalGoal; showsSaved: bo
         ListHeaderComponent={header()}
         ListEmptyComponent={empty()}
         renderItem={({ item: card }) => (
-          <RecommendationCard
-            card={card}
-            onOpen={() => navigation.navigate("Person", { personId: card.personId, goalId: goal.id })}
-            onSave={() => toggleSaved(card)}
-            onDismiss={() => dismissCard(card, () => setExplaining(card))}
-            onContacted={() => toggleContacted(card)}
-          />
+          <Column>
+            {card === firstNew && (
+              <Words variant="section" tone="quiet">
+                Beyond your contacts
+              </Words>
+            )}
+            <RecommendationCard
+              card={card}
+              onOpen={() => navigation.navigate("Person", { personId: card.personId, goalId: goal.id })}
+              onSave={() => toggleSaved(card)}
+              onDismiss={() => dismissCard(card, () => setExplaining(card))}
+              onContacted={() => toggleContacted(card)}
+            />
+          </Column>
         )}
       />
       {explaining && <DismissReasonSheet card={explaining} onClose={() => setExplaining(undefined)} />}
