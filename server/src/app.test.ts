@@ -24,6 +24,25 @@ test("whatever is wrong with a request, the answer has the API's refusal shape",
   expect(await user.send("POST", "/contacts/import", { file: "no" })).toEqual(refusal(422, "invalid"));
 });
 
+test.each(["application/json", "application/x-www-form-urlencoded"])(
+  "a call that needs no body may name the type %s and send none",
+  async (type) => {
+    const user = await (await testServer()).signUp();
+    const statusOf = async (method, url) => (await user.send(method, url, undefined, { "content-type": type })).status;
+    expect(await statusOf("POST", "/goals")).toBe(422);
+    expect(await statusOf("POST", "/people/enrich")).toBe(200);
+    expect(await statusOf("DELETE", "/me/data")).toBeLessThan(300);
+    expect(await statusOf("POST", "/auth/logout")).toBe(204);
+  },
+);
+
+test("the OpenAPI document says that an import takes a file's bytes", async () => {
+  const { paths } = await (await testServer()).client().call("GET", "/openapi.json");
+  const { requestBody, parameters } = paths["/contacts/import"].post;
+  expect(requestBody.content).toEqual({ "application/octet-stream": { schema: { type: "string", format: "binary" } } });
+  expect(parameters).toMatchObject([{ name: "region" }]);
+});
+
 test("/health and /info describe the server, with no demo account unless one is handed in", async () => {
   const visitor = (await testServer()).client();
   expect(await visitor.call("GET", "/health")).toEqual({ directoryProfiles: 0, sentenceModel: "absent" });

@@ -57,6 +57,8 @@ export async function buildApp(context: Context, options: AppOptions = {}): Prom
   await app.register(helmet, {
     // HTTPS is a proxy's job, and the app must also load over plain HTTP on a home network.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // Other hosts under the operator's domain are not this server's to pin to HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
     // Google's sign-in window answers through its opener.
     crossOriginOpenerPolicy: false,
   });

@@ -1,5 +1,7 @@
+import type { SwaggerTransform } from "@fastify/swagger";
 import { api, DATA_EPOCH_HEADER, type Endpoint, MAX_FILE_BYTES, refusalSchema, type User } from "@networking/core";
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { Context } from "../context";
 import { dataDeleted, Refusal } from "../refusal";
@@ -38,6 +40,17 @@ async function refuseStaleWrite({ method, headers, user }: FastifyRequest): Prom
   if (method !== "GET" && epoch !== undefined && Number(epoch) !== user?.dataEpoch) throw dataDeleted();
 }
 
+/** Some clients name a type for a body that they don't send, and Fastify would refuse to parse that. */
+async function forgetTypeOfNoBody({ raw: { headers } }: FastifyRequest): Promise<void> {
+  if (!Number(headers["content-length"]) && !headers["transfer-encoding"]) delete headers["content-type"];
+}
+
+/** A file has no zod schema, so the OpenAPI document is told of it here. */
+const describeUpload: SwaggerTransform = (route) => {
+  const { schema, url } = jsonSchemaTransform(route);
+  return { url, schema: { ...schema, consumes: [FILE_TYPE], body: { type: "string", format: "binary" } } };
+};
+
 /** Serves every call of the `api` table. Guards run on the headers alone, before a body is read. */
 export function mountRoutes(app: FastifyInstance, context: Context, routes: Routes, perMinute: RateLimits) {
   app.decorateRequest("user");
@@ -67,7 +80,9 @@ export function mountRoutes(app: FastifyInstance, context: Context, routes: Rout
       method: endpoint.method,
       url: endpoint.path,
       schema: describe(name, endpoint),
-      bodyLimit: endpoint.upload && MAX_FILE_BYTES,
+      ...(endpoint.upload
+        ? { bodyLimit: MAX_FILE_BYTES, config: { swaggerTransform: describeUpload } }
+        : { preParsing: forgetTypeOfNoBody }),
       onRequest: guardsOf(endpoint),
       async handler(request, reply) {
         const { user, params, query, body } = request;
