@@ -115,7 +115,7 @@
   cues: [hire, hiring, recruit, recruiting, vacancy, backfill, to join, candidates, to fill, first hire, full time, part time, staffing up]
   sectorFocus: 0.9
   usesContext: true
-  aims: ["your search for {aRole}", "your search for someone who knows {subject}", "the role you're filling"]
+  aims: ["your search for {aRole}", "your search for someone who knows {subject}", "your search"]
   says:
     fits: which fits {aim}
     helps: which comes close to {aim}
@@ -123,13 +123,13 @@
     seasoned: a track record that counts toward {aim}
 - id: job
   cues: [be hiring, are hiring, referral into, go in house, first job, a job, jobs, new job, job hunting, job search, job seeking, looking for work, find work, open to work, next role, new role,
-    role at, roles at, roles in, role in, position at, position in, internship, apprenticeship, get hired, applying for, applying to,
+    role at, roles at, roles in, role in, position at, position in, internship, apprenticeship, get hired, applying for,
     applied for, laid off, redundant, break into, breaking into, career change, changing careers, switch careers, move into, moving into,
     transition into, transitioning into, pivot into, to work at, to work for, to work in, referral to, referral at, referral from, refer me]
   roles: [Hiring manager]
   signs: hiring, recruit and grow the team
   sectorFocus: 0.7
-  aims: ["your move to {company}", "your job search in {sector}", "your job search in {subject}", "your job search"]
+  aims: ["your move to {company}", "your job search in {sector}", "your job search"]
   says:
     fits: so could hire or recommend you in {aim}
     helps: so could give you an inside referral for {aim}
@@ -189,7 +189,7 @@
   signs: advise clients
   sectorFocus: 1
   usesContext: true
-  aims: ["advice on {subject}", "the advice you want from {aRole}", "the advice you need"]
+  aims: ["the advice you want from {aRole}", "advice on {subject}", "the advice you need"]
   says:
     fits: so could give you {aim}
     helps: so could point you toward {aim}

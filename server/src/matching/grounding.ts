@@ -23,29 +23,43 @@ function holdsWholeWords(text: string, quote: string): boolean {
   return false;
 }
 
-/** What a reason may name: the profile, the goal, and what the knowledge says of this person's work and employer. */
-function supportFor(profile: Profile, { description, criteria }: GoalQuery) {
+/** What the knowledge says of this person's work and employers, and of what the goal names. */
+function knowledgeOf(profile: Profile, goalTexts: string[]) {
   const { current, past } = traitsWithoutVectors(profile);
-  const held = [current, ...past].flatMap((job) => job.occupations.map(([id]) => id));
-  const goal = [description, ...Object.values(criteria).flat()].filter((text) => text !== undefined);
-  const asked = goal.flatMap((text) => titlePhrases.meaningsIn(tokenize(text))).map(({ id }) => id);
-  const known = [
-    ...[...held, ...asked]
+  const jobs = [current, ...past];
+  const goalWords = goalTexts.map((text) => tokenize(text));
+  const held = jobs.flatMap((job) => job.occupations.map(([id]) => id));
+  const work = [...held, ...goalWords.flatMap((words) => titlePhrases.meaningsIn(words).map(({ id }) => id))];
+  const sectors = [
+    ...jobs.flatMap((job) => job.industries.map(([id]) => id)),
+    ...goalWords.flatMap((words) => industryNames.meaningsIn(words)),
+  ];
+  const texts = [
+    ...work
       .flatMap((id) => occupations.get(id) ?? [])
       .flatMap(({ name, plural, duty, leads = "" }) => [name, plural, duty, leads]),
-    ...[current, ...past]
-      .flatMap((job) => job.industries.flatMap(([id]) => industries.get(id) ?? []))
-      .flatMap(({ one, field }) => [one, field]),
-    ...goal
-      .flatMap((text) => industryNames.meaningsIn(tokenize(text)))
-      .flatMap((id) => industries.get(id) ?? [])
-      .flatMap(({ name, field }) => [name, field]),
+    ...sectors.flatMap((id) => industries.get(id) ?? []).flatMap(({ name, one, field }) => [name, one, field]),
   ];
+  return { held, says: phraseFinder(texts) };
+}
+
+/** What a reason may name. The knowledge is slow to gather and seldom needed, so it is gathered on demand. */
+function supportFor(profile: Profile, { description, criteria }: GoalQuery) {
+  const goal = [description, ...Object.values(criteria).flat()].filter((text) => text !== undefined);
   const facts = allFields(profile).map(([field, text]) =>
     /\.(start|end|date)$/.test(field) ? text.slice(0, 4) : text,
   );
-  const stated = [...facts, ...profile.experience.map((job) => inYears(yearsIn(job))), ...goal];
-  return { held, says: phraseFinder([...stated, ...known]), states: phraseFinder(stated) };
+  const states = phraseFinder([...facts, ...profile.experience.map((job) => inYears(yearsIn(job))), ...goal]);
+  let gathered: ReturnType<typeof knowledgeOf> | undefined;
+  const knowledge = () => {
+    gathered ??= knowledgeOf(profile, goal);
+    return gathered;
+  };
+  return {
+    states,
+    says: (tokens: readonly Token[]) => states(tokens) || knowledge().says(tokens),
+    holds: (occupation: string) => knowledge().held.some((own) => isKindOf(own, occupation)),
+  };
 }
 
 function phraseFinder(texts: string[]): (tokens: readonly Token[]) => boolean {
@@ -53,7 +67,7 @@ function phraseFinder(texts: string[]): (tokens: readonly Token[]) => boolean {
   return (tokens) => phrases.includes(` ${joinKeys(tokens)} `);
 }
 
-function namesOnlySupported(text: string, { held, says, states }: ReturnType<typeof supportFor>): boolean {
+function namesOnlySupported(text: string, { holds, says, states }: ReturnType<typeof supportFor>): boolean {
   const tokens = tokenize(text);
   const isCapital = (token: Token) => /\p{Lu}/u.test(text[token.start] ?? "");
   const wordsHold = tokens.every((token, at) => {
@@ -70,9 +84,7 @@ function namesOnlySupported(text: string, { held, says, states }: ReturnType<typ
     .every(({ from, to, meanings }) => {
       const lead = tokens.slice(0, from).findLast(({ key }) => !["a", "an", "the"].includes(key));
       const isClaimed = CLAIMS_A_TITLE.has(lead?.key ?? "");
-      return (
-        !isClaimed || states(tokens.slice(from, to)) || meanings.some(({ id }) => held.some((own) => isKindOf(own, id)))
-      );
+      return !isClaimed || states(tokens.slice(from, to)) || meanings.some(({ id }) => holds(id));
     });
   const quotesHold = [...text.matchAll(/[“"]([^“”"]+)[”"]/g)].every(
     ([, quote = ""]) => states(tokenize(quote)) || !WORD_CHARACTER.test(quote),

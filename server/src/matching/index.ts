@@ -5,7 +5,7 @@ import { titleFor } from "./goal/title";
 import { knowledgeTexts } from "./knowledge/files";
 import { languageModelParser, languageModelScorer } from "./language-model";
 import type { LanguageModelSettings } from "./language-model/chat";
-import { readProfiles } from "./reading/profile";
+import { readProfiles, traitsWithoutVectors } from "./reading/profile";
 import { createScorer } from "./scorer";
 import { startSentenceModel } from "./sentence-model";
 import { downloadModel, MODEL_NAME } from "./sentence-model/download";
@@ -48,6 +48,7 @@ export async function loadMatching(options: MatchingOptions): Promise<Matching> 
     reader: {
       version: createHash("sha256").update(inputs.join()).digest("hex").slice(0, 12),
       read: (profiles) => readProfiles(profiles, model),
+      skim: model && traitsWithoutVectors,
     },
     parser: languageModel ? languageModelParser(languageModel) : parser,
     scorer: languageModel ? languageModelScorer(languageModel, scorer) : scorer,

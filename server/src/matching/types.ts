@@ -18,6 +18,8 @@ export interface ProfileReader {
   /** Stored traits of another version must be read again. */
   version: string;
   read(profiles: readonly Profile[]): Promise<Traits[]>;
+  /** A rougher reading, several times as fast, for when a user is waiting. */
+  skim?(profile: Profile): Traits;
 }
 
 export interface Candidate {
@@ -49,7 +51,7 @@ export interface GoalParser {
 }
 
 export interface Scorer {
-  /** Everyone who reaches the lowest fit, best first. */
+  /** Those who reach the lowest fit, best first. In a large network the least promising may be passed over. */
   score(goal: GoalQuery, candidates: readonly Candidate[]): Promise<Match[]>;
   /** Writes reasons for a shortlist, in its order. May revise the scores. */
   explain(goal: GoalQuery, shortlist: readonly Match[]): Promise<ExplainedMatch[]>;

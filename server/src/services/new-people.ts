@@ -22,22 +22,31 @@ interface Reading extends Omit<Candidate, "id"> {
   given: ProviderProfile;
   identity: Identity;
   idEnd: string;
+  isSkimmed?: boolean;
 }
 
 const readingsOf = remembered((_: Matching) => new WeakMap<ProviderProfile, Reading>());
 const givenAs = new WeakMap<Profile, ProviderProfile>();
 
-async function read(context: Context, profiles: readonly ProviderProfile[]): Promise<void> {
+const isFullyRead = ({ matching }: Context, given: ProviderProfile): boolean => {
+  const reading = readingsOf(matching).get(given);
+  return reading !== undefined && !reading.isSkimmed;
+};
+
+/** In a hurry, unread profiles are only skimmed: a batch must not wait for a large directory to be embedded. */
+async function read(context: Context, profiles: readonly ProviderProfile[], isHurried = false): Promise<void> {
+  const skim = isHurried ? context.matching.reader.skim : undefined;
   const readings = readingsOf(context.matching);
   const unread = profiles
-    .filter((given) => !readings.has(given))
+    .filter((given) => (skim ? !readings.has(given) : !isFullyRead(context, given)))
     .map((given) => ({
       given,
       profile: profileOf({ ...NO_FACTS, provider: { ...given, checkedAt: "" } }),
       identity: withIdentity(given).identity,
       idEnd: idFrom(given.ref).slice(HALF_AN_ID),
     }));
-  for (const reading of await withTraits(context, unread)) {
+  const skimmed = skim && unread.map((item) => ({ ...item, traits: skim(item.profile), isSkimmed: true }));
+  for (const reading of skimmed ?? (await withTraits(context, unread))) {
     readings.set(reading.given, reading);
     givenAs.set(reading.profile, reading.given);
   }
@@ -46,7 +55,7 @@ async function read(context: Context, profiles: readonly ProviderProfile[]): Pro
 /** Reads a slice of the directory ahead of the first search. False once all of it is read. */
 export async function readAhead(context: Context): Promise<boolean> {
   const { directory = [] } = context.provider;
-  const from = directory.findIndex((given) => !readingsOf(context.matching).has(given));
+  const from = directory.findIndex((given) => !isFullyRead(context, given));
   if (from >= 0) await read(context, directory.slice(from, from + SLICE));
   return from >= 0;
 }
@@ -69,7 +78,7 @@ export async function findNewPeople(
   const idStart = idFrom(userId).slice(0, HALF_AN_ID);
   const candidates = new Map<string, Candidate>();
   for await (const slice of pacedSlicesOf(found, SLICE)) {
-    await read(context, slice);
+    await read(context, slice, found.length > SLICE);
     for (const { profile, traits, identity, idEnd } of slice.flatMap(
       (given) => readingsOf(matching).get(given) ?? [],
     )) {

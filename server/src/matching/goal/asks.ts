@@ -135,7 +135,7 @@ function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }:
       .slice(0, MAX_CONTEXT)
       .filter((label) => !hasChip(criteria.background, label))
       .map((label) => toTopic(label))
-      .filter(({ sectors, subjects, namesTitle }) => !namesTitle && sectors.length + subjects.length > 0),
+      .filter(({ isNounPhrase, titles }) => isNounPhrase && titles.length === 0),
     readiness: goalKinds[kind].signs ? toTopic(goalKinds[kind].signs) : undefined,
     counterparts,
     sectorBuyers: employerIndustries.flatMap((id) => industries.get(id)?.buyers ?? []),

@@ -91,11 +91,7 @@ function splitAlternatives(clause: ReadClause): ReadClause[] {
       isPlural(before) &&
       !["at", "in", "from", "for", "of"].includes(mentions.find(({ type }) => type === "industry")?.after ?? "");
     return before.type === "role"
-      ? mention.type === "industry" &&
-          isPlural(mention) &&
-          !qualifiesNext &&
-          isPlural(before) &&
-          mention.after !== "and"
+      ? mention.type === "industry" && isPlural(mention) && !qualifiesNext && isPlural(before)
       : isOwnItem && mention.type === "role";
   });
   if (at < 0) return [clause];

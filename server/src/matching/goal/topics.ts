@@ -1,8 +1,8 @@
 import { industryNames, sectorTerms } from "../knowledge/industries";
-import { titlePhrases, workTerms } from "../knowledge/occupations";
+import { titlesIn, workIn, workTerms } from "../knowledge/occupations";
 import { subjectTerms } from "../knowledge/subjects";
 import { midSentence } from "../text/casing";
-import { isGrammarWord, stemOf, wordWeight } from "../text/english";
+import { isEverydayWord, isGrammarWord, stemOf, wordWeight } from "../text/english";
 import { type Token, tokenize } from "../text/words";
 
 /** A chip as something to look for in a profile's text: by its words, by what they belong to, and by meaning. */
@@ -18,7 +18,8 @@ export interface Topic {
   work: string[];
   /** The occupations that it names outright. */
   titles: string[];
-  namesTitle: boolean;
+  /** It ends in a known term or is an acronym, so a sentence can be about it. */
+  isNounPhrase: boolean;
   subjects: number[];
   /** How much of it the named industries cover: all of "hospitals", half of "veterinary hospitals". */
   namedShare: number;
@@ -32,17 +33,19 @@ export function toTopic(label: string, tokens: readonly Token[] = tokenize(label
   const total = weigh(words) || 1;
   // In "solar installers" the last name is the industry; the others qualify it.
   const named = industryNames.scan(tokens).at(-1);
-  const meanings = titlePhrases.scan(tokens, ({ at }) => !at).flatMap((hit) => hit.meanings);
-  const titles = meanings.map(({ id }) => id);
+  const known = [sectorTerms, workTerms, subjectTerms].flatMap(
+    (table) => table.scan(tokens) as { from: number; to: number }[],
+  );
+  const isLoose = tokens.length === 1 && isEverydayWord(tokens[0]?.key ?? "") && !named;
   return {
     label,
     said: midSentence(label),
     stems: words.map((token) => [` ${stemOf(token)} `, wordWeight(token.key) / total]),
     industries: named?.meanings ?? [],
     sectors: [...new Set(sectorTerms.meaningsIn(tokens))],
-    work: [...new Set([...titles, ...workTerms.meaningsIn(tokens)])],
-    titles,
-    namesTitle: meanings.some(({ form }) => form !== "area"),
+    work: workIn(tokens),
+    titles: titlesIn(tokens),
+    isNounPhrase: !isLoose && (known.some(({ to }) => to === tokens.length) || /^\S*[A-Z\d]\S*[A-Z\d]\S*$/.test(label)),
     subjects: [...new Set(subjectTerms.meaningsIn(tokens))],
     namedShare: named ? Math.min(1, weigh(tokens.slice(named.from, named.to)) / total) : 0,
   };

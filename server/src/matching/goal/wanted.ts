@@ -2,7 +2,7 @@ import { type Employer, employerNames } from "../knowledge/employers";
 import { formerWords, functionTitles, personWords, type RoleFunction } from "../knowledge/goal-kinds";
 import { titlePhrases, workTerms } from "../knowledge/occupations";
 import { type Place, readPlace } from "../knowledge/places";
-import { askedLevels, levelOf, rankWords } from "../knowledge/seniority";
+import { askedLevels, LEVEL, levelOf, rankWords } from "../knowledge/seniority";
 import { headCountIn, type Span, sizePhrases, stagesIn } from "../knowledge/stages";
 import { readTitle } from "../reading/title";
 import { companyKey, companyTokens } from "../respelling";
@@ -82,7 +82,8 @@ export function toRole(label: string, employers: readonly Reading[]): WantedRole
     topic: toTopic(label, tokens),
     occupations,
     plays: occupations.length === 0 ? playing?.meanings[0] : undefined,
-    level: isPart ? undefined : title.level,
+    // A title's "leader" leads a team; the leaders that a goal asks for head the function.
+    level: isPart ? undefined : tokens.at(-1)?.key === "leader" ? LEVEL.director : title.level,
     isFormer: tokens.length < all.length,
     specialty: hasSpecialty ? toTopic(textOf(label, rest), rest) : undefined,
   };

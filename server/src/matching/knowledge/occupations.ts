@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { isEverydayWord } from "../text/english";
 import { PhraseTable } from "../text/phrase-table";
+import type { Token } from "../text/words";
 import { lineages, phrasesSchema, readKnowledgeFolder } from "./files";
 
 const occupationSchema = z.strictObject({
@@ -57,6 +59,18 @@ for (const occupation of occupationList) {
     titlePhrases.add(heads, { id, form: "head", at });
     titlePhrases.add(areas, { id, form: "area", at });
   }
-  workTerms.add([...occupation.terms, ...occupation.areas], id);
+  // An everyday word such as "it" or "people" is an area of work only beside a rank.
+  workTerms.add([...occupation.terms, ...occupation.areas.filter((area) => !isEverydayWord(area))], id);
   purchases.add(occupation.buys, id);
 }
+
+/** The occupations that running text names outright. */
+export const titlesIn = (tokens: readonly Token[]): string[] =>
+  titlePhrases
+    .scan(tokens, ({ at, form }) => !at && form !== "area")
+    .flatMap(({ meanings }) => meanings.map(({ id }) => id));
+
+/** The occupations that running text names or describes. */
+export const workIn = (tokens: readonly Token[]): string[] => [
+  ...new Set([...titlesIn(tokens), ...workTerms.meaningsIn(tokens)]),
+];

@@ -1,5 +1,5 @@
 import { sectorTerms } from "../knowledge/industries";
-import { titlePhrases, workTerms } from "../knowledge/occupations";
+import { workIn } from "../knowledge/occupations";
 import { readPlace } from "../knowledge/places";
 import { LEVEL } from "../knowledge/seniority";
 import { fundingStageOf, headCountIn, stagesIn } from "../knowledge/stages";
@@ -33,13 +33,12 @@ function readJob(titles: Token[][], companyName: string, company: CompanyReading
 }
 
 function toPassage(about: Passage["about"], fields: string[], tokens: Token[], sectors: string[] = []): Passage {
-  const titles = titlePhrases.scan(tokens, ({ at }) => !at).flatMap(({ meanings }) => meanings.map(({ id }) => id));
   return {
     about,
     fields,
     stems: stemText(tokens),
     sectors: [...new Set([...sectors, ...sectorTerms.meaningsIn(tokens)])],
-    work: [...new Set([...titles, ...workTerms.meaningsIn(tokens)])],
+    work: workIn(tokens),
     subjects: [...new Set(subjectTerms.meaningsIn(tokens))],
     stages: stagesIn(tokens),
   };

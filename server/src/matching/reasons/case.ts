@@ -20,7 +20,8 @@ export interface Case {
   profile: Profile;
   traits: Traits;
   findings: Findings;
-  isStrong: boolean;
+  /** The fit is high enough for a looser tie to the goal to be worth telling. */
+  isLikely: boolean;
 }
 
 /** What joins a passage to a topic of the ask. */
@@ -39,11 +40,11 @@ export const isLikeGoal = ({ ask, traits }: Case, passage: Passage | undefined):
 
 /** The topic of the ask that these passages show best, if any. */
 export function linkIn(about: Case, passages: readonly Passage[], topics?: readonly Topic[]): Link | undefined {
-  const { ask, traits, isStrong } = about;
+  const { ask, traits, isLikely } = about;
   if (!topics)
     return (
       linkIn(about, passages, ask.sectorFocus > 0.5 ? [...ask.background, ...ask.sectors] : ask.background) ??
-      (isStrong || passages.some((one) => isLikeGoal(about, one)) ? linkIn(about, passages, ask.context) : undefined)
+      (isLikely || passages.some((one) => isLikeGoal(about, one)) ? linkIn(about, passages, ask.context) : undefined)
     );
   const link = bestOf(topics, (topic) =>
     bestOf(passages, (passage) => {
@@ -53,10 +54,14 @@ export function linkIn(about: Case, passages: readonly Passage[], topics?: reado
       const isBridged =
         passage.subjects.some((subject) => topic.subjects.includes(subject)) ||
         (topic.namedShare > 0.99 && inSector(topic.industries, passage));
+      if (!topic.isNounPhrase && (!isExact || topic.stems.length < 2)) return undefined;
       if (
         !isExact &&
         !isBridged &&
-        (passage.about === "company" ? ask.sectorFocus < 1 || words > 0 || !passage.vector : passage.about === "title" || similarity(topic, passage, traits) < ALIKE)
+        (!isLikely ||
+          (passage.about === "company"
+            ? ask.sectorFocus < 1 || words > 0 || !passage.vector
+            : passage.about === "title" || similarity(topic, passage, traits) < ALIKE))
       )
         return undefined;
       return { topic, passage, isExact, value: Math.max(topicIn(topic, passage, traits), isExact ? MET : 0) };

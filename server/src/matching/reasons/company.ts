@@ -7,7 +7,7 @@ import { midSentence } from "../text/casing";
 import { passagesAbout } from "../traits";
 import { type Case, isLikeGoal, linkIn } from "./case";
 import { compose, type Draft, QUOTE } from "./compose";
-import { aimsOf, consequences, quoted } from "./wording";
+import { aimsOf, consequences, nameOf } from "./wording";
 
 const KIND = "company";
 
@@ -37,7 +37,7 @@ function namedReason(about: Case, name: string): Draft | undefined {
 function bearingOf(
   about: Case,
 ): { criterion: string; weight: number; endings: string[]; topic?: Topic; industry?: string } | undefined {
-  const { ask, traits, findings, isStrong } = about;
+  const { ask, traits, findings, isLikely } = about;
   const { employer, stage, role } = findings;
   const own = passagesAbout(about.traits, "company", "clients");
   const hasStage = stage?.passage !== undefined && stage.value >= MET && own.includes(stage.passage);
@@ -48,14 +48,17 @@ function bearingOf(
   const topic = employer?.how === "industry" ? employer.topic : undefined;
   const placed = inIndustry(traits.current, topic?.industries ?? []);
   const link = linkIn(about, own, ask.sectorFocus > 0.5 ? undefined : ask.background);
-  if (topic && placed.value >= MET && !link?.isExact) {
-    const field = industries.get(
-      topic.industries.find((wide) => isWithin(placed.through ?? "", wide)) ?? placed.through ?? "",
-    )?.field;
-    const endings = [
-      `so should know ${field}, the sector of the ${quoted(topic)} in your goal`,
-      `so should know ${field}, the sector in your goal`,
-    ].slice(topic.namedShare > 0.99 ? 1 : 0);
+  if (
+    topic &&
+    placed.value >= MET &&
+    !link?.isExact &&
+    (isLikely || role.value >= PARTLY_MET || ask.sectorFocus <= 0.5)
+  ) {
+    const wanted = industries.get(topic.industries.find((wide) => isWithin(placed.through ?? "", wide)) ?? "");
+    const endings =
+      ask.sectorFocus > 0.8
+        ? [`so should know ${wanted?.field}, which your goal concerns`]
+        : [`in the sector you want to reach, ${nameOf(topic)}`];
     return { criterion: topic.label, weight: 0.6 + bonus, endings, topic, industry: placed.through };
   }
   const shown =
@@ -78,8 +81,7 @@ function bearingOf(
 
   const home = inIndustry(traits.current, ask.homes);
   const plural = occupations.get(role.role?.occupations[0] ?? "")?.plural;
-  const isRelevant =
-    isLikeGoal(about, own[0]) && (isStrong || role.value >= PARTLY_MET) && Boolean(about.profile.company?.description);
+  const isRelevant = isLikeGoal(about, own[0]) && isLikely && Boolean(about.profile.company?.description);
   if (isRelevant)
     return {
       criterion: role.criterion || ask.gist.label,
@@ -87,7 +89,7 @@ function bearingOf(
       endings: aimsOf(about, { role: role.role }).map((aim) => `a business relevant to ${aim}`),
       topic: ask.wording,
     };
-  if (home.value < MET || !plural || (!isStrong && role.value < MET)) return undefined;
+  if (home.value < MET || !plural || (!isLikely && role.value < MET)) return undefined;
   return {
     criterion: role.criterion,
     weight: 0.22,
@@ -104,7 +106,7 @@ function businessReason(about: Case, name: string): Draft | undefined {
   const { topic, industry, ...claim } = bearing;
   const { description, industry: label } = profile.company ?? {};
   if (description) {
-    const facts = [`Works at ${name} (${QUOTE})`, `The employer's profile reads ${QUOTE}`];
+    const facts = [`Works at ${name} (${QUOTE})`, `Works somewhere described as ${QUOTE}`];
     const excerpt = { field: "company.description", topic };
     return compose(about, { ...claim, kind: KIND, basis: "stated", fields: ["company.name"], excerpt, facts });
   }
@@ -146,9 +148,11 @@ function circumstanceReason(about: Case, name: string): Draft | undefined {
       endings,
     });
   }
-  if (!place || place.isUnknown || place.passage || place.value < 0.95) return undefined;
+  if (!place || place.isUnknown || place.passage || place.value < 0.95 || !about.isLikely) return undefined;
   const facts = [`Works for ${name} from ${profile.location}`];
-  const endings = [...aimsOf(about, { role: findings.role.role }).map((aim) => `so is in the right area for ${aim}`)];
+  const endings = [
+    ...aimsOf(about, { role: findings.role.role, subject: null }).map((aim) => `so is in the right area for ${aim}`),
+  ];
   return compose(about, {
     ...common,
     criterion: place.criterion,

@@ -43,7 +43,7 @@ function summaryReason(about: Case): Draft | undefined {
   if (!past) return undefined;
   const knows = consequences(about, "knows", { role: findings.role.role, subject: link?.topic });
   const bearing =
-    link && `${link.isExact ? "direct experience of" : "experience related to"} ${link.name} from your goal`;
+    link && `${link.isExact ? "direct experience of" : "experience related to"} ${link.name}, which your goal concerns`;
   return compose(about, {
     kind: KIND,
     criterion,
@@ -85,8 +85,8 @@ function backgroundReason(about: Case): Draft | undefined {
     passagesAbout(about.traits, "past").filter(({ fields }) => !fields[0]?.endsWith(".summary")),
   );
   const titled = link?.isExact && pastJob(about, link.passage.fields[0]);
-  if (link && titled) {
-    const endings = [`which suggests first-hand experience of the ${link.name} in your goal`];
+  if (link && titled && link.topic.titles.length === 0) {
+    const endings = [`so is likely to know ${link.name} first-hand, which your goal calls for`];
     return compose(about, {
       ...common,
       criterion: link.topic.label,
@@ -102,7 +102,7 @@ function backgroundReason(about: Case): Draft | undefined {
     const past = pastJob(about, job?.field);
     const field = industries.get(topic.industries[0] ?? "")?.field;
     if (!past || !field) continue;
-    const endings = [`so likely knows ${field}, the sector in your goal, first-hand`];
+    const endings = [`so is likely to have first-hand experience of ${field}, which your goal concerns`];
     return compose(about, { ...common, criterion: topic.label, fields: past.fields, facts: [past.heldAt], endings });
   }
 }
@@ -110,7 +110,7 @@ function backgroundReason(about: Case): Draft | undefined {
 /** An earlier job in the wanted line of work. */
 function roleReason(about: Case): Draft | undefined {
   const { pastRole, role } = about.findings;
-  if (!pastRole || pastRole.value < (about.isStrong ? PARTLY_MET : MET)) return undefined;
+  if (!pastRole || pastRole.value < (about.isLikely ? PARTLY_MET : MET)) return undefined;
   const knows = consequences(about, "knows", { role: pastRole.role });
   const past = pastJob(about, pastRole.field);
   const work = pastRole.value >= MET ? "the same line of work" : "a related line of work";
@@ -129,14 +129,14 @@ function roleReason(about: Case): Draft | undefined {
 
 /** The current job counts as experience too, where it is what the goal asks for. */
 function tenureReason(about: Case): Draft | undefined {
-  const { ask, profile, traits, findings, isStrong } = about;
+  const { ask, profile, traits, findings, isLikely } = about;
   const { role, employer } = findings;
   const at = currentJobIndex(profile);
   const job = profile.experience[at];
   const since = Number(job?.start?.slice(0, 4));
   const serving = role.role && !role.role.plays ? role : (employer ?? findings.background[0] ?? role);
   const isRightPerson = serving.value >= MET && !serving.isUnknown && role.value >= MET;
-  if (!job || !since || !(isStrong || isRightPerson)) return undefined;
+  if (!job || !since || !isLikely || !(isRightPerson || role.value >= PARTLY_MET)) return undefined;
   const [held = ""] = traits.current.occupations[0] ?? [];
   const related = traits.past.find((one) => one.occupations.some(([id]) => closeness(id, held) >= PARTLY_MET));
   const before = pastJob(about, related?.field);

@@ -13,10 +13,13 @@ import { responsibilityReasons } from "./responsibility";
 const FAIR_SECOND = 0.5;
 /** A card whose best reason tells less than this has none worth the user's time. */
 const WORTH_A_CARD = 0.27;
+/** Beside a weaker fit's best reason, one that tells less than this is padding. */
+const WORTH_ADDING = 0.6;
 const NEARLY_STRONG = STRONG_FIT - 5;
+const LIKELY = 46;
 
 /** The most telling reason of each kind, the strongest first. */
-function draftsFor(about: Case): Draft[] {
+function draftsFor(about: Case, fit: number): Draft[] {
   const drafts = [responsibilityReasons, experienceReasons, companyReasons]
     .flatMap((write) =>
       write(about)
@@ -25,7 +28,7 @@ function draftsFor(about: Case): Draft[] {
         .slice(0, 1),
     )
     .sort((a, b) => b.weight - a.weight);
-  return about.isStrong || (drafts[0]?.weight ?? 0) >= WORTH_A_CARD ? drafts : [];
+  return drafts.filter(({ weight }, at) => fit >= NEARLY_STRONG || weight >= (at === 0 ? WORTH_A_CARD : WORTH_ADDING));
 }
 
 export function explainBatch(asks: readonly Ask[], shortlist: readonly Match[]): ExplainedMatch[] {
@@ -35,8 +38,9 @@ export function explainBatch(asks: readonly Ask[], shortlist: readonly Match[]):
     const ask = asks[match.ask];
     const findings = ask && assess(ask, traits);
     if (!ask || !findings) return { ...match, reasons: [], gaps: [] };
-    const about = { ask, profile, traits, findings, isStrong: fitScoreOf(match.scores) >= NEARLY_STRONG };
-    const drafts = draftsFor(about);
+    const fit = fitScoreOf(match.scores);
+    const about = { ask, profile, traits, findings, isLikely: fit >= LIKELY };
+    const drafts = draftsFor(about, fit);
     const lead =
       drafts.find(({ text, weight }) => !leads.has(text) && weight >= FAIR_SECOND * (drafts[0]?.weight ?? 0)) ??
       drafts[0];

@@ -1,5 +1,5 @@
 import { MET, PARTLY_MET } from "../findings/finding";
-import { occupations } from "../knowledge/occupations";
+import { isKindOf, occupations } from "../knowledge/occupations";
 import { LEVEL } from "../knowledge/seniority";
 import { fieldText } from "../profile-fields";
 import { passagesAbout } from "../traits";
@@ -21,13 +21,17 @@ interface Post {
 
 /** What the person does now, in the profile's own words. */
 function statedDuties(about: Case, { title, titleField, criterion, endings }: Post): Draft | undefined {
-  const { ask, findings, isStrong } = about;
+  const { ask, findings, isLikely } = about;
   const duties = passagesAbout(about.traits, "duties");
   const link = linkIn(about, duties);
   const showsRole = findings.role.role !== undefined && findings.role.value >= MET;
   const passage =
     link?.passage ??
-    duties.find((one) => (showsRole && (isStrong || !findings.role.role?.plays)) || isLikeGoal(about, one));
+    duties.find(
+      (one) =>
+        (showsRole && (isLikely || !findings.role.role?.plays)) ||
+        (isLikeGoal(about, one) && (isLikely || findings.role.value >= PARTLY_MET)),
+    );
   const field = passage?.fields[0];
   if (!field) return undefined;
   const bearing = link && `which ${link.isExact ? "covers" : "relates to"} ${link.name}`;
@@ -46,21 +50,30 @@ function statedDuties(about: Case, { title, titleField, criterion, endings }: Po
       link && ask.kind.id !== "hire" && ask.kind.id !== "meet"
         ? [...endings({ subject: link.topic }).slice(0, -1), ...linked]
         : link
-          ? [...linked, `${bearing} in your goal`]
+          ? [...linked, `${bearing} from your goal`]
           : endings(),
   });
 }
 
 /** What someone with this title usually does. */
 function usualDuties(about: Case, { title, titleField, post, criterion, endings }: Post): Draft | undefined {
-  const { ask, traits, findings, isStrong } = about;
+  const { ask, traits, findings, isLikely } = about;
   const { role } = findings;
-  const titleLink = linkIn(about, passagesAbout(about.traits, "title"), [...ask.background, ...ask.sectors]);
+  const titleLink = linkIn(
+    about,
+    passagesAbout(about.traits, "title"),
+    [...ask.background, ...ask.sectors].filter(({ titles }) => titles.length === 0),
+  );
   const isInsider = findings.employer !== undefined && findings.employer.value >= MET && !findings.employer.isUnknown;
+  // A mussel farmer is a farmer, and still no use to someone who asks for dairy farmers.
+  const isBroader =
+    role.value < MET &&
+    about.ask.occupations.some((id) => isKindOf(id, role.through ?? "")) &&
+    findings.background.every(({ value }) => value < PARTLY_MET);
   const serves = role.role?.plays
-    ? role.value >= MET && (isInsider || isStrong || role.through !== undefined)
+    ? role.value >= MET && (isInsider || isLikely || role.through !== undefined)
     : role.role
-      ? role.value >= PARTLY_MET || (isInsider && role.value >= 0.2)
+      ? role.value >= (isLikely || isInsider ? PARTLY_MET / 2 : PARTLY_MET) && (isLikely || isInsider || !isBroader)
       : isInsider && ask.kind.id !== "meet";
   if (!serves && !titleLink) return undefined;
 
@@ -75,7 +88,7 @@ function usualDuties(about: Case, { title, titleField, post, criterion, endings 
     fields: [titleField, post !== title && "company.name"],
   } satisfies Partial<Parameters<typeof compose>[1]>;
   if (!serves && titleLink) {
-    const ending = `a title that ${titleLink.isExact ? "names" : "suggests work on"} ${titleLink.name} from your goal`;
+    const ending = `a title that suggests work on ${titleLink.name}, which your goal concerns`;
     return compose(about, {
       ...common,
       criterion: titleLink.topic.label,
@@ -107,7 +120,7 @@ export function responsibilityReasons(about: Case): (Draft | undefined)[] {
     (role.role?.plays !== undefined && role.value >= 0.8);
   const isPlaced = !employer || employer.isUnknown || employer.value >= PARTLY_MET || ask.sectorFocus > 0.8;
   const fits =
-    (role.value * role.rank >= MET || (about.isStrong && role.rank >= MET && role.value >= PARTLY_MET)) &&
+    (role.value * role.rank >= MET || (about.isLikely && role.rank >= MET && role.value >= PARTLY_MET)) &&
     hasSay &&
     isPlaced;
   const named = employer?.how === "named" && employer.value >= MET ? employer.criterion : undefined;

@@ -1,5 +1,5 @@
 import type { Job } from "@networking/core";
-import { MET, PARTLY_MET } from "../findings/finding";
+import { MET } from "../findings/finding";
 import type { Ask } from "../goal/asks";
 import type { Topic } from "../goal/topics";
 import type { WantedRole } from "../goal/wanted";
@@ -8,6 +8,7 @@ import { occupations } from "../knowledge/occupations";
 import { midSentence } from "../text/casing";
 import type { Case } from "./case";
 
+const SHOWN = 0.55;
 const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"];
 
 /** A chip can be any words at all, and in quotation marks it fits any sentence. */
@@ -36,9 +37,16 @@ function rolePhrases(role: WantedRole | undefined) {
   const label = role.topic.said;
   const known = role.occupations.length === 1 ? occupations.get(role.occupations[0] ?? "") : undefined;
   const isPlural = /([^s]s|people)( of .*)?$/.test(label);
-  const isTitle = role.topic.namesTitle || role.level !== undefined;
+  const isTitle = role.topic.titles.length > 0 || role.level !== undefined;
   return {
-    aRole: isTitle && !isPlural ? withArticle(label) : isPlural ? label : known && withArticle(midSentence(known.name)),
+    aRole:
+      isTitle && !isPlural
+        ? withArticle(label)
+        : isPlural
+          ? label
+          : known
+            ? withArticle(midSentence(known.name))
+            : withArticle(label),
     roles: isPlural ? label : (known?.plural ?? (isTitle ? withArticle(label) : undefined)),
   };
 }
@@ -55,12 +63,15 @@ export function aimsOf({ ask, findings }: Case, { role, subject, company }: Slan
   const [sector] = ask.sectors;
   // A topic that the profile does not show must not be claimed for the person.
   const shown = ask.background.filter(
-    ({ isSpecialty, namesTitle }, at) =>
-      !namesTitle && (!isSpecialty || ask.kind.id === "supply") && (findings.background[at]?.value ?? 0) >= PARTLY_MET,
+    ({ isSpecialty, isNounPhrase, titles }, at) =>
+      isNounPhrase &&
+      titles.length === 0 &&
+      (!isSpecialty || ask.kind.id === "supply") &&
+      (findings.background[at]?.value ?? 0) >= SHOWN,
   );
   const usual =
     shown[0] ??
-    (ask.sectorFocus > 0.5 && (findings.employer?.value ?? 0) >= PARTLY_MET ? findings.employer?.topic : undefined);
+    (ask.sectorFocus > 0.5 && (findings.employer?.value ?? 0) >= SHOWN ? findings.employer?.topic : undefined);
   const topic = subject === null ? undefined : (subject ?? usual);
   const isOneSector =
     sector &&

@@ -17,6 +17,14 @@ export function quantize(vector: Float32Array): Int8Array {
 export function cosine(query: Int8Array, vectors: Int8Array, position: number): number {
   const offset = position * VECTOR_SIZE;
   let sum = 0;
-  for (let at = 0; at < VECTOR_SIZE; at++) sum += (query[at] as number) * (vectors[offset + at] as number);
+  // The engine's hottest loop: four products a turn, in 32-bit integers.
+  for (let at = 0, other = offset; at < VECTOR_SIZE; at += 4, other += 4) {
+    const first =
+      (query[at] as number) * (vectors[other] as number) + (query[at + 1] as number) * (vectors[other + 1] as number);
+    const second =
+      (query[at + 2] as number) * (vectors[other + 2] as number) +
+      (query[at + 3] as number) * (vectors[other + 3] as number);
+    sum = (sum + first + second) | 0;
+  }
   return sum / (SCALE * SCALE);
 }

@@ -48,7 +48,12 @@ function claimPhrase(claims: Claims, from: number): void {
       /^[A-Z]{2,}$/.test(claims.raw(at)) &&
       (!isGrammarWord(key) || key === "it") &&
       !/^[A-Z]{4,}$/.test(claims.raw(at));
-    const isMute = isPlainWord(key) || formerWords.has(key) || alumniWords.has(key) || /^\d+\p{L}{0,2}$/u.test(key);
+    const isMute =
+      isPlainWord(key) ||
+      (/ly$/.test(key) && claims.tradeLength(at) === 0) ||
+      formerWords.has(key) ||
+      alumniWords.has(key) ||
+      /^\d+\p{L}{0,2}$/u.test(key);
     const isInsidePhrase =
       claims.tradeLength(at) > 1 && (!isGrammarWord(key) || (at > from && claims.tradeLength(at + 1) > 1));
     return isInsidePhrase || isAcronym || !isMute;

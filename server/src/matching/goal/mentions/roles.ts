@@ -33,6 +33,7 @@ function roleEnd(claims: Claims, from: number): number | undefined {
   let end: number | undefined;
   let [hasArea, followsRank] = [false, false];
   while (at === from || claims.runsOn(at) || at === claims.tokens.length) {
+    if (/^[Ii]t$/.test(claims.raw(at)) && !followsRank && !claims.endOf(rankWords, at + 1)) break;
     const rank = claims.endOf(rankWords, at) ?? at;
     const next = Math.max(claims.endOf(titlePhrases, at) ?? at, rank, claims.endOf(functionTitles, at) ?? at);
     if (hasArea && !end && next <= at + 1 && personWords.has(claims.key(at)))
