@@ -1,6 +1,6 @@
 import type * as Real from "expo-contacts";
 import { Platform } from "react-native";
-import { phone } from "../testing/phone";
+import { type BookEntry, phone } from "../testing/phone";
 
 export const { ContactField } = jest.requireActual("../../node_modules/expo-contacts/src/types/Contact.props");
 
@@ -29,11 +29,19 @@ function visibleContacts() {
 
 const withIds = <T>(values: T[] = []) => values.map((value, index) => ({ ...value, id: String(index) }));
 
+/** A missing name is "" on iOS. Android puts the card's company, address or number in its place. */
+function asRead(entry: BookEntry): BookEntry {
+  const standIn =
+    Platform.OS === "ios" ? "" : (entry.company ?? entry.emails?.[0]?.address ?? entry.phones?.[0]?.number);
+  return { emails: [], phones: [], urlAddresses: [], ...entry, fullName: entry.fullName ?? standIn };
+}
+
 export const Contact: Pick<typeof Real.Contact, "getAllDetails" | "create" | "presentAccessPicker"> = {
   async getAllDetails<T extends readonly Real.ContactField[]>(fields: T, { offset = 0, limit = Infinity } = {}) {
     if (fields.includes(ContactField.NOTE)) throw new Error("Notes need an entitlement");
     return visibleContacts()
       .slice(offset, offset + limit)
+      .map(asRead)
       .map((entry) => Object.fromEntries([["id", entry.id], ...fields.map((field) => [field, entry[field] ?? null])]));
   },
 
@@ -46,6 +54,7 @@ export const Contact: Pick<typeof Real.Contact, "getAllDetails" | "create" | "pr
   },
 
   async presentAccessPicker() {
+    if (Platform.OS !== "ios") throw new TypeError("Only iOS has an access picker");
     phone.sharedContacts.push(...phone.contactsToShare);
     return phone.contactsToShare.map((id) => ({ id }) as Real.Contact);
   },

@@ -1,4 +1,5 @@
 import type * as Real from "expo-file-system";
+import { Platform } from "react-native";
 import { phone } from "../testing/phone";
 
 export const Paths = { cache: "file:///cache" };
@@ -12,8 +13,10 @@ export class File implements Pick<Real.File, "uri" | "exists" | "size" | "bytes"
 
   static async pickFileAsync(_?: Real.PickSingleFileOptions) {
     if (phone.fileToPick === undefined) return { result: null, canceled: true };
-    phone.files.set("content://picked", phone.fileToPick);
-    return { result: new File("content://picked"), canceled: false };
+    // iOS copies the file into the app. Android lends the original.
+    const file = new File(Platform.OS === "ios" ? "file:///tmp/Inbox/picked" : "content://picked");
+    file.write(phone.fileToPick);
+    return { result: file, canceled: false };
   }
 
   get exists() {
@@ -25,7 +28,9 @@ export class File implements Pick<Real.File, "uri" | "exists" | "size" | "bytes"
   }
 
   async bytes() {
-    return Buffer.from(phone.files.get(this.uri) ?? "");
+    const content = phone.files.get(this.uri);
+    if (content === undefined) throw new Error("The file does not exist");
+    return Buffer.from(content);
   }
 
   create({ overwrite }: Real.FileCreateOptions = {}) {

@@ -33,9 +33,15 @@ export async function widenPhoneBookAccess(): Promise<void> {
   await Contact.presentAccessPicker();
 }
 
+/** Android calls a card with no name by its company, address or number. Two such cards are not one person. */
+function withoutStandInName(contact: DeviceContact): DeviceContact {
+  const { fullName, company, emails = [], phones = [] } = contact;
+  return [company, ...emails, ...phones].includes(fullName) ? { ...contact, fullName: undefined } : contact;
+}
+
 export async function readPhoneBookPage(offset: number): Promise<DeviceContact[]> {
   const page = await Contact.getAllDetails(FIELDS, { limit: SYNC_PAGE_SIZE, offset });
-  return page.map(({ id, fullName, jobTitle, company, emails, phones, urlAddresses }) => ({
+  const contacts = page.map(({ id, fullName, jobTitle, company, emails, phones, urlAddresses }) => ({
     deviceContactId: id,
     fullName,
     jobTitle,
@@ -44,6 +50,7 @@ export async function readPhoneBookPage(offset: number): Promise<DeviceContact[]
     phones: (phones ?? []).flatMap(({ number }) => number || []),
     urls: (urlAddresses ?? []).flatMap(({ url }) => url || []),
   }));
+  return contacts.map(withoutStandInName);
 }
 
 /** Returns the new contact's id on the device. */
