@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, Appearance, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppFrame } from "@/navigation/AppFrame";
@@ -9,6 +9,9 @@ import { useFontsSettled } from "@/services/fonts";
 import { restore } from "@/stores/catch-up";
 import { ownerKey, useSession } from "@/stores/session-store";
 import { colors } from "@/theme";
+
+// Android ignores the config's `userInterfaceStyle`, and would draw its pickers and navigation bar light.
+if (Platform.OS === "android") Appearance.setColorScheme("dark");
 
 export function App() {
   const fontsSettled = useFontsSettled();

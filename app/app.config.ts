@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, type ConfigPlugin, withAndroidStyles, withEntitlementsPlist } from "expo/config-plugins";
 import colors from "./src/theme/colors.json";
 
 const DEFAULT_API_PORT = 8787;
@@ -46,4 +47,23 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** expo-notifications claims push, which the app never uses and a free Apple account can't sign. */
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
+/** Android would start on the template's placeholder picture. The colour is `backgroundColor`. */
+const withPlainLaunchScreen: ConfigPlugin = (app) =>
+  withAndroidStyles(app, (styles) => {
+    styles.modResults = AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: { name: "Theme.App.SplashScreen" },
+      name: "android:windowBackground",
+      value: "@color/activityBackground",
+    });
+    return styles;
+  });
+
+export default withoutPush(withPlainLaunchScreen(config));
