@@ -41,9 +41,13 @@ export function BriefCard({ brief, actions }: { brief: Brief; actions: Action[] 
       <Words role="heading" aria-level={2} variant="heading">
         {briefHeading(brief)}
       </Words>
-      <Words testID="brief-summary" selectable>
-        {brief.summary}
-      </Words>
+      <Column gap="sm" testID="brief-summary">
+        {brief.summary.split("\n").map((paragraph) => (
+          <Words key={paragraph} selectable>
+            {paragraph}
+          </Words>
+        ))}
+      </Column>
       <Section title="Talking points">
         <Column role="list">
           {brief.talkingPoints.map((point) => (

@@ -50,7 +50,7 @@ test("the best reason for the goal is in the summary only, and the others lead t
     { kind: "experience", text: "Knows fintech first-hand." },
   ];
   const { summary, talkingPoints } = brief(MIRA, { goal: { title: "Seed round", reasons } });
-  expect(summary).toMatch(/for your goal “Seed round”: Can decide on your round\.$/);
+  expect(summary).toMatch(/\nWhat matters for your goal “Seed round”: Can decide on your round\.$/);
   expect(talkingPoints[0]).toMatch(/^On the General Partner role, ask: /);
   expect(talkingPoints[2]).toMatch(/^Knows fintech first-hand\. Ask: /);
 });

@@ -83,13 +83,16 @@ function summarise(material: BriefMaterial): string {
     !profile.currentRole && profile.headline && `The profile's headline is ${quote(profile.headline)}`,
     earlier.length > 0 && `Earlier work includes time as ${listed(earlier)}`,
     profile.company && describeCompany(profile.company),
-    goal && bestReason && `What matters for your goal “${goal.title}”: ${bestReason.text}`,
   ]).map(sentence);
 
-  const write = () => present([opening, ...details, closing]).join(" ");
-  // The reason comes last, and is the last to go.
-  while (wordsOf(write()).length > MAX_SUMMARY_WORDS && details.length > 0) details.shift();
-  return write();
+  const why = goal && bestReason && sentence(`What matters for your goal “${goal.title}”: ${bestReason.text}`);
+
+  const paragraphs = () => present([present([opening, ...details, closing]).join(" "), why]);
+  const isTooLong = () => wordsOf(paragraphs().join(" ")).length > MAX_SUMMARY_WORDS;
+  while (isTooLong() && details.length > 0) details.pop();
+  return paragraphs()
+    .slice(0, isTooLong() ? 1 : 2)
+    .join("\n");
 }
 
 /** Leads into a question on each topic: with a fact that the summary doesn't give, or else by naming the topic. */
