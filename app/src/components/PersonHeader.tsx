@@ -13,6 +13,7 @@ const LONG_NAME = 36;
 export function PersonHeader({ person }: { person: Partial<PersonSummary> & Pick<PersonSummary, "fullName"> }) {
   const { fullName, headline, currentRole, companyName, location } = person;
   const showsRole = currentRole && !headline?.includes(currentRole);
+  const showsCompany = companyName && !headline?.includes(companyName);
   return (
     <Column>
       <Row gap="md" align="flex-start">
@@ -25,9 +26,9 @@ export function PersonHeader({ person }: { person: Partial<PersonSummary> & Pick
           {!!headline && <Words tone={showsRole ? "quiet" : "text"}>{headline}</Words>}
         </Column>
       </Row>
-      {!!(companyName || location) && (
+      {!!(showsCompany || location) && (
         <Column gap="xs">
-          {!!companyName && <IconLine icon="building-2" tone="quiet" text={companyName} />}
+          {!!showsCompany && <IconLine icon="building-2" tone="quiet" text={companyName} />}
           {!!location && <IconLine icon="map-pin" tone="quiet" text={location} />}
         </Column>
       )}

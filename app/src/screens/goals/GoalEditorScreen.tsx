@@ -97,16 +97,16 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<"GoalEditor"
         </Column>
         {saved && (
           <Section title="Looking for">
-            {saved.unsynced && !form.save.busy && (
+            {saved.unparsed && !form.save.busy && (
               <Notice
                 icon="wifi-off"
                 tone="caution"
                 text="Needs connection. Your words become chips once this goal has synced."
               />
             )}
-            {!saved.unsynced && !hasCriteria(values.criteria) && <Notice tone="caution" text={NOT_UNDERSTOOD} />}
+            {!saved.unparsed && !hasCriteria(values.criteria) && <Notice tone="caution" text={NOT_UNDERSTOOD} />}
             {/* A chip added before the first parse would replace all that the parse finds. */}
-            {(!saved.unsynced || hasCriteria(saved.criteria)) && (
+            {(!saved.unparsed || hasCriteria(saved.criteria)) && (
               <CriteriaEditor criteria={values.criteria} onChange={(criteria) => change({ criteria })} />
             )}
           </Section>
