@@ -3,6 +3,7 @@
   cues: [raising, raise, fundraise, fundraising round, funding, funding round, investment for, investment in, invest in, backers,
     capital for, term sheet, cheque, safe round, on a safe, equity partner, bridge round, write checks, lead our round, financiers]
   roles: [Investor]
+  soughtAt: [venture-capital, angel-groups, private-equity, family-offices, impact-investing]
   servedBy: [investor, accelerator-manager, placement-agent]
   signs: invest, write cheques and lead funding rounds
   sectorFocus: 1
@@ -30,6 +31,7 @@
 - id: grant
   cues: [grant, grant funding, funders, donors, donations, major gifts, philanthropic, that give to, that fund, who fund, finishing funds]
   roles: [Grant maker, Philanthropist]
+  soughtAt: [foundations]
   servedBy: [grant-maker, philanthropist]
   signs: award grants and fund projects
   sectorFocus: 1
@@ -68,7 +70,7 @@
     seasoned: so brings years of practice to {aim}
 - id: sell
   cues: [sell to, selling to, sell into, selling into, sell direct to, pitch to, to pitch, to demo, prospects, paid pilot, sales leads, new clients,
-    new customers, more clients, more customers, first customers, customers for, clients for, buyers for, to pilot, who'd pilot,
+    new customers, more clients, more customers, first customers, customers for, clients for, buyers for, to pilot, who'd pilot, who'd trial, approved vendor, approved supplier,
     would pilot, pilot sites, pilot customers, pilot with, to trial, design partners, stock our, stock my, carry our, carry my,
     stockists, offtakers, to license, who buys, who buy, that buy, who picks, who decides]
   offers: [sell, selling, we make, i make, we built, we've built, i built, we build, we supply, i supply, we provide, i provide,

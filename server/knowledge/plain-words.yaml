@@ -12,7 +12,7 @@ grammar: [a, about, above, across, after, again, against, all, almost, along, al
   we've, were, what, whatever, when, where, whether, which, while, who, who'd, who'll, who've, whoever, whom, whose, why, will,
   with, within, without, won't, would, wouldn't, yet, you, your]
 
-filler: [hrs, announcing, ish, northern, southern, eastern, western, qualified, nearly, gonna, wanna, gotta, thru, b4, biz, org, seat, unit, sq, count, relocate, dad, mum, mom, send, operate, beat, able, actual, actually, advice, advise, afford, affordable, ago, amazing, annual, anyway, app, approach, area, arrange,
+filler: [pcs, timezone, hrs, announcing, ish, northern, southern, eastern, western, qualified, nearly, gonna, wanna, gotta, thru, b4, biz, org, seat, unit, sq, count, relocate, dad, mum, mom, send, operate, beat, able, actual, actually, advice, advise, afford, affordable, ago, amazing, annual, anyway, app, approach, area, arrange,
   asap, ask, available, awesome, background, backup, bad, based, basically, best, better, big, bit, bonus, brain, brand, bring,
   btw, build, building, built, business, busy, call, came, cheap, chance, chat, circle, client, close, coffee, come, coming,
   company, connect, connection, consider, contact, conversation, cool, couple, cover, covering, covers, current, currently,

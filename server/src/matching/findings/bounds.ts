@@ -10,6 +10,7 @@ const PLAINLY_MET = 0.88;
 const RANK_SUITS = 0.85;
 /** Up to this many words, the parser is sure enough of a goal for its chips alone to settle a case. */
 const PLAIN_ASK_WORDS = 6;
+const LITTLE_DOUBT = 0.1;
 const NOTHING_OF_ROLE = 0.2;
 
 /** Bounds that keep the order of those they move, so that they make no ties. */
@@ -42,8 +43,10 @@ export function bounded(odds: number, ask: Ask, findings: Findings, signals: Sig
   const isShort = ask.wording.stems.length <= PLAIN_ASK_WORDS;
   // A nurse earns nothing for her hospital when the ask is hospital CIOs.
   const hasNothingOfRole =
-    hurts.otherWork > 0 && role.value < NOTHING_OF_ROLE && helps.pastRole < PARTLY_MET && helps.topicInOwnWords < MET;
-  if (isShort && hasNothingOfRole) return below(odds, SHOWN_FROM - 0.5);
+    hurts.otherWork + hurts.runsOtherFirm > 0 && role.value < NOTHING_OF_ROLE && helps.pastRole < PARTLY_MET;
+  const isSureOfAsk =
+    isShort || (ask.kind.id === "hire" && ask.doubt <= LITTLE_DOUBT && ask.wording.stems.length <= 2 * PLAIN_ASK_WORDS);
+  if (isSureOfAsk && hasNothingOfRole) return below(odds, SHOWN_FROM - 0.5);
   if (isContradicted(findings, signals)) return below(odds, STRONG_FROM);
 
   const meetsAll =

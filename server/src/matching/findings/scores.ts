@@ -35,7 +35,7 @@ function fitFrom(odds: number): number {
 }
 
 /** What each side shows by itself. A side that the ask leaves open follows those that it constrains. */
-function sidesOf(ask: Ask, { role, pastRole, employer, background, stage }: Findings): Scores {
+function sidesOf(ask: Ask, { role, pastRole, employer, background, stage }: Findings, { helps }: Signals): Scores {
   const topic = background.length > 0 ? Math.max(...background.map(({ value }) => value)) : undefined;
   const held = ask.roles.length > 0 ? role.value * role.rank : undefined;
   const open = held ?? employer?.value ?? topic ?? role.value;
@@ -43,7 +43,10 @@ function sidesOf(ask: Ask, { role, pastRole, employer, background, stage }: Find
   return {
     role: open,
     experience: topic === undefined ? career : (topic + career) / 2,
-    company: (employer?.value ?? topic ?? open) * (stage ? (1 + stage.value) / 2 : 1),
+    // A venture firm is half of what a fintech founder asks of a company, even with its sectors unknown.
+    company:
+      Math.max(employer?.value ?? topic ?? open, ask.sectorFocus > 0.8 ? helps.home / 2 : 0) *
+      (stage ? (1 + stage.value) / 2 : 1),
   };
 }
 
@@ -58,5 +61,5 @@ function spread(sides: Scores, fit: number): Scores {
 export function scoresOf(ask: Ask, findings: Findings, traits: Traits): Scores {
   const signals = signalsOf(ask, findings, traits);
   const odds = logOdds(signals, FITTED[weightSetFor(ask, traits)]);
-  return spread(sidesOf(ask, findings), fitFrom(bounded(odds, ask, findings, signals)));
+  return spread(sidesOf(ask, findings, signals), fitFrom(bounded(odds, ask, findings, signals)));
 }

@@ -1,4 +1,4 @@
-/** The engine's tunable numbers, fitted on the training sets that docs/matching.md names. */
+/** What each sign is worth inside a finding, from 0 to 1. Findings are then weighed by fitted-weights.json. */
 export const WEIGHTS = {
   // An occupation held against the one asked for.
   broaderRole: 0.6,
@@ -7,7 +7,7 @@ export const WEIGHTS = {
   describedRole: 0.5,
   confirmedRole: 0.8,
   tradeOwner: 0.8,
-  pastRole: 0.6,
+
   titleMeaning: 0.8,
   otherTitleMeaning: 0.5,
   outsideTrade: 0.45,

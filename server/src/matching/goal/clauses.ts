@@ -51,7 +51,7 @@ function phraseLengths(tokens: Token[]): number[] {
 /** What the words after a cue are about, given the clause that it stands in. Undefined where it changes nothing. */
 function follow(
   cue: Cue,
-  { about, tokens: soFar, isExplicit }: Clause,
+  { about, tokens: soFar, opener, isExplicit }: Clause,
   tokens: Token[],
   at: number,
 ): Clause["about"] | undefined {
@@ -82,9 +82,12 @@ function follow(
       if (isFresh && QUESTION_WORDS.has(key) && (at === 0 || isSelf)) return "wanted";
       return isAsking ? "detail" : undefined;
     case "weakExclude":
-      return isSelf && !isFresh ? "aside" : "excluded";
+      // "I'm an engineer, not clinical" goes on about the user.
+      return isSelf && (!isFresh || (/^i('m| am)?$/.test(opener) && isParted(tokens[at] as Token)))
+        ? "aside"
+        : "excluded";
     case "exclude":
-      return "excluded";
+      return isSelf && !isFresh && soFar.length > 1 && !/^(do|not)/.test(key) ? "aside" : "excluded";
     case "aside":
       return "aside";
   }

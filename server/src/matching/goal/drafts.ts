@@ -111,6 +111,7 @@ function toCriteria(group: Group, kind: KindId, own: Mention[], text: string): C
         (isEmployer ||
           (sectorFocus === 1 && clause.opener !== "who") ||
           clause.opener === "for" ||
+          (kind === "sell" && isPlural(mention)) ||
           (kind === "job" && clause.opener === "with"))
       )
         addChips(criteria.industries, [label]);
@@ -215,7 +216,7 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
     addChips(incidental, near);
   }
   // "We're launching in Japan. Who has done that?" points back at the user's own situation.
-  if (!hasCriteria(criteria) && group.clauses.some(({ opener }) => /^(who|anyone)/.test(opener))) {
+  if (!hasCriteria(criteria) && group.clauses.some(({ opener }) => /^(who|anyone|someone|somebody)/.test(opener))) {
     addChips(criteria.background, labelsOf(mentionsOf(context, "industry", "topic", "region", "company")));
   }
   // With no subject to go by, someone who asks for a mentor is asking for those who call themselves one.

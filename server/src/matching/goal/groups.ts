@@ -1,4 +1,5 @@
-import { functionTitles, goalKinds, type KindId, kindServedBy } from "../knowledge/goal-kinds";
+import { functionTitles, goalKinds, type KindId, kindList, kindServedBy } from "../knowledge/goal-kinds";
+import { industryNames } from "../knowledge/industries";
 import { rankWords } from "../knowledge/seniority";
 import { readTitle } from "../reading/title";
 
@@ -39,11 +40,11 @@ export function kindOfRole({ tokens }: Mention): KindId | undefined {
 export function wantedRoles({ clauses }: Group): Mention[] {
   const named = mentionsOf(about(clauses, "wanted"), "role");
   if (named.length > 0) return named;
-  const detail = about(clauses, "detail").find(
-    (clause, at) =>
-      mentionsOf([clause], "role").length > 0 &&
-      (clause.opener !== "for" || mentionsOf(clauses.slice(0, at + 1), "stage").length === 0),
-  );
+  const detail = about(clauses, "detail").find((clause, at) => {
+    const isAboutFirms =
+      mentionsOf(clauses.slice(0, at), "stage", "industry").length > 0 && !clause.opener.startsWith("who");
+    return mentionsOf([clause], "role").length > 0 && !isAboutFirms;
+  });
   return detail ? mentionsOf([detail], "role") : [];
 }
 
@@ -51,7 +52,11 @@ export function wantedRoles({ clauses }: Group): Mention[] {
 export function markScene(clauses: ReadClause[]): void {
   const isAsk = (clause: ReadClause) => clause.about === "wanted" && !clause.isAddition && clause.opener !== "or";
   let first = clauses.findIndex(
-    (clause) => isAsk(clause) && /\w/.test(clause.opener) && clause.kind !== "advice" && namesRole([clause]),
+    (clause) =>
+      isAsk(clause) &&
+      /\w/.test(clause.opener) &&
+      clause.kind !== "advice" &&
+      (namesRole([clause]) || (clause.isExplicit && mentionsOf([clause], "industry").length > 0)),
   );
   if (first < 0) first = clauses.findLastIndex((clause) => isAsk(clause) && clause.isExplicit && !clause.tokens.length);
   const scene = about(clauses.slice(0, Math.max(0, first)), "wanted", "detail");
@@ -63,6 +68,13 @@ export function markScene(clauses: ReadClause[]): void {
   if (namesPeople || scene.some((clause) => clause.isExplicit && mentionsOf([clause], "company").length > 0)) return;
   for (const clause of scene)
     if (!clause.kind && !cuedKind(scene.slice(0, scene.indexOf(clause)))) clause.about = "own";
+
+  // After an explicit ask, a bare phrase such as "small jewellery label" describes and asks for nobody.
+  for (const clause of first < 0 ? [] : clauses.slice(first + 1)) {
+    const roles = mentionsOf([clause], "role");
+    if (clause.about === "wanted" && clause.opener === "" && roles.length > 0 && !roles.some(isPlural))
+      clause.about = "detail";
+  }
 
   // "Postdoc in immunology. Hiring managers at ..." opens with the user's own job.
   const [opening] = clauses;
@@ -132,6 +144,13 @@ export function kindOf(group: Group, all: ReadClause[]): KindId {
   if (cued && !isOccasion && !(byRole && ["advice", "hire"].includes(cued))) return cued;
   const isCustomer = isSelling && roles.every(isPlural) && (byRole === "advice" || byRole === "supply");
   if (byRole && !isCustomer) return byRole;
+  const sought = mentionsOf(about(group.clauses, "wanted"), "industry").filter(isPlural);
+  const byFirm = sought.flatMap(({ tokens }) =>
+    tokens.at(-1)?.key === "fund" && !isSelling ? "venture-capital" : industryNames.meaningsIn(tokens),
+  );
+  const firmKind =
+    roles.length === 0 && !isSelling && kindList.find(({ soughtAt }) => soughtAt.some((id) => byFirm.includes(id)));
+  if (firmKind) return firmKind.id;
   const namesEmployers =
     mentionsOf(group.clauses, "size", "company").length > 0 || mentionsOf(group.clauses, "industry").some(isPlural);
   if (roles.length === 0 && mentionsOf(group.clauses, "stage").length > 0 && !(isSelling && namesEmployers))

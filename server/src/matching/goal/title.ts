@@ -9,8 +9,8 @@ export function titleFor(description: string, { roles, companies, industries, re
   const [field] = [...industries, ...background].map(midSentence);
   const parts = [
     roles.slice(0, 2).map(midSentence).join(" and ") || "people",
-    companies[0] ? ` at ${companies[0]}` : field && `, ${field}`,
-    regions[0] && `, ${regions[0]}`,
+    companies[0] ? ` at ${companies[0]}` : field && ` (${field})`,
+    regions[0] && ` in ${regions[0]}`,
   ].filter((part) => part);
   for (let count = parts.length; count > Number(roles.length === 0); count--) {
     const title = parts.slice(0, count).join("");

@@ -16,6 +16,7 @@ const kindSchema = z.strictObject({
   offers: phrasesSchema,
   roles: phrasesSchema,
   servedBy: phrasesSchema,
+  soughtAt: phrasesSchema,
   signs: z.string().optional(),
   sectorFocus: z.number(),
   usesContext: z.boolean().default(false),

@@ -99,7 +99,15 @@ function readProfile(profile: Profile): { traits: Traits; texts: string[] } {
   );
   if (company.clients.length > 0) passages.push(toPassage("clients", ["company.description"], company.clients));
   add("duties", { [`experience.${nowAt}.summary`]: profile.experience[nowAt]?.summary });
-  if (titleField !== "headline" && profile.headline !== title) add("duties", { headline: profile.headline });
+  // Most headlines only repeat the title and the company.
+  if (
+    titleField !== "headline" &&
+    profile.headline
+      ?.replace(title, "")
+      .replace(name, "")
+      .match(/\p{L}{3}/u)
+  )
+    add("duties", { headline: profile.headline });
 
   for (const [at, job] of [...profile.experience.entries()].filter(([at]) => at !== nowAt).slice(0, MAX_PAST_JOBS)) {
     const path = `experience.${at}`;

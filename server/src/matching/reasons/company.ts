@@ -106,7 +106,12 @@ function businessReason(about: Case, name: string): Draft | undefined {
   const { topic, industry, ...claim } = bearing;
   const { description, industry: label } = profile.company ?? {};
   if (description) {
-    const facts = [`Works at ${name} (${QUOTE})`, `Works somewhere described as ${QUOTE}`];
+    const facts = [
+      `Works at ${name} (${QUOTE})`,
+      description.includes(name)
+        ? `Works for an employer whose profile says ${QUOTE}`
+        : `Works for an employer described as ${QUOTE}`,
+    ];
     const excerpt = { field: "company.description", topic };
     return compose(about, { ...claim, kind: KIND, basis: "stated", fields: ["company.name"], excerpt, facts });
   }

@@ -10,6 +10,8 @@ import { consequences, quoted, type Slant } from "./wording";
 /** Kinds of goal where only someone senior can say yes. */
 const NEEDS_AUTHORITY = new Set(["raise", "sell", "partner", "sponsor", "job"]);
 
+const NEARLY_MET = 0.6;
+
 interface Post {
   title: string;
   titleField: string;
@@ -117,10 +119,11 @@ export function responsibilityReasons(about: Case): (Draft | undefined)[] {
   const hasSay =
     !NEEDS_AUTHORITY.has(ask.kind.id) ||
     traits.current.level >= LEVEL.senior ||
+    role.through === "angel-investor" ||
     (role.role?.plays !== undefined && role.value >= 0.8);
   const isPlaced = !employer || employer.isUnknown || employer.value >= PARTLY_MET || ask.sectorFocus > 0.8;
   const fits =
-    (role.value * role.rank >= MET || (about.isLikely && role.rank >= MET && role.value >= PARTLY_MET)) &&
+    (role.value * role.rank >= MET || (about.isLikely && role.rank >= MET && role.value >= NEARLY_MET)) &&
     hasSay &&
     isPlaced;
   const named = employer?.how === "named" && employer.value >= MET ? employer.criterion : undefined;

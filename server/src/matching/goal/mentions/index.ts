@@ -56,7 +56,9 @@ function claimPhrase(claims: Claims, from: number): void {
       /^\d+\p{L}{0,2}$/u.test(key);
     const isInsidePhrase =
       claims.tradeLength(at) > 1 && (!isGrammarWord(key) || (at > from && claims.tradeLength(at + 1) > 1));
-    return isInsidePhrase || isAcronym || !isMute;
+    const opensWithIndustry =
+      at === 0 && claims.endOf(industryNames, at) !== undefined && !claims.isFree(at + 1) && claims.tokens.length > 1;
+    return isInsidePhrase || opensWithIndustry || isAcronym || !isMute;
   }
   if (!tells(from)) return;
   let to = from + 1;
