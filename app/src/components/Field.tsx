@@ -2,6 +2,7 @@ import { type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { colors, inputStyle, space } from "@/theme";
 import { Column, Row } from "./Layout";
+import { useSpoken } from "./use-spoken";
 import { MAX_FONT_SCALE, Words } from "./Words";
 
 interface Props extends TextInputProps {
@@ -52,6 +53,7 @@ export function Field({ label, hideLabel, hint, error, limit, ...input }: Props)
 }
 
 export function ErrorText({ message }: { message?: string }) {
+  useSpoken(message);
   if (!message) return null;
   return (
     <Words role="alert" aria-live="assertive" variant="label" tone="danger">

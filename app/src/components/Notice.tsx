@@ -4,6 +4,7 @@ import { colors, type IconName, radius, space, type Tone } from "@/theme";
 import { Button, type ButtonProps } from "./Button";
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
+import { useSpoken } from "./use-spoken";
 import { Words } from "./Words";
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 
 /** A lasting state that the user should know of, and what they can do about it. */
 export function Notice({ text, title, icon = "info", tone = "accent", children, actions = [] }: Props) {
+  useSpoken(tone === "danger" ? text : undefined);
   const buttons = actions.filter((action) => !!action);
   return (
     <Row align="flex-start" style={[styles.notice, buttons.length > 0 && styles.withActions]}>

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { colors, type IconName, space, type Tone } from "@/theme";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
+import { useSpoken } from "./use-spoken";
 import { Words } from "./Words";
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 
 /** A line across the top of every screen. */
 export function StatusStrip({ icon, tone, label, detail }: Props) {
+  useSpoken(label);
   return (
     <Row role="status" aria-live="polite" style={styles.strip}>
       <Icon name={icon} tone={tone} size={14} />

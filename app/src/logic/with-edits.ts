@@ -32,7 +32,11 @@ export function goalsWithEdits(goals: LocalGoal[], edits: Edit[]): LocalGoal[] {
     }
     if (edit.call === "updateGoal") {
       const { base: _, ...fields } = edit.body;
-      const marks = { unsynced: true, ...(fields.description && { unparsed: true }) };
+      const marks = {
+        unsynced: true,
+        ...(fields.description && { unparsed: true }),
+        ...(fields.criteria && { unparsed: false }),
+      };
       return current.map((goal) => (goal.id === edit.id ? { ...goal, ...fields, ...marks } : goal));
     }
     return edit.call === "deleteGoal" ? current.filter(({ id }) => id !== edit.id) : current;

@@ -27,6 +27,11 @@ export function findClash(goal: StoredGoal, edited: StoredGoal, patch: GoalPatch
     (field === "title" || (field === "criteria" && !patch.criteria)) &&
     isDeepStrictEqual(goal[field], goal.parsed[field]);
 
+  // Chips edited offline after a rewording come with no base, since the phone never saw the new ones.
+  const isBlind = patch.base !== undefined && patch.criteria !== undefined && base.criteria === undefined;
+  if (isBlind && ![goal.parsed.criteria, edited.criteria].some((chips) => isDeepStrictEqual(chips, goal.criteria)))
+    return "criteria";
+
   return (Object.keys(base) as (keyof GoalFields)[]).find(
     (field) =>
       ![base[field], edited[field]].some((value) => isDeepStrictEqual(value, goal[field])) && !isUnwritten(field),

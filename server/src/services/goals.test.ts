@@ -159,6 +159,14 @@ describe("edits made offline", () => {
     expect(late.body.error).toMatchObject({ code: "edit_clash", field: "criteria" });
   });
 
+  test("chips edited after an offline rewording do not replace those edited on another phone", async () => {
+    const { create, patch } = await start();
+    const { id, criteria } = await create();
+    await patch(id, { criteria: { ...criteria, regions: ["Oslo"] }, base: { criteria } });
+    const { body } = await patch(id, { criteria: { ...criteria, regions: ["Lima"] }, base: {} });
+    expect(body.error).toMatchObject({ code: "edit_clash", field: "criteria" });
+  });
+
   test("two rewordings in a row do not clash over chips that the phone never saw", async () => {
     const { create, patch } = await start();
     const { id, criteria } = await create();

@@ -2,7 +2,7 @@ import { MAX_REASON_LENGTH, type Reason } from "@networking/core";
 import type { Topic } from "../goal/topics";
 import { fieldText, sourceOfField } from "../profile-fields";
 import type { Case } from "./case";
-import { excerpt } from "./excerpt";
+import { cutShort, quotableParts, whole } from "./excerpt";
 
 /** A quote cut shorter than this says too little. */
 const MIN_QUOTE_ROOM = 50;
@@ -38,18 +38,13 @@ export function compose(
     const text = sentences.find(({ length }) => length <= MAX_REASON_LENGTH);
     return text === undefined ? undefined : { ...rest, text, evidence };
   }
-  const source = fieldText(profile, from.field) ?? "";
-  const quoting = sentences.flatMap((sentence) => {
-    const room = MAX_REASON_LENGTH - sentence.length - 1;
-    return room < Math.min(MIN_QUOTE_ROOM, source.length)
-      ? []
-      : [{ sentence, room, ...excerpt(source, room, from.topic) }];
-  });
-  const chosen = quoting.find(({ isCut }) => !isCut) ?? quoting.toSorted((a, b) => b.room - a.room)[0];
-  if (!chosen?.quote) return undefined;
-  return {
-    ...rest,
-    text: chosen.sentence.replace(QUOTE, () => chosen.shown),
-    evidence: [...cite(from.field, chosen.quote), ...evidence],
-  };
+  const parts = quotableParts(fieldText(profile, from.field) ?? "", from.topic);
+  const roomIn = (sentence: string) => MAX_REASON_LENGTH - sentence.length - 1;
+  const partFor = (sentence: string) => parts.find(({ length }) => length <= roomIn(sentence));
+  const sentence = sentences.find(partFor) ?? sentences.toSorted((a, b) => a.length - b.length)[0];
+  if (!sentence || (!partFor(sentence) && roomIn(sentence) < MIN_QUOTE_ROOM)) return undefined;
+  const part = partFor(sentence);
+  const { quote, shown } = part ? whole(part) : cutShort(parts.at(-1) ?? "", roomIn(sentence), from.topic);
+  if (!quote) return undefined;
+  return { ...rest, text: sentence.replace(QUOTE, () => shown), evidence: [...cite(from.field, quote), ...evidence] };
 }
