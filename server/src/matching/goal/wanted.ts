@@ -83,7 +83,7 @@ export function toRole(label: string, employers: readonly Reading[]): WantedRole
     occupations,
     plays: occupations.length === 0 ? playing?.meanings[0] : undefined,
     // A title's "leader" leads a team; the leaders that a goal asks for head the function.
-    level: isPart ? undefined : tokens.at(-1)?.key === "leader" ? LEVEL.director : title.level,
+    level: isPart ? undefined : /leaders$/i.test(label) ? LEVEL.director : title.level,
     isFormer: tokens.length < all.length,
     specialty: hasSpecialty ? toTopic(textOf(label, rest), rest) : undefined,
   };
