@@ -66,7 +66,7 @@ export interface Ask {
   doubt: number;
 }
 
-function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }: Draft): Ask {
+function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni, isKindStated }: Draft): Ask {
   const sectors = criteria.industries.map((label) => toTopic(label));
   const companies = criteria.companies.map((label) => toCompany(label, takesAlumni));
   const employerIndustries = [
@@ -97,6 +97,10 @@ function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }:
     !["advice", "partner"].includes(kind) &&
     served.length > 0 &&
     !served.includes(kind);
+  const purpose = goalKinds[isStale ? (served[0] ?? "meet") : kind];
+  // A lawyer may be wanted as a co-founder or a customer, so reasons speak of advice only where the goal does.
+  const isAdviceGuessed = purpose.id === "advice" && !isKindStated;
+  const { aims, says } = goalKinds.hire;
   const specialties = roles.flatMap(({ specialty }) =>
     specialty ? [{ ...specialty, isIncidental: false, isSpecialty: true }] : [],
   );
@@ -108,7 +112,7 @@ function toAsk({ kind, criteria, incidental, own, offer, wording, takesAlumni }:
       criteria.roles.join(", "),
   );
   return {
-    kind: goalKinds[isStale ? (served[0] ?? "meet") : kind],
+    kind: isAdviceGuessed ? { ...purpose, aims, says } : purpose,
     sectorFocus: goalKinds[kind].sectorFocus,
     roles,
     occupations: roles.flatMap((role) => role.occupations),

@@ -43,6 +43,8 @@ export interface Draft {
   wording: string;
   /** Whether a named company's former staff will do. */
   takesAlumni: boolean;
+  /** The goal says what it is for, and the kind is no guess from the role. */
+  isKindStated: boolean;
 }
 
 const labelsOf = (mentions: Mention[]): string[] => mentions.map(({ label }) => label);
@@ -240,6 +242,7 @@ function toDraft(group: Group, all: ReadClause[], text: string): Draft {
       "topic",
     )[0]?.label,
     wording: wordingOf(group, all, text),
+    isKindStated: cuedKind(all) === kind,
     takesAlumni: all.some(({ tokens }) => tokens.some(({ key }) => alumniWords.has(key))),
   };
 }

@@ -7,7 +7,7 @@ import { midSentence } from "../text/casing";
 import { passagesAbout } from "../traits";
 import { type Case, isLikeGoal, linkIn } from "./case";
 import { compose, type Draft, QUOTE } from "./compose";
-import { aimsOf, consequences, nameOf } from "./wording";
+import { aimsOf, consequences } from "./wording";
 
 const KIND = "company";
 
@@ -58,7 +58,7 @@ function bearingOf(
     const endings =
       ask.sectorFocus > 0.8
         ? [`so should know ${wanted?.field}, which your goal concerns`]
-        : [`in the sector you want to reach, ${nameOf(topic)}`];
+        : [`in the sector you want to reach, ${midSentence(wanted?.name ?? topic.label)}`];
     return { criterion: topic.label, weight: 0.6 + bonus, endings, topic, industry: placed.through };
   }
   const shown =

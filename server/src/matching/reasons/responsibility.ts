@@ -37,6 +37,8 @@ function statedDuties(about: Case, { title, titleField, criterion, endings }: Po
   const field = passage?.fields[0];
   if (!field) return undefined;
   const bearing = link && `which ${link.isExact ? "covers" : "relates to"} ${link.name}`;
+  // Someone in another line of work shares the topic, and that is all that can be said.
+  const isOnlyTopic = link && findings.role.role !== undefined && findings.role.value < PARTLY_MET;
   const linked = endings({ subject: null }).map(
     (ending) => bearing && `${bearing}${ending.startsWith("which") ? ending.replace("which", " and") : `, ${ending}`}`,
   );
@@ -48,8 +50,9 @@ function statedDuties(about: Case, { title, titleField, criterion, endings }: Po
     fields: [titleField],
     excerpt: { field, topic: link?.topic ?? ask.wording },
     facts: [`As ${title}, lists ${QUOTE}`, `Lists ${QUOTE} as current work`],
-    endings:
-      link && ask.kind.id !== "hire" && ask.kind.id !== "meet"
+    endings: isOnlyTopic
+      ? [`${bearing} from your goal`]
+      : link && ask.kind.id !== "hire" && ask.kind.id !== "meet"
         ? [...endings({ subject: link.topic }).slice(0, -1), ...linked]
         : link
           ? [...linked, `${bearing} from your goal`]

@@ -69,8 +69,9 @@ export async function startSentenceModel(folder: string): Promise<SentenceModel>
       const keys = texts.map((text) => text.slice(0, MAX_TEXT_LENGTH).toLowerCase());
       const found = new Map(keys.map((key) => [key, cache.get(key)]));
       const missing = [...found.keys()].filter((key) => !found.get(key));
-      for (let at = 0; at < missing.length; at += TEXTS_PER_MESSAGE) {
-        const some = missing.slice(at, at + TEXTS_PER_MESSAGE);
+      const size = urgent ? missing.length : TEXTS_PER_MESSAGE;
+      for (let at = 0; at < missing.length; at += size) {
+        const some = missing.slice(at, at + size);
         const vectors = await inTurn(some, urgent);
         for (const [index, key] of some.entries()) {
           found.set(key, vectors[index]);
