@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { slicesOf } from "../../pacing";
 import { sectorTerms } from "../knowledge/industries";
 import { workIn } from "../knowledge/occupations";
 import { readPlace } from "../knowledge/places";
@@ -17,7 +15,6 @@ import { type CompanyReading, readCompany } from "./company";
 import { strongest } from "./readings";
 import { readTitle, splitTitle } from "./title";
 
-const GROUP = 8;
 const MAX_PAST_JOBS = 6;
 const MAX_ACTIVITY = 2;
 const MAX_TITLE_LENGTH = 300;
@@ -142,7 +139,7 @@ function readProfile(profile: Profile): { traits: Traits; texts: string[] } {
   return { traits, texts };
 }
 
-async function readGroup(profiles: readonly Profile[], model?: SentenceModel): Promise<Traits[]> {
+export async function readProfiles(profiles: readonly Profile[], model?: SentenceModel): Promise<Traits[]> {
   const read = profiles.map(readProfile);
   if (model) {
     const vectors = (await model.embed(read.flatMap(({ texts }) => texts))).values();
@@ -152,17 +149,6 @@ async function readGroup(profiles: readonly Profile[], model?: SentenceModel): P
     }
   }
   return read.map(({ traits }) => traits);
-}
-
-/** Each group starts a turn after the one before, so that this process reads while the model's embeds. */
-export async function readProfiles(profiles: readonly Profile[], model?: SentenceModel): Promise<Traits[]> {
-  let turn: Promise<void> = Promise.resolve();
-  const groups = [...slicesOf(profiles, GROUP)].map((group) => {
-    const reading = turn.then(() => readGroup(group, model));
-    turn = turn.then(() => nextTurn());
-    return reading;
-  });
-  return (await Promise.all(groups)).flat();
 }
 
 export const traitsWithoutVectors = (profile: Profile): Traits => readProfile(profile).traits;
